@@ -1,0 +1,33 @@
+CREATE SEQUENCE entry_revisions;
+
+CREATE TABLE entries (
+    id                 uuid PRIMARY KEY,
+    author_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    date               date NOT NULL,
+    -- The items and the emotion.
+    content_ciphertext bytea NOT NULL,
+    visibility         text NOT NULL
+        CHECK (visibility IN ('public', 'followers', 'private', 'community')),
+    community_id       uuid REFERENCES communities,
+    revision           bigint NOT NULL DEFAULT nextval('entry_revisions'),
+    idempotency_key    uuid NOT NULL,
+    -- When the entry was first shared. Editing does not change it.
+    shared_at          timestamptz,
+    created_at         timestamptz NOT NULL,
+    updated_at         timestamptz NOT NULL,
+    UNIQUE (author_id, date),
+    CHECK ((visibility = 'community') = (community_id IS NOT NULL)),
+    CHECK (visibility = 'private' OR shared_at IS NOT NULL)
+);
+CREATE INDEX entries_for_feed ON entries (author_id, shared_at DESC, id DESC)
+    WHERE visibility IN ('public', 'followers');
+CREATE INDEX entries_by_community ON entries (community_id, shared_at DESC, id DESC)
+    WHERE community_id IS NOT NULL;
+
+CREATE TABLE entry_media (
+    entry_id uuid NOT NULL REFERENCES entries ON DELETE CASCADE,
+    position smallint NOT NULL CHECK (position BETWEEN 0 AND 3),
+    media_id uuid NOT NULL REFERENCES media,
+    PRIMARY KEY (entry_id, position)
+);
+CREATE INDEX entry_media_by_media ON entry_media (media_id);
