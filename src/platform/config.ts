@@ -1,0 +1,7 @@
+export interface AppConfig {
+  /** Absolute base URL of the REST API, without a trailing slash. */
+  apiUrl: string;
+  /** Origin of the Socket.IO server. */
+  socketUrl: string;
+  appVersion: string;
+}

@@ -1,0 +1,2 @@
+/** Removes the listener that a subscription added. */
+export type Unsubscribe = () => void;
