@@ -1,0 +1,33 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
+import { useContentPadding } from '../hooks/useContentPadding';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { createStyles } from '../theme/createStyles';
+
+interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** Enables pull to refresh. */
+  onRefresh?: () => unknown;
+}
+
+/** A column of cards with the screen margins. */
+export function ScreenScrollView({
+  onRefresh,
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScreenScrollViewProps): ReactElement {
+  const styles = useStyles();
+  const padding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, padding, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ content: { flexGrow: 1, gap: spacing.md } }));
