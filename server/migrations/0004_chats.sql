@@ -1,7 +1,7 @@
 CREATE TABLE chats (
     id                   uuid PRIMARY KEY,
-    last_sequence_number bigint NOT NULL DEFAULT 0,
-    last_message_at      timestamptz
+    -- A send holds this row's lock until it commits, so numbers become visible in order.
+    last_sequence_number bigint NOT NULL DEFAULT 0
 );
 
 -- The two users of a conversation, or the active members of a community.
