@@ -1,0 +1,53 @@
+// Package visibility is the only place that says who may see what.
+//
+// A rule is a function that returns an SQL condition. A parameter that ends in ID is an SQL
+// expression for an id, such as the named parameter "@viewerID" or the column "members.user_id", so
+// one rule serves both a request's single viewer and a statement with a viewer per row. Any other
+// parameter is a table alias. Neither ever holds user input.
+package visibility
+
+import "fmt"
+
+// IsActive holds for a user who has a profile and is neither suspended nor deleted.
+func IsActive(user string) string {
+	return fmt.Sprintf("(%[1]s.handle IS NOT NULL AND %[1]s.suspended_at IS NULL AND %[1]s.deleted_at IS NULL)", user)
+}
+
+// HasNoBlock holds when neither user has blocked the other.
+func HasNoBlock(userID, otherUserID string) string {
+	return fmt.Sprintf(`(
+		NOT EXISTS (SELECT FROM blocks block WHERE block.blocker_id = %[1]s AND block.blocked_id = %[2]s)
+		AND NOT EXISTS (SELECT FROM blocks block WHERE block.blocker_id = %[2]s AND block.blocked_id = %[1]s))`,
+		userID, otherUserID)
+}
+
+// CanSeeUser holds when the user is not hidden from the viewer.
+func CanSeeUser(viewerID, user string) string {
+	return fmt.Sprintf("(%s AND %s)", IsActive(user), HasNoBlock(viewerID, user+".id"))
+}
+
+// IsFollower holds for an accepted follow.
+func IsFollower(followerID, followeeID string) string {
+	return hasFollow(followerID, followeeID, "accepted")
+}
+
+func hasFollow(followerID, followeeID, status string) string {
+	return fmt.Sprintf(`EXISTS (SELECT FROM follows follow
+		WHERE follow.follower_id = %s AND follow.followee_id = %s AND follow.status = '%s')`,
+		followerID, followeeID, status)
+}
+
+// IsActiveMember holds for an active member of the community.
+func IsActiveMember(userID, communityID string) string {
+	return hasMembership(userID, communityID, "membership.status = 'active'")
+}
+
+// CanModerate holds for the community's leader and coleaders.
+func CanModerate(userID, communityID string) string {
+	return hasMembership(userID, communityID, "membership.role IN ('leader', 'coleader')")
+}
+
+func hasMembership(userID, communityID, condition string) string {
+	return fmt.Sprintf(`EXISTS (SELECT FROM memberships membership
+		WHERE membership.user_id = %s AND membership.community_id = %s AND %s)`, userID, communityID, condition)
+}
