@@ -6,6 +6,8 @@ import (
 	"io"
 
 	"filippo.io/age"
+
+	"threefold/server/internal/problem"
 )
 
 // The layout of an age file with one X25519 recipient.
@@ -48,21 +50,31 @@ func (e *EncryptedStore) Put(ctx context.Context, key string, plaintext io.Reade
 	if err != nil {
 		return fmt.Errorf("encrypt object key=%s: %w", key, err)
 	}
-	return e.store.Put(ctx, key, ciphertext, computeCiphertextBytes(byteCount))
+	return markUnavailable(e.store.Put(ctx, key, ciphertext, computeCiphertextBytes(byteCount)))
 }
 
 // Open returns the plaintext of an object that was stored with the same byteCount. The reader
 // fetches on demand under ctx, needs no closing and is not safe for concurrent use.
 func (e *EncryptedStore) Open(ctx context.Context, key string, byteCount int64) (*io.SectionReader, error) {
 	ciphertext := &readAheadReader{
-		size:  computeCiphertextBytes(byteCount),
-		fetch: func(buffer []byte, offset int64) error { return e.store.ReadAt(ctx, key, buffer, offset) },
+		size: computeCiphertextBytes(byteCount),
+		fetch: func(buffer []byte, offset int64) error {
+			return markUnavailable(e.store.ReadAt(ctx, key, buffer, offset))
+		},
 	}
 	plaintext, size, err := age.DecryptReaderAt(ciphertext, ciphertext.size, e.identity)
 	if err != nil {
 		return nil, fmt.Errorf("decrypt object key=%s: %w", key, err)
 	}
 	return io.NewSectionReader(plaintext, 0, size), nil
+}
+
+// markUnavailable makes a store's failure a 503, which clients retry.
+func markUnavailable(err error) error {
+	if err == nil {
+		return nil
+	}
+	return problem.NewUnavailable(err, "the media store is unavailable")
 }
 
 func computeCiphertextBytes(plaintextBytes int64) int64 {
