@@ -50,11 +50,16 @@ func IsProfileOptional(route *routers.Route) bool {
 	return route.Operation.Extensions["x-profile-optional"] == true
 }
 
+// HasJSONBody reports whether route takes a JSON request body.
+func HasJSONBody(route *routers.Route) bool {
+	body := route.Operation.RequestBody
+	return body != nil && body.Value.Content["application/json"] != nil
+}
+
 // ValidateRequest checks the parameters and the JSON body of a request. A multipart body is left to
 // its handler, because the validator would copy the file.
 func ValidateRequest(route *routers.Route, request *http.Request, pathParameters map[string]string) error {
-	body := route.Operation.RequestBody
-	hasJSONBody := body != nil && body.Value.Content["application/json"] != nil
+	hasJSONBody := HasJSONBody(route)
 	if !hasJSONBody {
 		request.Body = http.NoBody
 	}

@@ -1,0 +1,79 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSecretLength = 32
+
+// Config holds every setting. No secret has a default.
+type Config struct {
+	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	RedisURL         string `env:"REDIS_URL,notEmpty"`
+	// RedisPrefix starts the name of every Redis key, queue and channel.
+	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"threefold"`
+
+	HTTPAddress    string   `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:4000"`
+	SocketAddress  string   `env:"SOCKET_ADDRESS" envDefault:"127.0.0.1:4001"`
+	TLSCertFile    string   `env:"TLS_CERT_FILE"`
+	TLSKeyFile     string   `env:"TLS_KEY_FILE"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	PublicURL      string   `env:"PUBLIC_URL"`
+
+	JWTSecret      string `env:"JWT_SECRET,notEmpty"`
+	EncryptionKeys string `env:"ENCRYPTION_KEYS,notEmpty"`
+	EmailHashKey   string `env:"EMAIL_HASH_KEY,notEmpty"`
+
+	SMTPURL  string `env:"SMTP_URL"`
+	MailFrom string `env:"MAIL_FROM,notEmpty"`
+
+	MediaDirectory string `env:"MEDIA_DIRECTORY"`
+}
+
+// Parse reads and validates the settings in variables.
+func Parse(variables map[string]string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: variables})
+	if err != nil {
+		return Config{}, err
+	}
+	return settings, errors.Join(
+		validateSecret("JWT_SECRET", settings.JWTSecret),
+		validateSecret("EMAIL_HASH_KEY", settings.EmailHashKey),
+		settings.validateListenAddress("HTTP_ADDRESS", settings.HTTPAddress),
+		settings.validateListenAddress("SOCKET_ADDRESS", settings.SocketAddress),
+	)
+}
+
+// HasTLS reports whether the server terminates TLS itself.
+func (c Config) HasTLS() bool {
+	return c.TLSCertFile != "" || c.TLSKeyFile != ""
+}
+
+// IsLoopback reports whether traffic to host stays on this machine.
+func IsLoopback(host string) bool {
+	return host == "localhost" || net.ParseIP(host).IsLoopback()
+}
+
+func validateSecret(name, secret string) error {
+	if len(secret) < minSecretLength {
+		return fmt.Errorf("%s must have at least %d characters, has %d", name, minSecretLength, len(secret))
+	}
+	return nil
+}
+
+func (c Config) validateListenAddress(name, address string) error {
+	host, _, err := net.SplitHostPort(address)
+	if err != nil {
+		return fmt.Errorf("%s must be host:port: %w", name, err)
+	}
+	if !IsLoopback(host) && !c.HasTLS() && len(c.TrustedProxies) == 0 {
+		return fmt.Errorf("%s=%s is not loopback: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES", name, address)
+	}
+	return nil
+}
