@@ -1,0 +1,68 @@
+// Package app wires the server together. The production binary, the development entry point and
+// the tests all start here, and differ only in the Dependencies that they hand in.
+package app
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"threefold/server/internal/config"
+	"threefold/server/internal/database"
+	"threefold/server/internal/encryption"
+	"threefold/server/internal/httpapi"
+	"threefold/server/internal/mail"
+	"threefold/server/internal/ratelimit"
+)
+
+// Dependencies holds what differs between release, development and tests.
+type Dependencies struct {
+	Mailer mail.Mailer
+	Now    func() time.Time
+	Logger *slog.Logger
+}
+
+// App is one server process.
+type App struct {
+	Config  config.Config
+	Logger  *slog.Logger
+	DB      *gorm.DB
+	Redis   *redis.Client
+	Keyring *encryption.Keyring
+	Limiter *ratelimit.Limiter
+	// Services gives operator commands, demo data and tests the services behind the handlers.
+	Services *httpapi.Handlers
+}
+
+// New connects to PostgreSQL and builds the services. It neither migrates nor listens.
+func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	keyring, err := encryption.ParseKeyring(settings.EncryptionKeys)
+	if err != nil {
+		return nil, fmt.Errorf("parse ENCRYPTION_KEYS: %w", err)
+	}
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	if err != nil {
+		// The parse error is not wrapped, because it would print the password.
+		return nil, errors.New("REDIS_URL must be redis://[user:password@]host:port[/database] or the same with rediss://")
+	}
+	// go-redis ignores context deadlines by default.
+	redisOptions.ContextTimeoutEnabled = true
+	db, err := database.Open(settings.DatabaseURL, settings.DatabasePoolSize)
+	if err != nil {
+		return nil, err
+	}
+
+	a := &App{Config: settings, Logger: dependencies.Logger, DB: db, Redis: redis.NewClient(redisOptions), Keyring: keyring}
+	a.Limiter = &ratelimit.Limiter{Redis: a.Redis, KeyPrefix: settings.RedisPrefix, Logger: a.Logger}
+	a.Services = a.buildServices(dependencies)
+	return a, nil
+}
+
+// Close closes the connections to PostgreSQL and Redis.
+func (a *App) Close() error {
+	return errors.Join(a.Redis.Close(), database.Close(a.DB))
+}

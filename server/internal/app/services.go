@@ -1,0 +1,27 @@
+package app
+
+import (
+	"time"
+
+	"threefold/server/internal/account"
+	"threefold/server/internal/auth"
+	"threefold/server/internal/encryption"
+	"threefold/server/internal/httpapi"
+)
+
+func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
+	// PostgreSQL stores microseconds, so a time equals its stored copy only once truncated.
+	now := func() time.Time { return dependencies.Now().UTC().Truncate(time.Microsecond) }
+
+	services := &httpapi.Handlers{DB: a.DB}
+	services.Auth = &auth.Service{
+		DB:        a.DB,
+		Keyring:   a.Keyring,
+		HashKey:   encryption.HashKey(a.Config.EmailHashKey),
+		JWTSecret: []byte(a.Config.JWTSecret),
+		Mailer:    dependencies.Mailer,
+		Now:       now,
+	}
+	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
+	return services
+}

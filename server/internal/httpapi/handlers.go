@@ -1,0 +1,17 @@
+package httpapi
+
+import (
+	"gorm.io/gorm"
+
+	"threefold/server/internal/account"
+	"threefold/server/internal/auth"
+)
+
+// Handlers implements ServerInterface, in one file per resource.
+type Handlers struct {
+	ServerInterface
+
+	DB       *gorm.DB
+	Auth     *auth.Service
+	Accounts *account.Service
+}
