@@ -1,9 +1,9 @@
 import type { Problem, ProblemCode } from './generated';
 
-/** `network_error` means that no answer came from the Threefold server. */
-export type ApiErrorCode = ProblemCode | 'network_error';
+/** `network_error`: the server did not answer. `storage_error`: the device could not store data. */
+export type ApiErrorCode = ProblemCode | 'network_error' | 'storage_error';
 
-/** A failed request. It is a plain object, because Redux stores it. */
+/** A failed request, as a plain object that Redux can store. Without an answer, `status` is 0. */
 export type ApiError = Partial<Omit<Problem, 'code'>> & { code: ApiErrorCode; status: number };
 
 export type ApiResult<Data = unknown> =
@@ -11,6 +11,7 @@ export type ApiResult<Data = unknown> =
   | { data?: undefined; error: ApiError };
 
 export const NETWORK_ERROR: ApiError = { code: 'network_error', status: 0 };
+export const STORAGE_ERROR: ApiError = { code: 'storage_error', status: 0 };
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'code' in error && 'status' in error;
@@ -26,6 +27,6 @@ export function isMissingContentError(error: unknown): boolean {
 }
 
 /** Whether the same request can succeed later without a change. */
-export function isTransientError({ code, status }: ApiError): boolean {
-  return code === 'network_error' || status === 401 || status === 429 || status >= 500;
+export function isTransientError({ status }: ApiError): boolean {
+  return status === 0 || status === 401 || status === 429 || status >= 500;
 }

@@ -1,0 +1,67 @@
+import type { LocalMedia } from '../../platform/mediaPicker';
+import type { LocalDate } from '../../utils/dates';
+import { isTransientError, type ApiError } from '../api/apiError';
+import type { Entry, Media, SaveEntryRequest } from '../api/generated';
+
+/** A photo or video on the server, or one that is still on the device. */
+export type EntryMedia = Media | LocalMedia;
+
+/** What the user writes. An `Entry` from the server is assignable to it. */
+export interface EntryContent
+  extends Pick<Entry, 'items' | 'emotion' | 'visibility' | 'communityId' | 'communityName'> {
+  media: EntryMedia[];
+}
+
+/** One version of a date's entry on the device. */
+export interface EntryVersion {
+  content: EntryContent;
+  /** The server revision from which `content` was edited. Absent for a new entry. */
+  baseRevision?: number;
+}
+
+/** A saved version that the server has not accepted yet. */
+export interface Draft extends EntryVersion {
+  date: LocalDate;
+  idempotencyKey: string;
+  /** A request that may have reached the server. It can belong to an earlier save of this date. */
+  unansweredRequest?: SaveEntryRequest;
+  /** Why the last attempt failed. The queue skips the draft until this is cleared. */
+  failure?: ApiError;
+}
+
+export type DraftStatus = 'waiting' | 'uploading' | 'failed' | 'refused' | 'conflict';
+
+export function getDraftStatus({ failure }: Draft, isOffline: boolean): DraftStatus {
+  if (failure?.code === 'revision_conflict' || failure?.code === 'entry_deleted') {
+    return 'conflict';
+  }
+  if (failure && !isTransientError(failure)) {
+    return 'refused';
+  }
+  if (isOffline) {
+    return 'waiting';
+  }
+  return failure ? 'failed' : 'uploading';
+}
+
+export function isLocalMedia(media: EntryMedia): media is LocalMedia {
+  return 'fileName' in media;
+}
+
+export function getMediaKey(media: EntryMedia): string {
+  return isLocalMedia(media) ? media.fileName : media.id;
+}
+
+export function toEntryVersion(entry: Entry): EntryVersion {
+  const { items, emotion, visibility, communityId, communityName, media, revision } = entry;
+  return {
+    content: { items, emotion, visibility, communityId, communityName, media },
+    baseRevision: revision,
+  };
+}
+
+export function buildSaveRequest(draft: Draft, mediaIds: string[]): SaveEntryRequest {
+  const { idempotencyKey, baseRevision } = draft;
+  const { items, emotion, visibility, communityId } = draft.content;
+  return { idempotencyKey, baseRevision, items, emotion, visibility, communityId, mediaIds };
+}

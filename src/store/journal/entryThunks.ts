@@ -1,0 +1,68 @@
+import { isTransientError, STORAGE_ERROR, type ApiError } from '../../services/api/apiError';
+import type { EntryVersion } from '../../services/sync/draft';
+import { createUuid } from '../../utils/createUuid';
+import type { LocalDate } from '../../utils/dates';
+import type { AppThunk } from '../types';
+import { selectAutosave } from './autosavesSlice';
+import { draftDiscarded, draftSaved, saveRolledBack, selectDraft } from './draftsSlice';
+import { cacheOwnEntry } from './journalCache';
+import { sendSaveRequest } from './syncDraft';
+
+/** Resolves to the error to show, or to undefined on success. */
+type EntryThunk = AppThunk<Promise<ApiError | undefined>>;
+
+/** Saves a version as the date's draft, without its blank items. Resolves once it is on disk. */
+export function saveDraft(date: LocalDate, { content, baseRevision }: EntryVersion): EntryThunk {
+  return async (dispatch, getState, { persistor, services }) => {
+    const draft = selectDraft(getState(), date);
+    const autosave = selectAutosave(getState(), date);
+    const items = content.items.map(item => item.trim()).filter(item => item !== '');
+    const idempotencyKey = createUuid(services.random);
+
+    dispatch(draftSaved({ date, content: { ...content, items }, baseRevision, idempotencyKey }));
+    try {
+      await persistor.flush();
+      return undefined;
+    } catch {
+      dispatch(saveRolledBack({ date, draft, autosave }));
+      return STORAGE_ERROR;
+    }
+  };
+}
+
+/**
+ * Deletes the version of an entry that the user sees, whose server revision is `seenRevision`.
+ * It needs a connection, unless the entry never left the device.
+ */
+export function deleteEntry(date: LocalDate, seenRevision: number | undefined): EntryThunk {
+  return async (dispatch, getState, { apiClient }) => {
+    let baseRevision = seenRevision;
+
+    // An unanswered save may have created a revision. Only its replay tells which.
+    const request = selectDraft(getState(), date)?.unansweredRequest;
+    if (request !== undefined) {
+      const { data: entry, error } = await dispatch(sendSaveRequest(date, request));
+      if (error && isTransientError(error)) {
+        return error;
+      }
+      baseRevision = entry?.revision ?? baseRevision;
+    }
+
+    if (baseRevision !== undefined) {
+      const { error } = await apiClient.sendRequest({
+        url: `/me/entries/${date}`,
+        method: 'DELETE',
+        params: { baseRevision },
+      });
+      if (error?.currentEntry) {
+        dispatch(cacheOwnEntry(date, error.currentEntry));
+      }
+      if (error) {
+        return error;
+      }
+      dispatch(cacheOwnEntry(date, undefined));
+    }
+    dispatch(draftDiscarded(date));
+    return undefined;
+  };
+}

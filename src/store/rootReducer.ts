@@ -1,0 +1,50 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { generatedApi } from '../services/api/generated';
+import { connectivitySlice } from './connectivitySlice';
+import { autosavesSlice } from './journal/autosavesSlice';
+import { draftsSlice } from './journal/draftsSlice';
+import { ratingSlice } from './journal/ratingSlice';
+import { accountOpened, deviceStateRestored, sessionSlice, signedOut } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { uploadProgressSlice, uploadsSlice } from './uploads/uploadsSlice';
+
+const combinedReducer = combineSlices(
+  generatedApi,
+  autosavesSlice,
+  connectivitySlice,
+  draftsSlice,
+  ratingSlice,
+  sessionSlice,
+  settingsSlice,
+  uploadProgressSlice,
+  uploadsSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+export type SliceName = keyof RootState;
+
+/** Stored once per device. They outlive a sign-out, which resets every other slice. */
+export const DEVICE_SLICE_NAMES: SliceName[] = ['rating', 'session', 'settings'];
+
+/** Stored per account. A forced sign-out keeps them on disk for that account's next sign-in. */
+export const ACCOUNT_SLICE_NAMES: SliceName[] = ['autosaves', 'drafts', 'uploads'];
+
+function pickDeviceState(state: RootState | undefined): Partial<RootState> {
+  const names: SliceName[] = [...DEVICE_SLICE_NAMES, 'connectivity'];
+  return Object.fromEntries(names.map(name => [name, state?.[name]]));
+}
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (deviceStateRestored.match(action)) {
+    return combinedReducer({ ...state, ...action.payload }, action);
+  }
+  if (accountOpened.match(action)) {
+    return combinedReducer({ ...state, ...action.payload.slices }, action);
+  }
+  if (signedOut.match(action)) {
+    // RTK Query's slice is reset by its own action, which also clears its middleware's state.
+    return combinedReducer({ ...pickDeviceState(state), api: state?.api }, action);
+  }
+  return combinedReducer(state, action);
+}

@@ -1,0 +1,113 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { generatedApi, type Tokens, type User } from '../services/api/generated';
+import {
+  accountOpened,
+  deviceStateRestored,
+  profileRequired,
+  selectCurrentUser,
+  signedOut,
+  userUpdated,
+} from './sessionSlice';
+import type { AppThunk, StartAppListening } from './types';
+import { deleteUnreferencedFiles } from './uploads/localFiles';
+
+const { createProfile, getMe, updateMe } = generatedApi.endpoints;
+const isUserResponse = isAnyOf(
+  createProfile.matchFulfilled,
+  getMe.matchFulfilled,
+  updateMe.matchFulfilled,
+);
+
+function openAccount(user: User): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { persistor }) => {
+    const slices = await persistor.readAccountSlices(user.id);
+    if (selectCurrentUser(getState()) === null) {
+      dispatch(accountOpened({ user, slices }));
+    }
+  };
+}
+
+/** If the request fails for an account that has a profile, the next `getMe` result opens it. */
+function fetchAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    const { data: user } = await apiClient.sendRequest<User>({ url: '/me' });
+    if (user) {
+      await dispatch(openAccount(user));
+    } else if (apiClient.getAccessToken() !== null) {
+      dispatch(profileRequired());
+    }
+  };
+}
+
+/** Restores the stored state at start. A read error rejects before anything is written. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { apiClient, persistor }) => {
+    const hasTokens = await apiClient.restoreSession();
+    dispatch(deviceStateRestored(await persistor.readDeviceSlices()));
+    const { status, user } = getState().session;
+
+    if (!hasTokens && status !== 'signed-out') {
+      await dispatch(endSession());
+    } else if (user !== null) {
+      dispatch(accountOpened({ user, slices: await persistor.readAccountSlices(user.id) }));
+    } else if (hasTokens && status === 'signed-out') {
+      // The app was killed during sign-in, or reinstalled on iOS, which keeps the keychain.
+      await dispatch(fetchAccount());
+    }
+  };
+}
+
+/** Starts a session with the result of `verifyCode`, and resolves once its status is known. */
+export function signIn(tokens: Tokens): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    await apiClient.startSession(tokens);
+    await dispatch(fetchAccount());
+  };
+}
+
+/** The forced sign-out. The account's drafts and their files stay on disk. */
+export function endSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient, pageCache, persistor, services }) => {
+    const tokenRemoval = apiClient.endSession();
+    dispatch(signedOut());
+    dispatch(generatedApi.util.resetApiState());
+    await Promise.all([
+      tokenRemoval,
+      persistor.flush(),
+      pageCache.clear(),
+      services.imageCache.clear(),
+      services.notifications.dismissAll(),
+      services.notifications.cancelReminders(),
+    ]);
+  };
+}
+
+/** Signs out, also offline or after account deletion, and erases the account from the device. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { apiClient, persistor }) => {
+    const user = selectCurrentUser(getState());
+    // This also deletes the device's push token.
+    await apiClient.sendRequest({ url: '/auth/sign-out', method: 'POST' });
+    await dispatch(endSession());
+    if (user !== null) {
+      await persistor.removeAccountSlices(user.id);
+    }
+    await dispatch(deleteUnreferencedFiles());
+  };
+}
+
+/** Keeps the stored user current, and completes sign-in after profile setup. */
+export function addSessionListener(startListening: StartAppListening): void {
+  startListening({
+    predicate: isUserResponse,
+    effect: async ({ payload: user }, { dispatch, getState }) => {
+      const { status } = getState().session;
+      if (status === 'needs-profile') {
+        await dispatch(openAccount(user));
+      } else if (selectCurrentUser(getState())?.id === user.id) {
+        dispatch(userUpdated(user));
+      }
+    },
+  });
+}

@@ -1,0 +1,25 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from '../platform/services';
+import type { ApiClient } from '../services/api/apiClient';
+import type { PageCache } from './persistence/pageCache';
+import type { SlicePersistor } from './persistence/slicePersistor';
+import type { RootState } from './rootReducer';
+
+export type { RootState };
+
+export interface ThunkExtra {
+  services: Services;
+  apiClient: ApiClient;
+  pageCache: PageCache;
+  persistor: SlicePersistor;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type StartAppListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;
