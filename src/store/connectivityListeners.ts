@@ -51,7 +51,9 @@ export function watchConnectivity(
         dispatch(onOnline());
       },
     });
-    const unsubscribeFromNetwork = network.subscribe(isOnline => dispatch(networkChanged(isOnline)));
+    const unsubscribeFromNetwork = network.subscribe(isOnline =>
+      dispatch(networkChanged(isOnline)),
+    );
     const appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(appForegrounded());

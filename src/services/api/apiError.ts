@@ -7,8 +7,7 @@ export type ApiErrorCode = ProblemCode | 'network_error' | 'storage_error';
 export type ApiError = Partial<Omit<Problem, 'code'>> & { code: ApiErrorCode; status: number };
 
 export type ApiResult<Data = unknown> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: ApiError };
+  { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 
 export const NETWORK_ERROR: ApiError = { code: 'network_error', status: 0 };
 export const STORAGE_ERROR: ApiError = { code: 'storage_error', status: 0 };

@@ -7,8 +7,10 @@ import type { Entry, Media, SaveEntryRequest } from '../api/generated';
 export type EntryMedia = Media | LocalMedia;
 
 /** What the user writes. An `Entry` from the server is assignable to it. */
-export interface EntryContent
-  extends Pick<Entry, 'items' | 'emotion' | 'visibility' | 'communityId' | 'communityName'> {
+export interface EntryContent extends Pick<
+  Entry,
+  'items' | 'emotion' | 'visibility' | 'communityId' | 'communityName'
+> {
   media: EntryMedia[];
 }
 
