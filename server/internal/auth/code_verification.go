@@ -52,7 +52,7 @@ func (s *Service) consumeCode(ctx context.Context, email, codeInput string) erro
 		if isCorrect {
 			return tx.Model(&storedCode).Update("consumed_at", s.Now()).Error
 		}
-		return tx.Model(&storedCode).Update("wrong_guess_count", storedCode.WrongGuessCount+1).Error
+		return tx.Model(&storedCode).Update("wrong_guess_count", gorm.Expr("wrong_guess_count + 1")).Error
 	})
 	if err != nil {
 		return err
