@@ -1,0 +1,20 @@
+// First, because the socket client reads the WebSocket global when it loads.
+import './offlineTransports';
+
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+
+import { App } from '../../src/App';
+import { createPreviewServices } from '../standIns/createPreviewServices';
+
+// The bottom sheet's input calls this on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+const services = createPreviewServices({
+  apiUrl: `${location.origin}/api`,
+  socketUrl: location.origin,
+});
+
+// As on a phone, fonts are present before the first layout.
+await Promise.all(Array.from(document.fonts, font => font.load()));
+createRoot(document.getElementById('root')!).render(<App services={services} />);
