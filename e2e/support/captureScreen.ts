@@ -1,0 +1,71 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+// The axe rules that also apply to a native app: accessible names and contrast.
+const ACCESSIBILITY_RULES = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-tab-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+  'link-name',
+  'role-img-alt',
+];
+
+/**
+ * Writes `screenshots/<name>-<light|dark>-<390|320>.png` of the page's current state, and marks
+ * the test as failed if a control has no label or a text lacks contrast.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const viewport of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+      await page.evaluate(waitForStableDocument);
+      await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+      if (viewport === REGULAR_VIEWPORT) {
+        expect.soft(await listViolations(page), `accessibility of ${fileName}`).toEqual([]);
+      }
+    }
+  }
+  await page.setViewportSize(REGULAR_VIEWPORT);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Runs in the page. The wait is bounded, because a spinner never stops changing. */
+async function waitForStableDocument(): Promise<void> {
+  const minUnchangedFrameCount = 10;
+  const maxFrameCount = 120;
+  let unchangedFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    unchangedFrameCount = 0;
+  });
+  observer.observe(document, { subtree: true, childList: true, attributes: true });
+  for (
+    let frameCount = 0;
+    frameCount < maxFrameCount && unchangedFrameCount < minUnchangedFrameCount;
+    frameCount++
+  ) {
+    await new Promise(resolve => requestAnimationFrame(resolve));
+    unchangedFrameCount++;
+  }
+  observer.disconnect();
+}
+
+async function listViolations(page: Page): Promise<string[]> {
+  // Legacy mode runs in the page itself, instead of opening a second one.
+  const axe = new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES);
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+  );
+}
