@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 
 import { darkTheme, lightTheme } from './theme';
 import { ThemeContext } from './useTheme';
@@ -13,6 +13,11 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
-  const scheme = preference === 'system' ? systemScheme : preference;
-  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
 }

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { isMissingContentError } from '../services/api/apiError';
+import { ErrorState } from './ErrorState';
+import { ScreenScrollView } from './ScreenScrollView';
+import { CardsSkeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  /** The result of an RTK Query hook. */
+  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  skeleton?: ReactElement;
+  /** Omits the scroll view around the loading and error states, for use inside another. */
+  isInline?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or its loading, error or not-available state. */
+export function QueryView<Data>({
+  query,
+  skeleton = <CardsSkeleton count={2} />,
+  isInline = false,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const { currentData, error, isFetching, refetch } = query;
+  if (currentData !== undefined && !isMissingContentError(error)) {
+    return children(currentData);
+  }
+  const state = error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  return isInline ? state : <ScreenScrollView>{state}</ScreenScrollView>;
+}
