@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { CrashFallback } from './components/CrashFallback';
+import { UiProvider } from './components/UiProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './platform/services';
+import { ServicesProvider } from './platform/ServicesProvider';
+import { useAppSelector } from './store/hooks';
+import { selectThemePreference } from './store/settingsSlice';
+import { StoreProvider } from './store/StoreProvider';
+
+function ThemedApp(): ReactElement {
+  return (
+    <UiProvider themePreference={useAppSelector(selectThemePreference)}>
+      <RootNavigator />
+    </UiProvider>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesProvider services={services}>
+      <ErrorBoundary
+        FallbackComponent={CrashFallback}
+        onError={error => services.crashReporter.reportError(error)}
+      >
+        <StoreProvider>
+          <ThemedApp />
+        </StoreProvider>
+      </ErrorBoundary>
+    </ServicesProvider>
+  );
+}

@@ -1,0 +1,4 @@
+/** Mounted while a user is signed in, after the navigator. Each background hook is one line here. */
+export function SignedInEffects(): null {
+  return null;
+}

@@ -1,0 +1,110 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { CountBadge, formatUnreadLabel } from '../components/CountBadge';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { useGetBadgesQuery, type Badges } from '../services/api/generated';
+import { createStyles } from '../theme/createStyles';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
+import type { TabParamList } from './routes';
+
+interface TabDefinition {
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+  badgeField?: keyof Badges;
+}
+
+const TABS: Record<keyof TabParamList, TabDefinition> = {
+  TodayTab: { label: 'Today', icon: 'heart-outline', activeIcon: 'heart' },
+  FeedTab: { label: 'Feed', icon: 'view-agenda-outline', activeIcon: 'view-agenda' },
+  CommunitiesTab: {
+    label: 'Communities',
+    icon: 'account-group-outline',
+    activeIcon: 'account-group',
+    badgeField: 'unreadCommunityMessageCount',
+  },
+  MessagesTab: {
+    label: 'Messages',
+    icon: 'chat-outline',
+    activeIcon: 'chat',
+    badgeField: 'unreadConversationMessageCount',
+  },
+  ProfileTab: { label: 'Profile', icon: 'account-circle-outline', activeIcon: 'account-circle' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { data: badges } = useGetBadgesQuery();
+
+  function handlePress(route: { key: string; name: string }, isActive: boolean): void {
+    // The active tab's stack listens for this event and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isActive) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { label, icon, activeIcon, badgeField } = TABS[route.name as keyof TabParamList];
+        const isActive = index === state.index;
+        const color = isActive ? 'primaryText' : 'textSubtle';
+        const unreadCount = badges && badgeField ? badges[badgeField] : 0;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={formatUnreadLabel(label, unreadCount)}
+            aria-selected={isActive}
+            onPress={() => handlePress(route, isActive)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isActive && styles.activePill]}>
+              <Icon name={isActive ? activeIcon : icon} color={color} />
+              <CountBadge count={unreadCount} style={styles.badge} />
+            </View>
+            <AppText
+              variant="caption"
+              weight={isActive ? 'bold' : 'medium'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              align="center"
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  tab: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 58 },
+  pill: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 30,
+    borderRadius: radius.pill,
+    backgroundColor: colors.background,
+  },
+  activePill: { backgroundColor: colors.primaryContainer },
+  badge: { position: 'absolute', top: -3, left: 32 },
+  // "Communities" is wider than a fifth of a narrow screen, so a label may overhang its tab.
+  label: { maxWidth: '200%', marginHorizontal: -spacing.lg, letterSpacing: -0.2 },
+}));

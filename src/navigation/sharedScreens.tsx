@@ -1,0 +1,12 @@
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { Stack } from './Stack';
+
+/**
+ * Screens that open inside the current tab, above its tab bar. The root stack registers them too,
+ * so that they can open on top of a full-screen route.
+ */
+export const sharedScreens = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+  </>
+);

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import { FieldMessage } from '../../components/FieldMessage';
+import { ProfileNameFields } from '../../components/ProfileNameFields';
+import { SignInStep } from '../../components/SignInStep';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useConfirm } from '../../hooks/useConfirm';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { useCreateProfileMutation, type CreateProfileRequest } from '../../services/api/generated';
+import { useAppDispatch } from '../../store/hooks';
+import { signOut } from '../../store/sessionThunks';
+import { normalizeHandle } from '../../utils/handles';
+import { TermsAcceptance } from './TermsAcceptance';
+
+export function ProfileSetupScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const [createProfile, { error, isLoading, isSuccess }] = useCreateProfileMutation();
+  const form = useForm<CreateProfileRequest>({
+    mode: 'onTouched',
+    defaultValues: { displayName: '', handle: '', isPrivate: false, termsAccepted: false },
+  });
+
+  // The response signs the user in, which replaces this screen with the tabs.
+  const submitForm = form.handleSubmit(({ displayName, handle, ...values }) =>
+    createProfile({
+      createProfileRequest: {
+        ...values,
+        displayName: displayName.trim(),
+        handle: normalizeHandle(handle),
+      },
+    }),
+  );
+
+  async function handleBack(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Leave setup?',
+      message: "You'll need a new code to sign in again.",
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    });
+    if (isConfirmed) {
+      await dispatch(signOut());
+    }
+  }
+
+  return (
+    <SignInStep
+      stepNumber={3}
+      title="Make it yours"
+      description="You can change all of this later."
+      onBack={handleBack}
+    >
+      <FormProvider {...form}>
+        <ProfileNameFields />
+      </FormProvider>
+      <Controller
+        control={form.control}
+        name="isPrivate"
+        render={({ field }) => (
+          <SwitchRow
+            icon="lock-outline"
+            title="Private account"
+            subtitle="Only people you approve can follow you."
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <TermsAcceptance control={form.control} />
+      {error && <FieldMessage error={getErrorMessage(error)} />}
+      <Button label="Start my journal" isPending={isLoading || isSuccess} onPress={submitForm} />
+    </SignInStep>
+  );
+}

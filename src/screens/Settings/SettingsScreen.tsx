@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { StackHeader } from '../../components/StackHeader';
+import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
+import { JournalSection } from './JournalSection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="Settings" />
+      <OfflineBanner message="Offline. Some settings need a connection." />
+      <ScreenScrollView>
+        <JournalSection />
+        <AppearanceSection />
+        <AccountSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
