@@ -1,14 +1,16 @@
 import {
   exceedsDurationLimit,
   exceedsSizeLimit,
-  MAX_PHOTO_EDGE_PX,
+  fitPhotoDimensions,
 } from '../../src/platform/mediaLimits';
-import type { LocalPhoto, MediaPicker, PickRequest } from '../../src/platform/mediaPicker';
+import type { LocalPhoto, PickRequest } from '../../src/platform/mediaPicker';
 import {
+  createMediaPicker,
+  getMaxCount,
   prepareSelection,
   type PreparedMedia,
   type SelectedFile,
-} from '../../src/platform/prepareSelection';
+} from '../../src/platform/mediaSelection';
 import { storeFile } from './browserFileStore';
 import { isSwitchOn } from './previewSwitches';
 
@@ -16,7 +18,7 @@ const ACCEPTED_TYPES = { photo: 'image/*', video: 'video/*', mixed: 'image/*,vid
 
 /** Playwright answers it through the page's `filechooser` event. */
 function chooseFiles(request: PickRequest): Promise<File[]> {
-  const maxCount = request.source === 'library' ? request.maxCount : 1;
+  const maxCount = getMaxCount(request);
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = ACCEPTED_TYPES[request.kind];
@@ -32,9 +34,7 @@ function chooseFiles(request: PickRequest): Promise<File[]> {
 
 async function storeAsJpeg(source: Blob | HTMLVideoElement): Promise<LocalPhoto> {
   const bitmap = await createImageBitmap(source);
-  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(bitmap.width, bitmap.height));
-  const width = Math.round(bitmap.width * scale);
-  const height = Math.round(bitmap.height * scale);
+  const { width, height } = fitPhotoDimensions(bitmap.width, bitmap.height);
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
@@ -73,23 +73,10 @@ function toSelectedFile(file: File): SelectedFile {
     : { kind: 'photo', prepare: () => storeAsJpeg(file) };
 }
 
-let isPickerOpen = false;
-
-export const browserMediaPicker: MediaPicker = {
-  isOpen: () => isPickerOpen,
-
-  async pickMedia(request) {
-    if (isSwitchOn('mediaDenied')) {
-      return { status: 'permissionDenied' };
-    }
-    isPickerOpen = true;
-    try {
-      const files = await chooseFiles(request);
-      return files.length === 0
-        ? { status: 'cancelled' }
-        : await prepareSelection(files.map(toSelectedFile));
-    } finally {
-      isPickerOpen = false;
-    }
-  },
-};
+export const browserMediaPicker = createMediaPicker(async request => {
+  if (isSwitchOn('mediaDenied')) {
+    return { status: 'permissionDenied' };
+  }
+  const files = await chooseFiles(request);
+  return files.length === 0 ? { status: 'cancelled' } : prepareSelection(files.map(toSelectedFile));
+});

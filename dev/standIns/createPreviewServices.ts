@@ -1,5 +1,5 @@
 import { version as appVersion } from '../../app.json';
-import type { AppConfig } from '../../src/platform/config';
+import type { ServerAddresses } from '../../src/platform/config';
 import type { AuthenticationResult } from '../../src/platform/deviceAuthentication';
 import { getFirstDayOfWeek } from '../../src/platform/firstDayOfWeek';
 import type { Services } from '../../src/platform/services';
@@ -24,7 +24,7 @@ async function authenticate(): Promise<AuthenticationResult> {
 }
 
 /** Capabilities that a browser has no equivalent for print a line to its console. */
-export function createPreviewServices(addresses: Omit<AppConfig, 'appVersion'>): Services {
+export function createPreviewServices(addresses: ServerAddresses): Services {
   return {
     appReview: { requestReview: async () => console.info('[review] requested') },
     appSwitcher: { setContentHidden: isHidden => console.debug(`[switcher] hidden=${isHidden}`) },

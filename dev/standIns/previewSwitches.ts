@@ -11,8 +11,6 @@ export const SWITCH_LABELS = {
 
 export type SwitchName = keyof typeof SWITCH_LABELS;
 
-const CHANGE_EVENT = 'previewswitchchange';
-
 /** A switch is on while this localStorage key exists. */
 export function getSwitchKey(name: SwitchName): string {
   return `switch:${name}`;
@@ -28,10 +26,11 @@ export function setSwitch(name: SwitchName, isOn: boolean): void {
   } else {
     localStorage.removeItem(getSwitchKey(name));
   }
-  window.dispatchEvent(new Event(CHANGE_EVENT));
+  // The browser sends this event only to the origin's other windows.
+  window.dispatchEvent(new Event('storage'));
 }
 
 export function subscribeToSwitches(listener: () => void): Unsubscribe {
-  window.addEventListener(CHANGE_EVENT, listener);
-  return () => window.removeEventListener(CHANGE_EVENT, listener);
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
 }

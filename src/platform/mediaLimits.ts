@@ -12,3 +12,12 @@ export function exceedsSizeLimit(kind: MediaKind, byteCount: number): boolean {
 export function exceedsDurationLimit(durationSec: number): boolean {
   return Math.round(durationSec) > MAX_VIDEO_DURATION_SEC;
 }
+
+/** Scales down to the edge limit, keeping the aspect ratio. */
+export function fitPhotoDimensions(
+  width: number,
+  height: number,
+): { width: number; height: number } {
+  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(width, height));
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}

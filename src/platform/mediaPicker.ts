@@ -14,6 +14,7 @@ export interface LocalPhoto extends StoredFile {
 
 export interface LocalVideo extends StoredFile {
   kind: 'video';
+  /** Width and height are those of the poster, and give the upright aspect ratio. */
   width: number;
   height: number;
   durationSec: number;
@@ -40,7 +41,7 @@ export type PickResult =
 
 export interface MediaPicker {
   /**
-   * Resolves once photos are resized to JPEG, videos are compressed, and both are in `FileStore`.
+   * Resolves once photos are resized, videos are compressed, and both are in `FileStore`.
    * The caller owns the stored files and deletes them.
    */
   pickMedia(request: PickRequest): Promise<PickResult>;
