@@ -42,3 +42,10 @@ func CanMessage(senderID, recipient string) string {
 		senderID, recipientID, CanSeeUser(senderID, recipient), recipient,
 		IsFollower(senderID, recipientID), IsFollower(recipientID, senderID))
 }
+
+// IsUnreadMessage holds for another user's visible message after the read position of member, an
+// alias of chat_members.
+func IsUnreadMessage(member, message string) string {
+	return fmt.Sprintf(`(%[2]s.chat_id = %[1]s.chat_id AND %[2]s.sequence_number > %[1]s.last_read_sequence_number
+		AND %[2]s.sender_id <> %[1]s.user_id AND %[3]s)`, member, message, CanSeeMessageInChat(member+".user_id", message))
+}
