@@ -1,0 +1,59 @@
+package chat
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"threefold/server/api"
+	"threefold/server/internal/database"
+	"threefold/server/internal/event"
+	"threefold/server/internal/model"
+	"threefold/server/internal/visibility"
+)
+
+var canDeleteQuery = `
+SELECT messages.sender_id = @userID OR ` + visibility.CanModerate("@userID", "communities.id") + `
+FROM messages LEFT JOIN communities ON communities.chat_id = messages.chat_id
+WHERE messages.id = @messageID`
+
+// DeleteMessage deletes a message for its sender, or for a leader or coleader of its community.
+func (s *Service) DeleteMessage(ctx context.Context, userID, messageID uuid.UUID) error {
+	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		var canDelete bool
+		result := tx.Raw(canDeleteQuery, map[string]any{"userID": userID, "messageID": messageID}).Scan(&canDelete)
+		if err := requireVisible(result, canDelete, "message", messageID); err != nil {
+			return err
+		}
+		return s.RemoveMessage(tx, messageID)
+	})
+}
+
+// RemoveMessage erases a message's content without checking who asks, and tells open sockets when tx
+// commits. It does nothing for a message that is already deleted.
+func (s *Service) RemoveMessage(tx *gorm.DB, messageID uuid.UUID) error {
+	var message model.Message
+	result := tx.Model(&message).Clauses(clause.Returning{}).Where("id = ? AND deleted_at IS NULL", messageID).
+		Updates(map[string]any{"text_ciphertext": nil, "media_id": nil, "deleted_at": s.Now()})
+	if result.Error != nil {
+		return fmt.Errorf("erase message id=%s: %w", messageID, result.Error)
+	}
+	if result.RowsAffected > 0 {
+		deletion := api.MessageDeletedEvent{ChatID: message.ChatID, MessageID: messageID}
+		database.AfterCommit(tx, func(ctx context.Context) { s.publishToMembers(ctx, message, event.ChatMessageDeleted, deletion) })
+	}
+	return nil
+}
+
+// DeleteConversations deletes a user's conversations with both sides' messages, which deleting the
+// user's row would leave in a chat that nothing owns.
+func DeleteConversations(tx *gorm.DB, userID uuid.UUID) error {
+	err := tx.Delete(&model.Chat{}, "id IN (SELECT chat_id FROM conversations WHERE first_user_id = ? OR second_user_id = ?)", userID, userID).Error
+	if err != nil {
+		return fmt.Errorf("delete conversations of userID=%s: %w", userID, err)
+	}
+	return nil
+}
