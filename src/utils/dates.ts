@@ -29,10 +29,18 @@ export function formatLocalDate(date: LocalDate, pattern: string): string {
   return format(parseLocalDate(date), pattern);
 }
 
+function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
+
 /** Returns "Thursday, January 21", or "January 21, 2025" outside the year of `today`. */
 export function formatDayTitle(date: LocalDate, today: LocalDate): string {
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatLocalDate(date, isSameYear ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
+  return formatLocalDate(date, isSameYear(date, today) ? 'EEEE, MMMM d' : 'MMMM d, yyyy');
+}
+
+/** Returns "Thu, Jan 21", or "Jan 21, 2025" outside the year of `today`. */
+export function formatShortDayTitle(date: LocalDate, today: LocalDate): string {
+  return formatLocalDate(date, isSameYear(date, today) ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
 export function getWeekStart(date: LocalDate, firstDayOfWeek: Weekday): LocalDate {

@@ -33,8 +33,13 @@ export interface Draft extends EntryVersion {
 
 export type DraftStatus = 'waiting' | 'uploading' | 'failed' | 'refused' | 'conflict';
 
-export function getDraftStatus({ failure }: Draft, isOffline: boolean): DraftStatus {
-  if (failure?.code === 'revision_conflict' || failure?.code === 'entry_deleted') {
+export function hasConflict({ failure }: Draft): boolean {
+  return failure?.code === 'revision_conflict' || failure?.code === 'entry_deleted';
+}
+
+export function getDraftStatus(draft: Draft, isOffline: boolean): DraftStatus {
+  const { failure } = draft;
+  if (hasConflict(draft)) {
     return 'conflict';
   }
   if (failure && !isTransientError(failure)) {
@@ -66,4 +71,8 @@ export function buildSaveRequest(draft: Draft, mediaIds: string[]): SaveEntryReq
   const { idempotencyKey, baseRevision } = draft;
   const { items, emotion, visibility, communityId } = draft.content;
   return { idempotencyKey, baseRevision, items, emotion, visibility, communityId, mediaIds };
+}
+
+export function listWrittenItems(items: string[]): string[] {
+  return items.map(item => item.trim()).filter(item => item !== '');
 }

@@ -1,5 +1,5 @@
 import { isTransientError, STORAGE_ERROR, type ApiError } from '../../services/api/apiError';
-import type { EntryVersion } from '../../services/sync/draft';
+import { listWrittenItems, type EntryVersion } from '../../services/sync/draft';
 import { createUuid } from '../../utils/createUuid';
 import type { LocalDate } from '../../utils/dates';
 import type { AppThunk } from '../types';
@@ -16,7 +16,7 @@ export function saveDraft(date: LocalDate, { content, baseRevision }: EntryVersi
   return async (dispatch, getState, { persistor, services }) => {
     const draft = selectDraft(getState(), date);
     const autosave = selectAutosave(getState(), date);
-    const items = content.items.map(item => item.trim()).filter(item => item !== '');
+    const items = listWrittenItems(content.items);
     const idempotencyKey = createUuid(services.random);
 
     dispatch(draftSaved({ date, content: { ...content, items }, baseRevision, idempotencyKey }));

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { LocalMedia } from '../../platform/mediaPicker';
+import { useServices } from '../../platform/ServicesProvider';
+import { getMediaKey, isLocalMedia, type EntryMedia } from '../../services/sync/draft';
+import { useAppSelector } from '../../store/hooks';
+import { selectUploadProgress } from '../../store/uploads/uploadsSlice';
+import { createStyles } from '../../theme/createStyles';
+import { IconCircle } from '../IconCircle';
+import { MediaImage } from '../MediaImage';
+
+const KIND_LABELS = { photo: 'Photo', video: 'Video' };
+
+interface MediaThumbnailProps {
+  media: EntryMedia;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A photo or a video's poster, from the server or from the device with its upload progress. */
+export function MediaThumbnail({ media, style }: MediaThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const { CachedImage, files } = useServices();
+  const imageProps = {
+    accessibilityLabel: KIND_LABELS[media.kind],
+    style: StyleSheet.absoluteFill,
+  };
+  return (
+    <View style={[styles.thumbnail, style]}>
+      {isLocalMedia(media) ? (
+        <>
+          <CachedImage
+            uri={files.getUri((media.kind === 'video' ? media.poster : media).fileName)}
+            {...imageProps}
+          />
+          <UploadProgress media={media} />
+        </>
+      ) : (
+        <MediaImage url={media.url} isThumbnail {...imageProps} />
+      )}
+      {media.kind === 'video' && <IconCircle icon="play" />}
+    </View>
+  );
+}
+
+function UploadProgress({ media }: { media: LocalMedia }): ReactElement | null {
+  const styles = useStyles();
+  const fraction = useAppSelector(state => selectUploadProgress(state, media.fileName));
+  if (fraction === undefined) {
+    return null;
+  }
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`${KIND_LABELS[media.kind]} upload`}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+export function MediaThumbnailRow({ media }: { media: EntryMedia[] }): ReactElement | null {
+  const styles = useStyles();
+  if (media.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      {media.map(item => (
+        <MediaThumbnail
+          key={getMediaKey(item)}
+          media={item}
+          style={media.length === 1 ? styles.wide : styles.square}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.image,
+    backgroundColor: colors.divider,
+  },
+  track: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    left: spacing.sm,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  bar: { minWidth: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.primary },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  wide: { flex: 1, aspectRatio: 16 / 9 },
+  square: { flex: 1, aspectRatio: 1 },
+}));

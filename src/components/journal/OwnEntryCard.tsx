@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { OwnEntry } from '../../hooks/useOwnEntry';
+import type { Entry } from '../../services/api/generated';
+import type { Draft, EntryContent } from '../../services/sync/draft';
+import { useAppSelector } from '../../store/hooks';
+import { selectAutosave } from '../../store/journal/autosavesSlice';
+import { createStyles } from '../../theme/createStyles';
+import { formatCount } from '../../utils/formatCount';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Card, CardHeader } from '../Card';
+import { EmotionChip } from '../EmotionChip';
+import { ItemList } from '../ItemList';
+import { Pill, PillButton } from '../Pill';
+import { MediaThumbnailRow } from './MediaThumbnail';
+import { useDraftPresentation } from './useDraftPresentation';
+import { VisibilityLabel } from './VisibilityLabel';
+
+interface OwnEntryCardProps {
+  ownEntry: OwnEntry;
+  content: EntryContent;
+  title: string;
+  leading?: ReactNode;
+}
+
+/** The user's saved entry for one date, read-only, with its sync state and Edit. */
+export function OwnEntryCard({
+  ownEntry,
+  content,
+  title,
+  leading,
+}: OwnEntryCardProps): ReactElement {
+  const { date, draft, entry } = ownEntry;
+  const navigation = useNavigation();
+  const hasAutosave = useAppSelector(state => selectAutosave(state, date) !== undefined);
+  const openEditor = (): void => navigation.navigate('EntryEditor', { date });
+  const editButton = <PillButton label="Edit" icon="pencil-outline" onPress={openEditor} />;
+
+  return (
+    <Card>
+      <CardHeader
+        title={title}
+        leading={leading}
+        trailing={content.emotion && <EmotionChip emotion={content.emotion} />}
+      />
+      <ItemList items={content.items} />
+      <MediaThumbnailRow media={content.media} />
+      {hasAutosave && (
+        <Banner
+          variant="inset"
+          tone="info"
+          icon="pencil-outline"
+          message="You have unsaved changes."
+          action={{ label: 'Continue', onPress: openEditor }}
+        />
+      )}
+      {draft && <DraftFooter draft={draft}>{editButton}</DraftFooter>}
+      {!draft && entry && <EntryFooter entry={entry}>{editButton}</EntryFooter>}
+    </Card>
+  );
+}
+
+function DraftFooter({ draft, children }: { draft: Draft; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const presentation = useDraftPresentation(draft);
+  return (
+    <>
+      {presentation.action && <Banner variant="inset" {...presentation} />}
+      <View style={styles.footer}>
+        <View style={styles.details}>
+          <Pill label="Draft" icon="cloud-upload-outline" tone="warning" />
+          {presentation.action ? (
+            <VisibilityLabel audience={draft.content} />
+          ) : (
+            <AppText variant="metadata" color="textSubtle">
+              {presentation.message}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </View>
+    </>
+  );
+}
+
+function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { id: entryId, likeCount, commentCount } = entry;
+  const hasCounts = entry.visibility !== 'private' || likeCount + commentCount > 0;
+  const countProps = {
+    tone: 'neutral',
+    onPress: () => navigation.navigate('PostDetail', { entryId }),
+  } as const;
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.details}>
+        {hasCounts && (
+          <>
+            <PillButton
+              icon="heart-outline"
+              label={String(likeCount)}
+              aria-label={formatCount(likeCount, 'like')}
+              {...countProps}
+            />
+            <PillButton
+              icon="chat-outline"
+              label={String(commentCount)}
+              aria-label={formatCount(commentCount, 'comment')}
+              {...countProps}
+            />
+          </>
+        )}
+        <VisibilityLabel audience={entry} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+}));

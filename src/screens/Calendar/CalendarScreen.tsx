@@ -1,0 +1,92 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
+
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { useStreaks } from '../../hooks/useStreaks';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/useTheme';
+import type { LocalDate } from '../../utils/dates';
+import { MonthCard } from './MonthCard';
+import { SelectedDay } from './SelectedDay';
+import { StreakTiles } from './StreakTiles';
+
+/** How much of the selected day's card a tap on a day brings into view. */
+const MIN_VISIBLE_ENTRY_HEIGHT = 170;
+
+export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): ReactElement {
+  const initialDate = route.params?.date;
+  return (
+    <Screen>
+      <StackHeader
+        title="Calendar"
+        actions={
+          <IconButton
+            icon="magnify"
+            label="Search your journal"
+            onPress={() => navigation.navigate('JournalSearch')}
+          />
+        }
+      />
+      <OfflineBanner />
+      <CalendarContent key={initialDate} initialDate={initialDate} />
+    </Screen>
+  );
+}
+
+function CalendarContent({ initialDate }: { initialDate?: LocalDate }): ReactElement {
+  const today = useToday();
+  const { writtenDates, isLoaded, error, refetch, ...streaks } = useStreaks();
+  const [selectedDate, setSelectedDate] = useState(initialDate ?? today);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [entryOffset, setEntryOffset] = useState(0);
+
+  function selectDate(date: LocalDate): void {
+    setSelectedDate(date);
+    const scrollOffset = entryOffset + MIN_VISIBLE_ENTRY_HEIGHT - viewportHeight;
+    if (scrollOffset > 0) {
+      scrollViewRef.current?.scrollTo({ y: scrollOffset });
+    }
+  }
+
+  return (
+    <ScreenScrollView
+      ref={scrollViewRef}
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+    >
+      {isLoaded && (
+        <>
+          <StreakTiles streaks={streaks} />
+          <MonthCard
+            today={today}
+            writtenDates={writtenDates}
+            selectedDate={selectedDate}
+            onSelect={selectDate}
+          />
+          <View onLayout={event => setEntryOffset(event.nativeEvent.layout.y)}>
+            <SelectedDay date={selectedDate} today={today} />
+          </View>
+        </>
+      )}
+      {!isLoaded && (error ? <ErrorState error={error} onRetry={refetch} /> : <CalendarSkeleton />)}
+    </ScreenScrollView>
+  );
+}
+
+function CalendarSkeleton(): ReactElement {
+  const { radius } = useTheme();
+  return (
+    <Skeleton>
+      <SkeletonBlock height={80} borderRadius={radius.card} />
+      <SkeletonBlock height={336} borderRadius={radius.card} />
+      <SkeletonBlock height={160} borderRadius={radius.card} />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,94 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { FormScrollView } from '../../components/FormScrollView';
+import { MediaThumbnailRow } from '../../components/journal/MediaThumbnail';
+import { StackHeader } from '../../components/StackHeader';
+import { TextButton } from '../../components/TextButton';
+import type { OwnEntry } from '../../hooks/useOwnEntry';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useGetCommunityQuery, type Emotion } from '../../services/api/generated';
+import type { EntryVersion } from '../../services/sync/draft';
+import type { Audience } from '../../utils/visibility';
+import { AudienceBar } from './AudienceBar';
+import { CommunityPromptBanner, RefusalBanner } from './EditorBanners';
+import { EmotionCard } from './EmotionCard';
+import { ItemsCard } from './ItemsCard';
+import { useCommunityPostConfirmation } from './useCommunityPostConfirmation';
+import { useEditorActions } from './useEditorActions';
+import { useEntryForm } from './useEntryForm';
+
+interface EntryEditorProps {
+  title: string;
+  ownEntry: OwnEntry;
+  /** Applies to a new entry only. */
+  initialEmotion?: Emotion;
+  /** The community whose Post button opened the editor. */
+  communityId?: string;
+}
+
+function useCommunityAudience(communityId: string | undefined): Audience | undefined {
+  const { currentData } = useGetCommunityQuery(communityId ? { id: communityId } : skipToken);
+  const communityName = currentData?.name;
+  return useMemo(
+    () => (communityId ? { visibility: 'community', communityId, communityName } : undefined),
+    [communityId, communityName],
+  );
+}
+
+export function EntryEditor({
+  title,
+  ownEntry,
+  initialEmotion,
+  communityId,
+}: EntryEditorProps): ReactElement {
+  const { defaultVisibility } = useCurrentUser();
+  const communityAudience = useCommunityAudience(communityId);
+  const emptyVersion = useMemo((): EntryVersion => {
+    const audience = communityAudience ?? { visibility: defaultVisibility };
+    return { content: { items: [], emotion: initialEmotion, media: [], ...audience } };
+  }, [communityAudience, defaultVisibility, initialEmotion]);
+
+  const form = useEntryForm(ownEntry.date, ownEntry.savedVersion ?? emptyVersion);
+  const { pendingAction, handleSave, handleDelete } = useEditorActions(ownEntry, form);
+  useCommunityPostConfirmation(pendingAction ? undefined : communityAudience, form);
+  const { updateContent } = form;
+  const { content } = form.version;
+
+  return (
+    <>
+      <StackHeader
+        title={title}
+        backVariant="close"
+        actions={
+          <Button
+            label="Save"
+            size="small"
+            isPending={pendingAction === 'save'}
+            disabled={pendingAction === 'delete'}
+            onPress={handleSave}
+          />
+        }
+      />
+      <FormScrollView>
+        {ownEntry.draft && <RefusalBanner draft={ownEntry.draft} />}
+        {content.communityId !== undefined && (
+          <CommunityPromptBanner communityId={content.communityId} />
+        )}
+        <ItemsCard items={content.items} updateContent={updateContent} />
+        <EmotionCard emotion={content.emotion} updateContent={updateContent} />
+        <MediaThumbnailRow media={content.media} />
+        {ownEntry.savedVersion && pendingAction !== 'save' && (
+          <TextButton
+            label={pendingAction === 'delete' ? 'Deleting…' : 'Delete entry'}
+            color="error"
+            disabled={pendingAction === 'delete'}
+            onPress={handleDelete}
+          />
+        )}
+      </FormScrollView>
+      <AudienceBar audience={content} updateContent={updateContent} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { ItemNumber } from '../../components/ItemNumber';
+import { TextField } from '../../components/TextField';
+import { limits } from '../../services/api/limits.generated';
+
+const PLACEHOLDERS = ['A small moment', 'Someone who helped', 'What made you smile'];
+
+interface ItemFieldProps {
+  index: number;
+  text: string;
+  onChange(index: number, text: string): void;
+}
+
+export const ItemField = memo(function ItemField({
+  index,
+  text,
+  onChange,
+}: ItemFieldProps): ReactElement {
+  const isLast = index === limits.entryItems.maxItems - 1;
+  return (
+    <TextField
+      label={`Gratitude ${index + 1}`}
+      isLabelHidden
+      multiline
+      scrollEnabled={false}
+      leading={<ItemNumber number={index + 1} />}
+      placeholder={PLACEHOLDERS[index]}
+      maxLength={limits.itemText.maxLength}
+      value={text}
+      onChangeText={newText => onChange(index, newText)}
+      returnKeyType={isLast ? 'done' : 'next'}
+      submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+      onSubmitEditing={isLast ? undefined : () => KeyboardController.setFocusTo('next')}
+    />
+  );
+});

@@ -1,0 +1,33 @@
+import { useCallback, type ReactElement } from 'react';
+
+import { Card, CardHeader } from '../../components/Card';
+import { LogoMark } from '../../components/LogoMark';
+import { listWrittenItems } from '../../services/sync/draft';
+import { ItemField } from './ItemField';
+import type { EntryForm } from './useEntryForm';
+
+interface ItemsCardProps extends Pick<EntryForm, 'updateContent'> {
+  items: string[];
+}
+
+export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElement {
+  const setItem = useCallback(
+    (itemIndex: number, text: string) =>
+      updateContent(content => ({
+        items: content.items.map((item, index) => (index === itemIndex ? text : item)),
+      })),
+    [updateContent],
+  );
+
+  return (
+    <Card>
+      <CardHeader
+        title="I'm grateful for…"
+        leading={<LogoMark size={36} filledCount={listWrittenItems(items).length} />}
+      />
+      {items.map((item, index) => (
+        <ItemField key={index} index={index} text={item} onChange={setItem} />
+      ))}
+    </Card>
+  );
+}

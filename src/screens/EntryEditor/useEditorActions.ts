@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { OwnEntry } from '../../hooks/useOwnEntry';
+import { useToast } from '../../hooks/useToast';
+import { useServices } from '../../platform/ServicesProvider';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { useAppDispatch } from '../../store/hooks';
+import { autosaveDiscarded } from '../../store/journal/autosavesSlice';
+import { deleteEntry, saveDraft } from '../../store/journal/entryThunks';
+import { promptForRating } from '../../store/journal/promptForRating';
+import { getContentError } from './getContentError';
+import type { EntryForm } from './useEntryForm';
+
+type ActionName = 'save' | 'delete';
+
+interface EditorActions {
+  /** Stays set after success, while the editor closes. */
+  pendingAction?: ActionName;
+  handleSave(): Promise<void>;
+  handleDelete(): Promise<void>;
+}
+
+/** The three ways to leave the editor: save, delete and discard. */
+export function useEditorActions(
+  { date, entry, draft, savedVersion }: OwnEntry,
+  form: EntryForm,
+): EditorActions {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { haptics } = useServices();
+  const { allowLeaving } = useDiscardGuard(form.hasChanges, () =>
+    dispatch(autosaveDiscarded(date)),
+  );
+  const [pendingAction, setPendingAction] = useState<ActionName>();
+
+  function closeEditor(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function showFailure(message: string): void {
+    setPendingAction(undefined);
+    haptics.trigger('error');
+    showToast(message, 'error');
+  }
+
+  async function handleSave(): Promise<void> {
+    const contentError = getContentError(form.version.content);
+    if (contentError !== undefined) {
+      return showFailure(contentError);
+    }
+    // A new revision with the same content could only cause a conflict on another device.
+    if (entry && !draft && !form.hasChanges) {
+      return closeEditor();
+    }
+
+    setPendingAction('save');
+    const error = await dispatch(saveDraft(date, form.version));
+    if (error) {
+      return showFailure(getErrorMessage(error));
+    }
+    haptics.trigger('success');
+    closeEditor();
+    await dispatch(promptForRating(new Date()));
+  }
+
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete this entry?',
+      message: "Its photos, videos, likes and comments go with it. This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+
+    setPendingAction('delete');
+    const error = await dispatch(deleteEntry(date, savedVersion?.baseRevision));
+    if (error) {
+      return showFailure(getErrorMessage(error));
+    }
+    showToast('Entry deleted');
+    closeEditor();
+  }
+
+  return { pendingAction, handleSave, handleDelete };
+}

@@ -1,0 +1,82 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { OwnEntryCard } from '../../components/journal/OwnEntryCard';
+import { LogoMark } from '../../components/LogoMark';
+import { NotificationsButton } from '../../components/NotificationsButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { CardsSkeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { useOwnEntry, type OwnEntry } from '../../hooks/useOwnEntry';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useCurrentHour, useToday } from '../../hooks/useToday';
+import { formatDayTitle } from '../../utils/dates';
+import { formatGreeting } from './formatGreeting';
+import { StreakCard } from './StreakCard';
+import { UnfinishedEntriesCard } from './UnfinishedEntriesCard';
+import { useCelebratedValue } from './useCelebratedValue';
+import { WritingPanel } from './WritingPanel';
+
+export function TodayScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { displayName } = useCurrentUser();
+  const today = useToday();
+  const hour = useCurrentHour();
+  const query = useOwnEntry(today);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  return (
+    <Screen>
+      <TabHeader
+        overline={formatDayTitle(today, today)}
+        title={formatGreeting(hour, displayName)}
+        actions={
+          <>
+            <IconButton
+              icon="chart-bar"
+              label="Stats"
+              onPress={() => navigation.navigate('Stats')}
+            />
+            <NotificationsButton />
+          </>
+        }
+      />
+      <OfflineBanner
+        message={
+          query.currentData?.draft
+            ? 'Offline. Your entry is safe on this phone.'
+            : 'Offline. You can still write.'
+        }
+      />
+      <ScreenScrollView ref={scrollViewRef} onRefresh={query.refetch}>
+        <QueryView query={query} skeleton={<CardsSkeleton count={1} />} isInline>
+          {ownEntry => <TodayEntry ownEntry={ownEntry} />}
+        </QueryView>
+        <UnfinishedEntriesCard today={today} />
+        <StreakCard today={today} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function TodayEntry({ ownEntry }: { ownEntry: OwnEntry }): ReactElement {
+  const content = ownEntry.savedVersion?.content;
+  const filledCount = useCelebratedValue(content?.items.length ?? 0);
+  if (content === undefined) {
+    return <WritingPanel date={ownEntry.date} />;
+  }
+  return (
+    <OwnEntryCard
+      ownEntry={ownEntry}
+      content={content}
+      title="Today's gratitudes"
+      leading={<LogoMark size={36} filledCount={filledCount} />}
+    />
+  );
+}

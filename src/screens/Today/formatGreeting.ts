@@ -1,0 +1,11 @@
+function getDayPeriod(hour: number): string {
+  if (hour >= 4 && hour < 12) {
+    return 'morning';
+  }
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
+}
+
+export function formatGreeting(hour: number, displayName: string): string {
+  const [firstName] = displayName.split(/\s/);
+  return `Good ${getDayPeriod(hour)}, ${firstName}`;
+}
