@@ -5,6 +5,7 @@ import { CommunitiesScreen } from '../screens/Communities/CommunitiesScreen';
 import { FeedScreen } from '../screens/Feed/FeedScreen';
 import { MessagesScreen } from '../screens/Messages/MessagesScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
 import type { RouteName, TabParamList } from './routes';
 import { sharedScreens } from './sharedScreens';
 import { NO_HEADER, Stack } from './Stack';
@@ -28,6 +29,7 @@ function renderStack(rootName: RouteName, RootScreen: ComponentType): ReactEleme
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      <Tab.Screen name="TodayTab">{() => renderStack('Today', TodayScreen)}</Tab.Screen>
       <Tab.Screen name="FeedTab">{() => renderStack('Feed', FeedScreen)}</Tab.Screen>
       <Tab.Screen name="CommunitiesTab">
         {() => renderStack('Communities', CommunitiesScreen)}
