@@ -1,4 +1,6 @@
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+import { EntryConflictScreen } from '../screens/EntryConflict/EntryConflictScreen';
+import { EntryEditorScreen } from '../screens/EntryEditor/EntryEditorScreen';
 import { Stack } from './Stack';
 
 // Not `presentation: 'modal'`: on iOS a native modal covers the sheet, dialog and toast.
@@ -8,5 +10,7 @@ const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 export const fullScreens = (
   <>
     <Stack.Screen name="EditProfile" component={EditProfileScreen} options={SLIDE_UP} />
+    <Stack.Screen name="EntryConflict" component={EntryConflictScreen} />
+    <Stack.Screen name="EntryEditor" component={EntryEditorScreen} options={SLIDE_UP} />
   </>
 );

@@ -1,3 +1,4 @@
+import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { Stack } from './Stack';
 
@@ -7,6 +8,7 @@ import { Stack } from './Stack';
  */
 export const sharedScreens = (
   <>
+    <Stack.Screen name="Calendar" component={CalendarScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
   </>
 );
