@@ -65,7 +65,7 @@ type Runner struct {
 // Start runs jobs until Stop. It succeeds while Redis is down, and catches up when Redis returns.
 func Start(options Options) (*Runner, error) {
 	ctx, cancel := context.WithCancel(context.Background())
-	queueName := options.RedisPrefix + "jobs"
+	queueName := options.RedisPrefix + ":jobs"
 	runner := &Runner{
 		queue:       options.Queue,
 		logger:      options.Logger,
