@@ -18,6 +18,11 @@ import (
 type controlServer struct {
 	address string
 	mailer  *standin.FakeMailer
+	model   standin.FakeModel
+}
+
+type modelSettings struct {
+	IsFailing bool `json:"isFailing"`
 }
 
 func (s *controlServer) serve(ctx context.Context, application *app.App) error {
@@ -33,6 +38,15 @@ func (s *controlServer) serve(ctx context.Context, application *app.App) error {
 	server := fiber.New(fiber.Config{DisableStartupMessage: true})
 	server.Get("/dev/logins", func(c *fiber.Ctx) error { return c.JSON(demo.ListLogins()) })
 	server.Get("/dev/codes", func(c *fiber.Ctx) error { return c.JSON(s.mailer.ListCodes()) })
+	server.Get("/dev/model", func(c *fiber.Ctx) error { return c.JSON(modelSettings{IsFailing: s.model.IsFailing.Load()}) })
+	server.Put("/dev/model", func(c *fiber.Ctx) error {
+		var settings modelSettings
+		if err := c.BodyParser(&settings); err != nil {
+			return err
+		}
+		s.model.IsFailing.Store(settings.IsFailing)
+		return c.JSON(settings)
+	})
 	server.Post("/dev/tokens", func(c *fiber.Ctx) error {
 		var request api.CodeRequest
 		if err := c.BodyParser(&request); err != nil {

@@ -21,6 +21,7 @@ import (
 	"threefold/server/internal/app"
 	"threefold/server/internal/config"
 	"threefold/server/internal/database"
+	"threefold/server/internal/storage"
 )
 
 var (
@@ -56,9 +57,15 @@ func runServer(ctx context.Context) (err error) {
 		return err
 	}
 
+	store, err := storage.NewDisk(settings.MediaDirectory)
+	if err != nil {
+		return err
+	}
 	control := &controlServer{address: variables["CONTROL_ADDRESS"], mailer: &standin.FakeMailer{Output: os.Stdout}}
 	application, err := app.New(settings, app.Dependencies{
 		Mailer: control.mailer,
+		Store:  store,
+		Model:  &control.model,
 		Now:    time.Now,
 		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})

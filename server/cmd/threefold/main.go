@@ -4,18 +4,15 @@ package main
 import (
 	"context"
 	"errors"
-	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
-	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
 
 	"threefold/server/internal/app"
 	"threefold/server/internal/config"
-	"threefold/server/internal/mail"
 )
 
 func main() {
@@ -44,15 +41,11 @@ func runWithApp(run func(command *cobra.Command, args []string, application *app
 		if err != nil {
 			return err
 		}
-		mailer, err := mail.NewSMTPMailer(settings.SMTPURL, settings.MailFrom)
+		dependencies, err := buildDependencies(settings, command.ErrOrStderr())
 		if err != nil {
 			return err
 		}
-		application, err := app.New(settings, app.Dependencies{
-			Mailer: mailer,
-			Now:    time.Now,
-			Logger: slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil)),
-		})
+		application, err := app.New(settings, dependencies)
 		if err != nil {
 			return err
 		}

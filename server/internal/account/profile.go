@@ -12,6 +12,7 @@ import (
 
 	"threefold/server/api"
 	"threefold/server/internal/database"
+	"threefold/server/internal/media"
 	"threefold/server/internal/model"
 	"threefold/server/internal/problem"
 	"threefold/server/internal/usertext"
@@ -68,9 +69,23 @@ func (s *Service) applyChanges(tx *gorm.DB, user *model.User, changes api.Update
 	if err := applyNameChanges(user, changes); err != nil {
 		return err
 	}
+	if err := applyAvatarChange(tx, user, changes.AvatarMediaID); err != nil {
+		return err
+	}
 	user.Bio = usertext.Trim(lo.FromPtrOr(changes.Bio, user.Bio))
 	user.DefaultVisibility = lo.FromPtrOr(changes.DefaultVisibility, user.DefaultVisibility)
 	user.IsPrivate = lo.FromPtrOr(changes.IsPrivate, user.IsPrivate)
+	return nil
+}
+
+func applyAvatarChange(tx *gorm.DB, user *model.User, mediaID nullable.Nullable[uuid.UUID]) error {
+	switch {
+	case mediaID.IsNull():
+		user.AvatarMediaID = nil
+	case mediaID.IsSpecified():
+		user.AvatarMediaID = new(mediaID.MustGet())
+		return media.RequirePhoto(tx, user.ID, "avatarMediaId", *user.AvatarMediaID)
+	}
 	return nil
 }
 

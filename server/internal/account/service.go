@@ -13,6 +13,7 @@ import (
 
 	"threefold/server/api"
 	"threefold/server/internal/encryption"
+	"threefold/server/internal/media"
 	"threefold/server/internal/model"
 	"threefold/server/internal/problem"
 )
@@ -39,6 +40,7 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, erro
 		Email:             string(email),
 		Handle:            lo.FromPtr(user.Handle),
 		DisplayName:       user.DisplayName,
+		AvatarURL:         media.FormatOptionalURL(user.AvatarMediaID),
 		Bio:               user.Bio,
 		IsPrivate:         user.IsPrivate,
 		DefaultVisibility: user.DefaultVisibility,

@@ -19,6 +19,7 @@ import (
 	"threefold/server/dev/standin"
 	"threefold/server/internal/app"
 	"threefold/server/internal/config"
+	"threefold/server/internal/storage"
 )
 
 // Server is one running server process. The embedded App gives its DB, Redis and Services.
@@ -29,6 +30,7 @@ type Server struct {
 	HTTPClient    *http.Client
 	Clock         *Clock
 	Mailer        *standin.FakeMailer
+	Store         storage.Store
 	Log           *LogBuffer
 	// Stop shuts the process down. It runs by itself when the test ends.
 	Stop func()
@@ -55,6 +57,8 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	})
 
 	server := &Server{t: t, Clock: newClock(), Mailer: &standin.FakeMailer{Output: io.Discard}, Log: &LogBuffer{}}
+	server.Store, err = storage.NewDisk(settings.MediaDirectory)
+	require.NoError(t, err)
 	t.Cleanup(server.printErrorsIfFailed)
 	server.start(settings, options)
 	return server
@@ -68,7 +72,13 @@ func (s *Server) StartPeer(options ...Option) *Server {
 }
 
 func (s *Server) start(settings config.Config, options []Option) {
-	dependencies := app.Dependencies{Mailer: s.Mailer, Now: s.Clock.Now, Logger: slog.New(slog.NewTextHandler(s.Log, nil))}
+	dependencies := app.Dependencies{
+		Mailer: s.Mailer,
+		Store:  s.Store,
+		Model:  &standin.FakeModel{},
+		Now:    s.Clock.Now,
+		Logger: slog.New(slog.NewTextHandler(s.Log, nil)),
+	}
 	for _, option := range options {
 		option(&settings, &dependencies)
 	}

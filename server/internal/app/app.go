@@ -16,12 +16,18 @@ import (
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/httpapi"
 	"threefold/server/internal/mail"
+	"threefold/server/internal/outbox"
 	"threefold/server/internal/ratelimit"
+	"threefold/server/internal/storage"
+	"threefold/server/internal/suggestion"
 )
 
 // Dependencies holds what differs between release, development and tests.
 type Dependencies struct {
 	Mailer mail.Mailer
+	Store  storage.Store
+	// Model is nil when suggestions are turned off.
+	Model  suggestion.Model
 	Now    func() time.Time
 	Logger *slog.Logger
 }
@@ -34,6 +40,7 @@ type App struct {
 	Redis   *redis.Client
 	Keyring *encryption.Keyring
 	Limiter *ratelimit.Limiter
+	Queue   *outbox.Queue
 	// Services gives operator commands, demo data and tests the services behind the handlers.
 	Services *httpapi.Handlers
 }
@@ -58,6 +65,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 
 	a := &App{Config: settings, Logger: dependencies.Logger, DB: db, Redis: redis.NewClient(redisOptions), Keyring: keyring}
 	a.Limiter = &ratelimit.Limiter{Redis: a.Redis, KeyPrefix: settings.RedisPrefix, Logger: a.Logger}
+	a.Queue = outbox.NewQueue(db)
 	a.Services = a.buildServices(dependencies)
 	return a, nil
 }

@@ -7,6 +7,8 @@ import (
 	"threefold/server/internal/auth"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/httpapi"
+	"threefold/server/internal/media"
+	"threefold/server/internal/suggestion"
 )
 
 func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
@@ -23,5 +25,7 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		Now:       now,
 	}
 	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
+	services.Media = &media.Service{DB: a.DB, Keyring: a.Keyring, Store: dependencies.Store, Queue: a.Queue, Now: now}
+	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}
 	return services
 }

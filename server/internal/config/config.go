@@ -33,7 +33,16 @@ type Config struct {
 	SMTPURL  string `env:"SMTP_URL"`
 	MailFrom string `env:"MAIL_FROM,notEmpty"`
 
-	MediaDirectory string `env:"MEDIA_DIRECTORY"`
+	MediaDirectory    string `env:"MEDIA_DIRECTORY"`
+	S3Endpoint        string `env:"S3_ENDPOINT"`
+	S3Region          string `env:"S3_REGION" envDefault:"us-east-1"`
+	S3Bucket          string `env:"S3_BUCKET"`
+	S3AccessKeyID     string `env:"S3_ACCESS_KEY_ID"`
+	S3SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
+
+	AIBaseURL string `env:"AI_BASE_URL"`
+	AIModel   string `env:"AI_MODEL"`
+	AIAPIKey  string `env:"AI_API_KEY"`
 }
 
 // Parse reads and validates the settings in variables.

@@ -5,13 +5,17 @@ import (
 
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
+	"threefold/server/internal/media"
+	"threefold/server/internal/suggestion"
 )
 
 // Handlers implements ServerInterface, in one file per resource.
 type Handlers struct {
 	ServerInterface
 
-	DB       *gorm.DB
-	Auth     *auth.Service
-	Accounts *account.Service
+	DB          *gorm.DB
+	Auth        *auth.Service
+	Accounts    *account.Service
+	Media       *media.Service
+	Suggestions *suggestion.Service
 }
