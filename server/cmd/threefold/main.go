@@ -31,6 +31,9 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage: true,
 	}
 	root.AddCommand(newServeCommand(), newMigrateCommand())
+	root.AddCommand(newOperatorCommands()...)
+	// cobra's Print methods default to standard error.
+	root.SetOut(os.Stdout)
 	return root
 }
 

@@ -18,8 +18,12 @@ import (
 	"threefold/server/internal/mail"
 	"threefold/server/internal/outbox"
 	"threefold/server/internal/ratelimit"
+<<<<<<< Updated upstream
 	"threefold/server/internal/storage"
 	"threefold/server/internal/suggestion"
+=======
+	"threefold/server/internal/rotation"
+>>>>>>> Stashed changes
 )
 
 // Dependencies holds what differs between release, development and tests.
@@ -58,7 +62,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	}
 	// go-redis ignores context deadlines by default.
 	redisOptions.ContextTimeoutEnabled = true
-	db, err := database.Open(settings.DatabaseURL, settings.DatabasePoolSize)
+	db, err := database.OpenAs(rotation.FormatApplicationName(keyring), settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return nil, err
 	}

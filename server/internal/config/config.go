@@ -24,7 +24,6 @@ type Config struct {
 	TLSCertFile    string   `env:"TLS_CERT_FILE"`
 	TLSKeyFile     string   `env:"TLS_KEY_FILE"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	PublicURL      string   `env:"PUBLIC_URL"`
 
 	JWTSecret      string `env:"JWT_SECRET,notEmpty"`
 	EncryptionKeys string `env:"ENCRYPTION_KEYS,notEmpty"`
@@ -32,6 +31,8 @@ type Config struct {
 
 	SMTPURL  string `env:"SMTP_URL"`
 	MailFrom string `env:"MAIL_FROM,notEmpty"`
+	// ContactEmail is where users reach the operator.
+	ContactEmail string `env:"CONTACT_EMAIL,notEmpty"`
 
 	MediaDirectory    string `env:"MEDIA_DIRECTORY"`
 	S3Endpoint        string `env:"S3_ENDPOINT"`

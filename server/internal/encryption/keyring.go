@@ -6,6 +6,7 @@ import (
 	"crypto/aes"
 	"crypto/cipher"
 	"crypto/rand"
+	"crypto/sha256"
 	"encoding/base64"
 	"fmt"
 	"regexp"
@@ -28,8 +29,9 @@ type Column string
 // Keyring encrypts with its first key and decrypts with any. A ciphertext is the key id, a colon,
 // and the AES-256-GCM nonce, data and tag.
 type Keyring struct {
-	currentKeyID string
-	ciphers      map[string]cipher.AEAD
+	currentKeyID   string
+	currentKeyHash [sha256.Size]byte
+	ciphers        map[string]cipher.AEAD
 }
 
 // GenerateKey returns 32 random bytes in base64.
@@ -57,6 +59,7 @@ func ParseKeyring(encodedKeys string) (*Keyring, error) {
 		keyring.ciphers[keyID] = aead
 		if index == 0 {
 			keyring.currentKeyID = keyID
+			keyring.currentKeyHash = sha256.Sum256([]byte(encodedKey))
 		}
 	}
 	return keyring, nil
@@ -77,6 +80,11 @@ func newCipher(encodedKey string) (cipher.AEAD, error) {
 // CurrentPrefix returns the bytes that start every ciphertext under the first key.
 func (k *Keyring) CurrentPrefix() []byte {
 	return []byte(k.currentKeyID + keyIDSeparator)
+}
+
+// CurrentFingerprint identifies the first key without revealing it.
+func (k *Keyring) CurrentFingerprint() string {
+	return fmt.Sprintf("%s/%x", k.currentKeyID, k.currentKeyHash[:4])
 }
 
 // Encrypt returns a ciphertext that decrypts only for the same column and row.

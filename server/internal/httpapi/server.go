@@ -57,5 +57,6 @@ func NewServer(handlers *Handlers, options Options) *fiber.App {
 	RegisterHandlersWithOptions(server, handlers, FiberServerOptions{
 		HandlerMiddlewares: []HandlerMiddlewareFunc{guard.checkRequest},
 	})
+	handlers.registerPages(server)
 	return server
 }
