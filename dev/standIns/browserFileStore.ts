@@ -25,6 +25,8 @@ export async function storeFile(blob: Blob, extension: string): Promise<StoredFi
   return { fileName, byteCount: blob.size };
 }
 
+let downloadUrl = '';
+
 export const browserFileStore: FileStore = {
   getUri: fileName => URI_PREFIX + fileName,
 
@@ -65,7 +67,10 @@ export const browserFileStore: FileStore = {
       },
     });
     const blob = await new Response(response.body?.pipeThrough(byteCounter)).blob();
+    downloadUrl = URL.createObjectURL(blob);
     // The fragment carries the name to the share sheet's stand-in.
-    return { status: response.status, uri: `${URL.createObjectURL(blob)}#${fileName}` };
+    return { status: response.status, uri: `${downloadUrl}#${fileName}` };
   },
+
+  deleteDownload: async () => URL.revokeObjectURL(downloadUrl),
 };

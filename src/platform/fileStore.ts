@@ -44,4 +44,6 @@ export interface FileStore {
   uploadChunk(request: ChunkUploadRequest): Promise<ChunkUploadResponse>;
   /** Replaces the previous download. Resolves for every HTTP status; rejects if aborted or cut. */
   download(request: DownloadRequest): Promise<DownloadResponse>;
+  /** Deletes the last download, complete or partial. Starting the app does the same. */
+  deleteDownload(): Promise<void>;
 }

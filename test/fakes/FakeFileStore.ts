@@ -17,6 +17,8 @@ export class FakeFileStore implements FileStore {
     uri: `file:///downloads/${fileName}`,
   }));
 
+  readonly deleteDownload = createMock<FileStore['deleteDownload']>(async () => {});
+
   /** Stores a photo as the picker does. */
   addPhoto(overrides: Partial<LocalPhoto> = {}): LocalPhoto {
     const fileName = overrides.fileName ?? `${randomUUID()}.jpg`;

@@ -12,7 +12,7 @@ import { appSwitcher } from './appSwitcher';
 import { createBackgroundFetch } from './backgroundFetch';
 import { CachedImage, imageCache } from './CachedImage';
 import { deviceAuthentication } from './deviceAuthentication';
-import { fileStore } from './fileStore';
+import { deleteTransferFiles, fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { keystore } from './keystore';
 import { createLocalNotifications } from './localNotifications';
@@ -27,6 +27,7 @@ import { VideoPlayer } from './VideoPlayer';
 type BuildServices = Pick<Services, 'config' | 'crashReporter' | 'createPushGateway'>;
 
 export function createNativeServices(buildServices: BuildServices): Services {
+  deleteTransferFiles().catch(buildServices.crashReporter.reportError);
   return {
     ...buildServices,
     appReview,

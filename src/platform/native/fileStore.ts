@@ -42,10 +42,17 @@ export async function moveIntoStore(path: string, extension: string): Promise<st
   return fileName;
 }
 
+/** Deletes the chunk or download that an app killed during a transfer leaves behind. */
+export async function deleteTransferFiles(): Promise<void> {
+  await Promise.all([deletePath(CHUNK_DIRECTORY), deletePath(DOWNLOAD_DIRECTORY)]);
+}
+
 export const fileStore: FileStore = {
   getUri: fileName => `file://${MEDIA_DIRECTORY}/${fileName}`,
 
   deleteFile: fileName => deletePath(`${MEDIA_DIRECTORY}/${fileName}`),
+
+  deleteDownload: () => deletePath(DOWNLOAD_DIRECTORY),
 
   async listFileNames() {
     await ensureDirectory(MEDIA_DIRECTORY);
@@ -53,7 +60,7 @@ export const fileStore: FileStore = {
   },
 
   async clear() {
-    await Promise.all([MEDIA_DIRECTORY, CHUNK_DIRECTORY, DOWNLOAD_DIRECTORY].map(deletePath));
+    await Promise.all([deletePath(MEDIA_DIRECTORY), deleteTransferFiles()]);
   },
 
   async uploadChunk({ url, headers, fields, fileName, byteOffset, byteCount, onProgress }) {

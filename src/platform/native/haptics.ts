@@ -1,12 +1,12 @@
-import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import { trigger, type HapticFeedbackTypes } from 'react-native-haptic-feedback';
 
 import type { HapticEffect, Haptics } from '../haptics';
 
-const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
-  selection: HapticFeedbackTypes.selection,
-  impact: HapticFeedbackTypes.impactLight,
-  success: HapticFeedbackTypes.notificationSuccess,
-  error: HapticFeedbackTypes.notificationError,
+const FEEDBACK_TYPES: Record<HapticEffect, keyof typeof HapticFeedbackTypes> = {
+  selection: 'selection',
+  impact: 'impactLight',
+  success: 'notificationSuccess',
+  error: 'notificationError',
 };
 
 export const haptics: Haptics = {
