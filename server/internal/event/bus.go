@@ -24,17 +24,6 @@ const (
 	envelopeLabel = "events"
 )
 
-// envelope is one Pub/Sub message. With only ProcessID set it is a heartbeat.
-type envelope struct {
-	ProcessID        uuid.UUID   `json:"processId"`
-	Event            *Encoded    `json:"event,omitempty"`
-	RevokedSignInIDs []uuid.UUID `json:"revokedSignInIds,omitempty"`
-	// FollowsLoss reports that an earlier envelope of this process did not reach Redis.
-	FollowsLoss bool `json:"followsLoss,omitempty"`
-	// IsLast reports a clean shutdown, so that the silence after it is not taken for a crash.
-	IsLast bool `json:"isLast,omitempty"`
-}
-
 // Bus delivers events to this process's sockets directly and to other processes through Redis
 // Pub/Sub. Pub/Sub stores nothing, so whenever a process may have missed an event it closes its
 // sockets, and their clients fetch the current state from PostgreSQL.
@@ -46,7 +35,7 @@ type Bus struct {
 	processID uuid.UUID
 
 	// sockets is nil in a process that only publishes, such as an operator command.
-	sockets          Sockets
+	sockets          atomic.Pointer[Sockets]
 	queue            chan envelope
 	hasLostEnvelopes atomic.Bool
 	closed           chan struct{}
@@ -92,22 +81,13 @@ func (b *Bus) Close() {
 }
 
 func (b *Bus) broadcast(message envelope) {
-	if b.sockets != nil {
-		b.applyToSockets(message)
+	if sockets := b.sockets.Load(); sockets != nil {
+		message.applyTo(*sockets)
 	}
 	select {
 	case b.queue <- message:
 	default:
 		b.hasLostEnvelopes.Store(true)
-	}
-}
-
-func (b *Bus) applyToSockets(message envelope) {
-	if message.Event != nil {
-		b.sockets.Emit(*message.Event)
-	}
-	if len(message.RevokedSignInIDs) > 0 {
-		b.sockets.CloseSignIns(message.RevokedSignInIDs)
 	}
 }
 
@@ -147,8 +127,4 @@ func (b *Bus) sendBatch(batch []envelope) {
 			b.logger.Warn("events do not reach other processes", "error", err)
 		}
 	}
-}
-
-func (e envelope) affectsSockets() bool {
-	return e.Event != nil || len(e.RevokedSignInIDs) > 0 || e.FollowsLoss
 }

@@ -9,10 +9,10 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-// Subscribe delivers every process's events to sockets until Close. Call it once, before the first
-// Publish. If Redis is unreachable it keeps trying in the background.
+// Subscribe delivers every process's events to sockets until Close. If Redis is unreachable it
+// keeps trying in the background.
 func (b *Bus) Subscribe(ctx context.Context, sockets Sockets) {
-	b.sockets = sockets
+	b.sockets.Store(&sockets)
 
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
@@ -21,10 +21,10 @@ func (b *Bus) Subscribe(ctx context.Context, sockets Sockets) {
 	if _, err := subscription.Receive(ctx); err != nil {
 		b.logger.Warn("not subscribed to events of other processes", "error", err)
 	}
-	b.workers.Go(func() { b.runSubscriber(subscription) })
+	b.workers.Go(func() { b.runSubscriber(subscription, sockets) })
 }
 
-func (b *Bus) runSubscriber(subscription *redis.PubSub) {
+func (b *Bus) runSubscriber(subscription *redis.PubSub, sockets Sockets) {
 	replies := subscription.ChannelWithSubscriptions()
 	processes := newProcessMonitor(b.processID, time.Now())
 	checks := time.Tick(heartbeatInterval)
@@ -32,13 +32,15 @@ func (b *Bus) runSubscriber(subscription *redis.PubSub) {
 		select {
 		case reply := <-replies:
 			if message, ok := reply.(*redis.Message); ok {
-				b.receiveEnvelope([]byte(message.Payload), processes)
+				b.receiveEnvelope([]byte(message.Payload), processes, sockets)
 			} else {
-				b.resynchronizeClients("the subscription was interrupted")
+				b.logger.Warn("closing sockets: the event subscription was interrupted")
+				sockets.CloseAll()
 			}
 		case now := <-checks:
 			if processes.detectTimeout(now) {
-				b.resynchronizeClients("a process's heartbeats stopped")
+				b.logger.Warn("closing sockets: a process has stopped sending heartbeats")
+				sockets.CloseAll()
 			}
 		case <-b.closed:
 			_ = subscription.Close()
@@ -47,20 +49,16 @@ func (b *Bus) runSubscriber(subscription *redis.PubSub) {
 	}
 }
 
-func (b *Bus) receiveEnvelope(ciphertext []byte, processes *processMonitor) {
+func (b *Bus) receiveEnvelope(ciphertext []byte, processes *processMonitor, sockets Sockets) {
 	message, err := b.decodeEnvelope(ciphertext)
 	if err != nil {
 		b.logger.Error("event not decoded", "error", err)
 		return
 	}
 	processes.recordEnvelope(message, time.Now())
-	if message.ProcessID == b.processID {
-		return
+	if message.ProcessID != b.processID {
+		message.applyTo(sockets)
 	}
-	if message.FollowsLoss {
-		b.resynchronizeClients("another process could not publish")
-	}
-	b.applyToSockets(message)
 }
 
 func (b *Bus) decodeEnvelope(ciphertext []byte) (envelope, error) {
@@ -71,9 +69,4 @@ func (b *Bus) decodeEnvelope(ciphertext []byte) (envelope, error) {
 	var message envelope
 	err = json.Unmarshal(plaintext, &message)
 	return message, err
-}
-
-func (b *Bus) resynchronizeClients(reason string) {
-	b.logger.Warn("closing sockets that may have missed events", "reason", reason)
-	b.sockets.CloseAll()
 }
