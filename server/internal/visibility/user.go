@@ -26,28 +26,31 @@ func CanSeeUser(viewerID, user string) string {
 	return fmt.Sprintf("(%s AND %s)", IsActive(user), HasNoBlock(viewerID, user+".id"))
 }
 
+// CanSeeUserID is CanSeeUser for a statement that does not join the user's row.
+func CanSeeUserID(viewerID, userID string) string {
+	// A scalar subquery, unlike EXISTS, cannot become a join that reads every user.
+	return fmt.Sprintf("(SELECT %s FROM users seen_user WHERE seen_user.id = %s)", CanSeeUser(viewerID, "seen_user"), userID)
+}
+
+// CanSeeProfileLists holds when the viewer may list the user's entries, followers and followees.
+// A private account's lists are for its followers.
+func CanSeeProfileLists(viewerID, user string) string {
+	return fmt.Sprintf("(%[1]s AND (NOT %[2]s.is_private OR %[2]s.id = %[3]s OR %[4]s))",
+		CanSeeUser(viewerID, user), user, viewerID, IsFollower(viewerID, user+".id"))
+}
+
 // IsFollower holds for an accepted follow.
 func IsFollower(followerID, followeeID string) string {
 	return hasFollow(followerID, followeeID, "accepted")
+}
+
+// HasFollowRequest holds for a follow that waits for approval.
+func HasFollowRequest(followerID, followeeID string) string {
+	return hasFollow(followerID, followeeID, "pending")
 }
 
 func hasFollow(followerID, followeeID, status string) string {
 	return fmt.Sprintf(`EXISTS (SELECT FROM follows follow
 		WHERE follow.follower_id = %s AND follow.followee_id = %s AND follow.status = '%s')`,
 		followerID, followeeID, status)
-}
-
-// IsActiveMember holds for an active member of the community.
-func IsActiveMember(userID, communityID string) string {
-	return hasMembership(userID, communityID, "membership.status = 'active'")
-}
-
-// CanModerate holds for the community's leader and coleaders.
-func CanModerate(userID, communityID string) string {
-	return hasMembership(userID, communityID, "membership.role IN ('leader', 'coleader')")
-}
-
-func hasMembership(userID, communityID, condition string) string {
-	return fmt.Sprintf(`EXISTS (SELECT FROM memberships membership
-		WHERE membership.user_id = %s AND membership.community_id = %s AND %s)`, userID, communityID, condition)
 }
