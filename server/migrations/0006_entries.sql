@@ -1,20 +1,23 @@
 CREATE SEQUENCE entry_revisions;
 
 CREATE TABLE entries (
-    id                 uuid PRIMARY KEY,
-    author_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    date               date NOT NULL,
+    id                    uuid PRIMARY KEY,
+    author_id             uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    date                  date NOT NULL,
     -- The items and the emotion.
-    content_ciphertext bytea NOT NULL,
-    visibility         text NOT NULL
+    content_ciphertext    bytea NOT NULL,
+    visibility            text NOT NULL
         CHECK (visibility IN ('public', 'followers', 'private', 'community')),
-    community_id       uuid REFERENCES communities,
-    revision           bigint NOT NULL DEFAULT nextval('entry_revisions'),
-    idempotency_key    uuid NOT NULL,
+    community_id          uuid REFERENCES communities,
+    revision              bigint NOT NULL DEFAULT nextval('entry_revisions'),
+    -- The key of the save that wrote this revision. NULL if the server wrote it.
+    idempotency_key       uuid,
+    -- The key of the save that created the entry.
+    first_idempotency_key uuid NOT NULL,
     -- When the entry was first shared. Editing does not change it.
-    shared_at          timestamptz,
-    created_at         timestamptz NOT NULL,
-    updated_at         timestamptz NOT NULL,
+    shared_at             timestamptz,
+    created_at            timestamptz NOT NULL,
+    updated_at            timestamptz NOT NULL,
     UNIQUE (author_id, date),
     CHECK ((visibility = 'community') = (community_id IS NOT NULL)),
     CHECK (visibility = 'private' OR shared_at IS NOT NULL)
@@ -31,3 +34,11 @@ CREATE TABLE entry_media (
     PRIMARY KEY (entry_id, position)
 );
 CREATE INDEX entry_media_by_media ON entry_media (media_id);
+
+-- A first save has no base revision, so only its key tells a late replay from a new entry.
+CREATE TABLE deleted_entries (
+    author_id             uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    date                  date NOT NULL,
+    first_idempotency_key uuid NOT NULL,
+    PRIMARY KEY (author_id, date, first_idempotency_key)
+);

@@ -1,0 +1,92 @@
+package entry
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"threefold/server/api"
+	"threefold/server/internal/paging"
+	"threefold/server/internal/usertext"
+)
+
+const journalCondition = "author_id = @authorID AND date BETWEEN @from AND @to"
+
+var (
+	journalQuery      = NewQuery("SELECT * FROM entries WHERE "+journalCondition, ByDate)
+	entriesByIDsQuery = NewQuery("SELECT * FROM entries WHERE id IN @entryIDs", ByDate)
+)
+
+// contentFilter selects entries by their encrypted part.
+type contentFilter struct {
+	foldedWords []string
+	emotion     *api.Emotion
+}
+
+// matchesContent looks for substrings, since some scripts put no spaces between words.
+func (f contentFilter) matchesContent(content Content) bool {
+	if f.emotion != nil && *f.emotion != lo.FromPtr(content.Emotion) {
+		return false
+	}
+	foldedText := usertext.Fold(strings.Join(content.Items, "\n"))
+	return lo.EveryBy(f.foldedWords, func(word string) bool { return strings.Contains(foldedText, word) })
+}
+
+// ListOwnEntries lists or searches the user's journal, newest date first.
+func (s *Service) ListOwnEntries(ctx context.Context, userID uuid.UUID, params api.ListMyEntriesParams) (api.EntryPage, error) {
+	page := paging.NewRequest(params.Cursor, params.Limit)
+	journalParameters := map[string]any{
+		"authorID": userID,
+		"from":     lo.FromPtrOr(params.From, api.EntryDate{Time: paging.OldestFirst.Time}).Time,
+		"to":       lo.FromPtrOr(params.To, api.EntryDate{Time: paging.NewestFirst.Time}).Time,
+	}
+	filter := contentFilter{
+		foldedWords: strings.Fields(usertext.Fold(usertext.Trim(lo.FromPtr(params.Query)))),
+		emotion:     params.Emotion,
+	}
+	if len(filter.foldedWords) == 0 && filter.emotion == nil {
+		return s.ReadPage(ctx, userID, journalQuery, journalParameters, page)
+	}
+	entryIDs, err := s.findMatchingIDs(ctx, journalParameters, filter, page)
+	if err != nil {
+		return api.EntryPage{}, fmt.Errorf("search journal of userID=%s: %w", userID, err)
+	}
+	return s.ReadPage(ctx, userID, entriesByIDsQuery, map[string]any{"entryIDs": entryIDs}, page)
+}
+
+// findMatchingIDs decrypts entries until it has one page of matches. An index would store their words.
+func (s *Service) findMatchingIDs(
+	ctx context.Context, journalParameters map[string]any, filter contentFilter, page paging.Request,
+) ([]uuid.UUID, error) {
+	pageParameters, err := paging.BuildTimeParameters(page, paging.NewestFirst)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := s.DB.WithContext(ctx).Table("entries entry").Select("id, content_ciphertext").
+		Where(journalCondition, journalParameters).Where(ByDate.cursorCondition, pageParameters).
+		Order(ByDate.sortColumns).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+
+	var matchingIDs []uuid.UUID
+	for len(matchingIDs) < page.RowLimit() && rows.Next() {
+		var entryID uuid.UUID
+		var ciphertext []byte
+		if err := rows.Scan(&entryID, &ciphertext); err != nil {
+			return nil, err
+		}
+		content, err := DecryptContent(s.Keyring, entryID, ciphertext)
+		if err != nil {
+			return nil, err
+		}
+		if filter.matchesContent(content) {
+			matchingIDs = append(matchingIDs, entryID)
+		}
+	}
+	return matchingIDs, rows.Err()
+}
