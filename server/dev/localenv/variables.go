@@ -18,7 +18,6 @@ var defaults = map[string]string{
 	"ENCRYPTION_KEYS": "dev:ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE=",
 	"EMAIL_HASH_KEY":  "development-only-email-hash-key-0123456789",
 	"MAIL_FROM":       "Threefold <hello@example.com>",
-	"CONTACT_EMAIL":   "hello@example.com",
 	"MEDIA_DIRECTORY": ".data/media",
 }
 

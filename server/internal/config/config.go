@@ -2,9 +2,11 @@
 package config
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"net"
+	"net/mail"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -31,8 +33,8 @@ type Config struct {
 
 	SMTPURL  string `env:"SMTP_URL"`
 	MailFrom string `env:"MAIL_FROM,notEmpty"`
-	// ContactEmail is where users reach the operator.
-	ContactEmail string `env:"CONTACT_EMAIL,notEmpty"`
+	// ContactEmail is where users reach the operator. It defaults to the address in MailFrom.
+	ContactEmail string `env:"CONTACT_EMAIL"`
 
 	MediaDirectory    string `env:"MEDIA_DIRECTORY"`
 	S3Endpoint        string `env:"S3_ENDPOINT"`
@@ -52,6 +54,11 @@ func Parse(variables map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
+	sender, err := mail.ParseAddress(settings.MailFrom)
+	if err != nil {
+		return Config{}, fmt.Errorf("parse MAIL_FROM=%q: %w", settings.MailFrom, err)
+	}
+	settings.ContactEmail = cmp.Or(settings.ContactEmail, sender.Address)
 	return settings, errors.Join(
 		validateSecret("JWT_SECRET", settings.JWTSecret),
 		validateSecret("EMAIL_HASH_KEY", settings.EmailHashKey),

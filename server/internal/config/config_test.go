@@ -18,7 +18,6 @@ func parseWithOverrides(overrides map[string]string) error {
 		"ENCRYPTION_KEYS": "1:key",
 		"EMAIL_HASH_KEY":  strings.Repeat("h", 32),
 		"MAIL_FROM":       "hello@example.com",
-		"CONTACT_EMAIL":   "hello@example.com",
 		"MEDIA_DIRECTORY": "media",
 	}
 	maps.Copy(variables, overrides)

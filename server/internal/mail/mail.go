@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	netmail "net/mail"
 	"net/url"
 	"strconv"
 	"time"
@@ -38,9 +37,6 @@ type SMTPMailer struct {
 // NewSMTPMailer reads smtp://user:password@host:port, which requires STARTTLS except to loopback,
 // or smtps://, which uses implicit TLS.
 func NewSMTPMailer(smtpURL, fromAddress string) (*SMTPMailer, error) {
-	if _, err := netmail.ParseAddress(fromAddress); err != nil {
-		return nil, fmt.Errorf("parse MAIL_FROM=%q: %w", fromAddress, err)
-	}
 	// The parse errors are not wrapped, because they would print the password.
 	formatError := errors.New("SMTP_URL must be smtp://[user:password@]host:port or the same with smtps://")
 	serverURL, err := url.Parse(smtpURL)
