@@ -5,6 +5,7 @@ import (
 
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
+	"threefold/server/internal/entry"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/httpapi"
 <<<<<<< Updated upstream
@@ -35,5 +36,6 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 =======
 	services.Legal = &legal.Service{ContactEmail: a.Config.ContactEmail}
 >>>>>>> Stashed changes
+	services.Entries = &entry.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
 	return services
 }

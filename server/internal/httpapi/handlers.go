@@ -5,6 +5,7 @@ import (
 
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
+	"threefold/server/internal/entry"
 <<<<<<< Updated upstream
 	"threefold/server/internal/media"
 	"threefold/server/internal/suggestion"
@@ -29,4 +30,5 @@ type Handlers struct {
 	Accounts *account.Service
 	Legal    *legal.Service
 >>>>>>> Stashed changes
+	Entries *entry.Service
 }
