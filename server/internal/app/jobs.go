@@ -1,0 +1,33 @@
+package app
+
+import (
+	"context"
+
+	"threefold/server/internal/jobs"
+	"threefold/server/internal/media"
+	"threefold/server/internal/outbox"
+)
+
+func (a *App) runJobs(ctx context.Context) error {
+	services := a.Services
+	runner, err := jobs.Start(jobs.Options{
+		Queue:       a.Queue,
+		Redis:       a.Redis,
+		RedisPrefix: a.Config.RedisPrefix,
+		Logger:      a.Logger,
+		Handlers: map[outbox.Kind]jobs.Handler{
+			media.JobDeleteChunks:     services.Media.DeleteChunks,
+			media.JobDeleteFiles:      services.Media.DeleteFiles,
+			media.JobDeleteUnattached: services.Media.DeleteUnattached,
+		},
+		Periodic: []jobs.Periodic{
+			{Name: "media:delete-expired-uploads", Schedule: "@hourly", Run: services.Media.DeleteExpiredUploads},
+		},
+	})
+	if err != nil {
+		return err
+	}
+	<-ctx.Done()
+	runner.Stop()
+	return nil
+}
