@@ -1,3 +1,14 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const defaultConfig = getDefaultConfig(__dirname);
+
+// Other tools create and delete directories in these, which crashes Metro's file watcher.
+const unwatchedPatterns = ['.cache', 'server', 'test-results'].map(name => {
+  const escapedPath = path.join(__dirname, name).replace(/\W/g, '\\$&');
+  return new RegExp(`^${escapedPath}\\b`);
+});
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: { blockList: unwatchedPatterns.concat(defaultConfig.resolver.blockList) },
+});
