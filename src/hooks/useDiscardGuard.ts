@@ -7,24 +7,29 @@ import { useConfirm } from './useConfirm';
  * Asks before the screen closes while `hasUnsavedChanges` is true. Call `allowLeaving` after a
  * successful save, before navigating.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowed.current ||
-      (await confirm({
+    if (!isLeavingAllowed.current) {
+      const isDiscarded = await confirm({
         title: 'Discard your changes?',
         message: "What you changed here hasn't been saved.",
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,
-      }));
-    if (shouldLeave) {
-      navigation.dispatch(data.action);
+      });
+      if (!isDiscarded) {
+        return;
+      }
+      onDiscard?.();
     }
+    navigation.dispatch(data.action);
   });
 
   return {
