@@ -11,6 +11,7 @@ import { useContentPadding } from '../hooks/useContentPadding';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useToast } from '../hooks/useToast';
 import { isMissingContentError } from '../services/api/apiError';
+import { flattenPages, type CursorPage } from '../services/api/cursorPaging';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { createStyles } from '../theme/createStyles';
 import { AppText } from './AppText';
@@ -22,7 +23,7 @@ import { Spinner } from './Spinner';
 
 /** The part of an RTK infinite-query result that PagedList reads. */
 export interface PagedQuery<Item> {
-  currentData?: { pages: { results: Item[] }[] };
+  currentData?: { pages: CursorPage<Item>[] };
   error?: unknown;
   isFetching: boolean;
   hasNextPage: boolean;
@@ -74,7 +75,7 @@ export function PagedList<Item>({
     if (isMissing) {
       return [];
     }
-    return items ?? (currentData?.pages ?? []).flatMap(page => page.results as Item[]);
+    return items ?? (flattenPages(currentData) as Item[]);
   }, [currentData, isMissing, items]);
 
   const refreshControl = useRefreshControl(async () => {

@@ -1,14 +1,13 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
 
 import { useThemedInputProps } from '../hooks/useThemedInputProps';
 import { createStyles } from '../theme/createStyles';
 import { countCodePoints, getLengthError } from '../utils/text';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
-
-type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+import { SheetTextInput, type InputProps } from './SheetTextInput';
 
 export interface TextFieldProps extends InputProps {
   label: string;
@@ -40,9 +39,8 @@ export function TextField({
   const styles = useStyles();
   const themedInputProps = useThemedInputProps();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
   const isInsideSheet = useBottomSheetInternal(true) !== null;
-  const Input = (isInsideSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
+  const Input = isInsideSheet ? SheetTextInput : TextInput;
 
   const lengthError = getLengthError(inputProps.value, maxLength ?? Infinity);
   const displayedError = lengthError ?? error;

@@ -63,7 +63,7 @@ export function ProfileSetupScreen(): ReactElement {
           <SwitchRow
             icon="lock-outline"
             title="Private account"
-            subtitle="Only people you approve can follow you."
+            subtitle="You approve each follower."
             value={field.value}
             onChange={field.onChange}
           />

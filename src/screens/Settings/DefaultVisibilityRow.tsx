@@ -5,19 +5,16 @@ import { useCurrentUser } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useUpdateMeMutation, type DefaultVisibility } from '../../services/api/generated';
+import { describeAudience, VISIBILITY_LABELS } from '../../utils/visibility';
+
+const DEFAULT_VISIBILITIES: DefaultVisibility[] = ['private', 'followers', 'public'];
 
 function listOptions(isAccountPrivate: boolean): ChoiceOption<DefaultVisibility>[] {
-  return [
-    { value: 'private', label: 'Private', description: 'Only you can see new entries.' },
-    { value: 'followers', label: 'Followers', description: 'Your followers can see new entries.' },
-    {
-      value: 'public',
-      label: 'Public',
-      description: isAccountPrivate
-        ? 'Only your followers, while your account is private.'
-        : 'Anyone on Threefold can see new entries.',
-    },
-  ];
+  return DEFAULT_VISIBILITIES.map(visibility => ({
+    value: visibility,
+    label: VISIBILITY_LABELS[visibility],
+    description: `Visible to ${describeAudience({ visibility }, isAccountPrivate)}.`,
+  }));
 }
 
 export function DefaultVisibilityRow(): ReactElement {
