@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '../services/api/errorMessages';
+import { Banner } from './Banner';
+import { OfflineBanner } from './OfflineBanner';
+
+interface RequestBannerProps {
+  error: unknown;
+  offlineMessage: string;
+}
+
+/** Goes directly under a form's header, and says why its request failed or cannot be sent. */
+export function RequestBanner({ error, offlineMessage }: RequestBannerProps): ReactElement {
+  return error ? (
+    <Banner icon="alert-circle-outline" message={getErrorMessage(error)} />
+  ) : (
+    <OfflineBanner message={offlineMessage} />
+  );
+}
