@@ -64,7 +64,8 @@ async function waitForStableDocument(): Promise<void> {
 async function listViolations(page: Page): Promise<string[]> {
   // Legacy mode runs in the page itself, instead of opening a second one.
   const axe = new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES);
-  const { violations } = await axe.analyze();
+  // The status bar belongs to the preview, not to the app.
+  const { violations } = await axe.exclude('.status-bar').analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
   );
