@@ -15,7 +15,7 @@ var unreadMembersQuery = `
 SELECT member.user_id, newest.sender_id, newest.id
 FROM chat_members member
 CROSS JOIN LATERAL (
-	SELECT messages.id, messages.sender_id, messages.sequence_number
+	SELECT messages.id, messages.sender_id, messages.sequence_number, messages.created_at
 	FROM messages
 	WHERE ` + visibility.IsUnreadMessage("member", "messages") + `
 	ORDER BY messages.sequence_number DESC
@@ -24,11 +24,12 @@ WHERE member.chat_id = ? AND NOT member.is_muted AND newest.sequence_number > me
 	AND NOT EXISTS (
 		SELECT FROM notifications existing
 		WHERE existing.target_id = member.chat_id AND existing.user_id = member.user_id
-			AND (existing.message_id = newest.id OR existing.read_at IS NULL AND ` + visibility.CanSeeNotification("existing") + `))
+			AND (existing.read_at >= newest.created_at
+				OR existing.read_at IS NULL AND ` + visibility.CanSeeNotification("existing") + `))
 FOR SHARE OF member`
 
 // CreateForChat notifies each member who has an unread message, unless they have muted the chat or
-// already have an unread notification for it.
+// their notification for it is still unread or was read after that message.
 func (s *Service) CreateForChat(tx *gorm.DB, action api.NotificationAction, chatID uuid.UUID) error {
 	return s.insertBatch(tx, Activity{Action: action, TargetID: chatID}, gorm.Expr(unreadMembersQuery, chatID))
 }

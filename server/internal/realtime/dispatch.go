@@ -21,8 +21,9 @@ import (
 
 // Handler answers one client event.
 type Handler struct {
-	rateLimit ratelimit.Rule
-	call      func(ctx context.Context, userID uuid.UUID, payload any) (any, error)
+	RateLimit ratelimit.Rule
+	// Call validates a decoded JSON payload and returns the acknowledgement.
+	Call func(ctx context.Context, userID uuid.UUID, payload any) (any, error)
 }
 
 // newHandler adapts a service method whose request has the contract schema schemaName.
@@ -31,7 +32,7 @@ func newHandler[Request, Result any](
 	rateLimit ratelimit.Rule,
 	method func(ctx context.Context, userID uuid.UUID, request Request) (Result, error),
 ) Handler {
-	return Handler{rateLimit: rateLimit, call: func(ctx context.Context, userID uuid.UUID, payload any) (any, error) {
+	return Handler{RateLimit: rateLimit, Call: func(ctx context.Context, userID uuid.UUID, payload any) (any, error) {
 		var request Request
 		if err := decodePayload(schemaName, payload, &request); err != nil {
 			return nil, err
@@ -84,14 +85,14 @@ func (s *Server) callHandler(ctx context.Context, sender *session, name string, 
 	if sender.pendingEventCount.Add(1) > maxConcurrentEventsPerSocket {
 		return nil, problem.NewRateLimited(time.Second, "a socket may have %d unacknowledged events", maxConcurrentEventsPerSocket)
 	}
-	if err := s.dependencies.Limiter.CountRequest(ctx, name, sender.caller.UserID.String(), handler.rateLimit); err != nil {
+	if err := s.dependencies.Limiter.CountRequest(ctx, name, sender.caller.UserID.String(), handler.RateLimit); err != nil {
 		return nil, err
 	}
 	if !s.eventSlots.TryAcquire(1) {
 		return nil, problem.NewUnavailable(nil, "the server is overloaded or shutting down")
 	}
 	defer s.eventSlots.Release(1)
-	return handler.call(ctx, sender.caller.UserID, payload)
+	return handler.Call(ctx, sender.caller.UserID, payload)
 }
 
 // runOperation runs operation with a deadline and returns what the client is told about its failure.
