@@ -18,12 +18,9 @@ import (
 	"threefold/server/internal/mail"
 	"threefold/server/internal/outbox"
 	"threefold/server/internal/ratelimit"
-<<<<<<< Updated upstream
+	"threefold/server/internal/rotation"
 	"threefold/server/internal/storage"
 	"threefold/server/internal/suggestion"
-=======
-	"threefold/server/internal/rotation"
->>>>>>> Stashed changes
 )
 
 // Dependencies holds what differs between release, development and tests.

@@ -5,15 +5,12 @@ import (
 
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
-	"threefold/server/internal/entry"
 	"threefold/server/internal/encryption"
+	"threefold/server/internal/entry"
 	"threefold/server/internal/httpapi"
-<<<<<<< Updated upstream
+	"threefold/server/internal/legal"
 	"threefold/server/internal/media"
 	"threefold/server/internal/suggestion"
-=======
-	"threefold/server/internal/legal"
->>>>>>> Stashed changes
 )
 
 func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
@@ -30,12 +27,9 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		Now:       now,
 	}
 	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
-<<<<<<< Updated upstream
 	services.Media = &media.Service{DB: a.DB, Keyring: a.Keyring, Store: dependencies.Store, Queue: a.Queue, Now: now}
 	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}
-=======
 	services.Legal = &legal.Service{ContactEmail: a.Config.ContactEmail}
->>>>>>> Stashed changes
 	services.Entries = &entry.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
 	return services
 }
