@@ -1,6 +1,9 @@
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EntryConflictScreen } from '../screens/EntryConflict/EntryConflictScreen';
 import { EntryEditorScreen } from '../screens/EntryEditor/EntryEditorScreen';
+import { ExportJournalScreen } from '../screens/ExportJournal/ExportJournalScreen';
+import { ReportScreen } from '../screens/Report/ReportScreen';
 import { Stack } from './Stack';
 
 // Not `presentation: 'modal'`: on iOS a native modal covers the sheet, dialog and toast.
@@ -12,5 +15,8 @@ export const fullScreens = (
     <Stack.Screen name="EditProfile" component={EditProfileScreen} options={SLIDE_UP} />
     <Stack.Screen name="EntryConflict" component={EntryConflictScreen} />
     <Stack.Screen name="EntryEditor" component={EntryEditorScreen} options={SLIDE_UP} />
+    <Stack.Screen name="Report" component={ReportScreen} options={SLIDE_UP} />
+    <Stack.Screen name="ExportJournal" component={ExportJournalScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

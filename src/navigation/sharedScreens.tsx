@@ -1,4 +1,5 @@
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { Stack } from './Stack';
 
@@ -10,5 +11,6 @@ export const sharedScreens = (
   <>
     <Stack.Screen name="Calendar" component={CalendarScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Licenses" component={LicensesScreen} />
   </>
 );

@@ -4,6 +4,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
+import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { JournalSection } from './JournalSection';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
         <JournalSection />
         <AppearanceSection />
         <AccountSection />
+        <AboutSection />
       </ScreenScrollView>
     </Screen>
   );
