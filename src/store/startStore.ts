@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import type { Services } from '../platform/services';
 import { ApiClient } from '../services/api/apiClient';
 import { generatedApi } from '../services/api/generated';
+import { createSerialQueue } from '../utils/createSerialQueue';
 import { addListeners } from './addListeners';
 import { watchConnectivity } from './connectivityListeners';
 import { appForegrounded, reachabilityChanged } from './connectivitySlice';
@@ -30,6 +31,7 @@ export async function startStore(services: Services): Promise<RunningStore> {
     services,
     pageCache: new PageCache(storage),
     persistor: new SlicePersistor(storage, () => store.getState()),
+    enqueueEntryWrite: createSerialQueue(),
     apiClient: new ApiClient({
       apiUrl: services.config.apiUrl,
       keystore: services.keystore,

@@ -7,6 +7,7 @@ import type {
 
 import type { Services } from '../platform/services';
 import type { ApiClient } from '../services/api/apiClient';
+import type { Enqueue } from '../utils/createSerialQueue';
 import type { PageCache } from './persistence/pageCache';
 import type { SlicePersistor } from './persistence/slicePersistor';
 import type { RootState } from './rootReducer';
@@ -18,6 +19,8 @@ export interface ThunkExtra {
   apiClient: ApiClient;
   pageCache: PageCache;
   persistor: SlicePersistor;
+  /** Orders entry saves and deletions, so that a slow save cannot recreate a deleted entry. */
+  enqueueEntryWrite: Enqueue;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

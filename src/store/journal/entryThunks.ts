@@ -30,39 +30,42 @@ export function saveDraft(date: LocalDate, { content, baseRevision }: EntryVersi
   };
 }
 
+function deleteServerEntry(date: LocalDate, baseRevision: number): EntryThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    const url = `/me/entries/${date}`;
+    const { error } = await apiClient.sendRequest({
+      url,
+      method: 'DELETE',
+      params: { baseRevision },
+    });
+    if (!error || error.currentEntry) {
+      dispatch(cacheOwnEntry(date, error?.currentEntry));
+    }
+    return error;
+  };
+}
+
 /**
  * Deletes the version of an entry that the user sees, whose server revision is `seenRevision`.
  * It needs a connection, unless the entry never left the device.
  */
 export function deleteEntry(date: LocalDate, seenRevision: number | undefined): EntryThunk {
-  return async (dispatch, getState, { apiClient }) => {
-    let baseRevision = seenRevision;
-
-    // An unanswered save may have created a revision. Only its replay tells which.
+  return (dispatch, getState, { enqueueEntryWrite }) => {
     const request = selectDraft(getState(), date)?.unansweredRequest;
-    if (request !== undefined) {
-      const { data: entry, error } = await dispatch(sendSaveRequest(date, request));
-      if (error && isTransientError(error)) {
-        return error;
+    return enqueueEntryWrite(async () => {
+      // An unanswered save may have created a revision. Only its replay tells which.
+      const replay = request && (await dispatch(sendSaveRequest(date, request)));
+      if (replay?.error && isTransientError(replay.error)) {
+        return replay.error;
       }
-      baseRevision = entry?.revision ?? baseRevision;
-    }
 
-    if (baseRevision !== undefined) {
-      const { error } = await apiClient.sendRequest({
-        url: `/me/entries/${date}`,
-        method: 'DELETE',
-        params: { baseRevision },
-      });
-      if (error?.currentEntry) {
-        dispatch(cacheOwnEntry(date, error.currentEntry));
+      const revision = replay?.data?.revision ?? seenRevision;
+      const error =
+        revision === undefined ? undefined : await dispatch(deleteServerEntry(date, revision));
+      if (!error) {
+        dispatch(draftDiscarded(date));
       }
-      if (error) {
-        return error;
-      }
-      dispatch(cacheOwnEntry(date, undefined));
-    }
-    dispatch(draftDiscarded(date));
-    return undefined;
+      return error;
+    });
   };
 }

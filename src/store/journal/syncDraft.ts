@@ -2,17 +2,22 @@ import { isTransientError, type ApiError, type ApiResult } from '../../services/
 import type { Entry, SaveEntryRequest } from '../../services/api/generated';
 import { buildSaveRequest, isLocalMedia, type Draft } from '../../services/sync/draft';
 import type { LocalDate } from '../../utils/dates';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { listFileNames } from '../uploads/localFiles';
 import { uploadMedia } from '../uploads/uploadMedia';
 import { uploadsReset } from '../uploads/uploadsSlice';
-import { requestAccepted, requestPrepared, requestDropped, selectDraft } from './draftsSlice';
+import { requestAccepted, requestDropped, requestPrepared, selectDraft } from './draftsSlice';
 import { cacheOwnEntry } from './journalCache';
 
 /** Resolves to the error that stopped the step, if any. */
 type SyncStep = AppThunk<Promise<ApiError | undefined>>;
 
-/** Sends a draft's `unansweredRequest`, which stays in place unless the answer is final. */
+/** Whether the date has been saved again, or discarded, since `draft` was read. */
+function isSuperseded(state: RootState, { date, idempotencyKey }: Draft): boolean {
+  return selectDraft(state, date)?.idempotencyKey !== idempotencyKey;
+}
+
+/** Call it inside `enqueueEntryWrite`. The request stays on the draft unless the answer is final. */
 export function sendSaveRequest(
   date: LocalDate,
   request: SaveEntryRequest,
@@ -30,46 +35,45 @@ export function sendSaveRequest(
   };
 }
 
-function uploadAndSend(draft: Draft): SyncStep {
-  return async (dispatch, getState, { persistor }) => {
-    const { date, idempotencyKey } = draft;
-    const isSuperseded = (): boolean =>
-      selectDraft(getState(), date)?.idempotencyKey !== idempotencyKey;
+function sendUnansweredRequest({ date, idempotencyKey }: Draft): SyncStep {
+  return (dispatch, getState, { enqueueEntryWrite }) =>
+    enqueueEntryWrite(async () => {
+      const request = selectDraft(getState(), date)?.unansweredRequest;
+      if (request === undefined) {
+        return undefined;
+      }
+      const { error } = await dispatch(sendSaveRequest(date, request));
+      // The refusal of an earlier save says nothing about the current one.
+      const isEarlierSave = request.idempotencyKey !== idempotencyKey;
+      return error && isEarlierSave && !isTransientError(error) ? undefined : error;
+    });
+}
 
+function attemptSync(draft: Draft): SyncStep {
+  return async (dispatch, getState, { persistor }) => {
+    const { date } = draft;
+
+    // Uploads come first, so that a replayed earlier save is replaced without a long wait.
     const mediaIds: string[] = [];
     for (const media of draft.content.media) {
       const upload: ApiResult<string> = isLocalMedia(media)
         ? await dispatch(uploadMedia(media))
         : { data: media.id };
-      if (upload.error || isSuperseded()) {
+      if (upload.error || isSuperseded(getState(), draft)) {
         return upload.error;
       }
       mediaIds.push(upload.data);
     }
 
-    // The request is on disk before it is sent, so that a restart resends it unchanged.
-    const request = buildSaveRequest(draft, mediaIds);
-    dispatch(requestPrepared({ date, request }));
-    await persistor.flush();
-    if (isSuperseded()) {
-      // It was never sent, and the newer save may have a narrower audience.
-      dispatch(requestDropped(date));
-      return undefined;
+    if (selectDraft(getState(), date)?.unansweredRequest === undefined) {
+      // The request is on disk before it is sent, so that a restart resends it unchanged.
+      dispatch(requestPrepared({ date, request: buildSaveRequest(draft, mediaIds) }));
+      await persistor.flush();
+      if (isSuperseded(getState(), draft)) {
+        dispatch(requestDropped(date));
+      }
     }
-    return (await dispatch(sendSaveRequest(date, request))).error;
-  };
-}
-
-function attemptSync(draft: Draft): SyncStep {
-  return async dispatch => {
-    const request = draft.unansweredRequest;
-    if (request === undefined) {
-      return dispatch(uploadAndSend(draft));
-    }
-    const { error } = await dispatch(sendSaveRequest(draft.date, request));
-    // The refusal of an earlier save says nothing about the current one.
-    const isEarlierSave = request.idempotencyKey !== draft.idempotencyKey;
-    return error && isEarlierSave && !isTransientError(error) ? undefined : error;
+    return dispatch(sendUnansweredRequest(draft));
   };
 }
 
@@ -82,6 +86,6 @@ export function syncDraft(draft: Draft): SyncStep {
       return error;
     }
     dispatch(uploadsReset(localMedia.flatMap(listFileNames)));
-    return dispatch(uploadAndSend(draft));
+    return dispatch(attemptSync(draft));
   };
 }

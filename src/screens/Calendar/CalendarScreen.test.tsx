@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildEntry } from '../../../test/builders';
+import { pressButton } from '../../../test/pressButton';
+import { renderScreen } from '../../../test/render';
+import { buildProblem, stubApi } from '../../../test/stubApi';
+import { stubJournal } from '../../../test/stubJournal';
+import { CalendarScreen } from './CalendarScreen';
+import { listMonthWeeks } from './months';
+
+/** Opens March 2020, whose one entry is too old to be among the recent ones. */
+function renderOldMonth() {
+  stubJournal([buildEntry({ date: '2020-03-10', items: ['An empty seat'] })]);
+  stubApi({ 'GET /me/entries': { results: [] } });
+  return renderScreen('Calendar', CalendarScreen, { params: { date: '2020-03-01' } });
+}
+
+test('a written day shows its entry, with Edit', async () => {
+  const { onNavigate } = await renderOldMonth();
+
+  await pressButton('March 10, 2020, written');
+  await pressButton('Edit');
+
+  expect(screen.getByText('An empty seat')).toBeOnTheScreen();
+  expect(onNavigate).toHaveBeenCalledWith('EntryEditor', { date: '2020-03-10' });
+});
+
+test('an entry that fails to load is not shown as a missed day', async () => {
+  await renderOldMonth();
+  stubApi({ 'GET /me/entries/:date': buildProblem(503, 'unavailable') });
+
+  await pressButton('March 10, 2020, written');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a missed day can be written', async () => {
+  const { onNavigate } = await renderOldMonth();
+
+  await pressButton('March 9, 2020, no entry');
+  await pressButton('Write about this day');
+
+  expect(onNavigate).toHaveBeenCalledWith('EntryEditor', { date: '2020-03-09' });
+});
+
+test('the month picker jumps to another year', async () => {
+  await renderOldMonth();
+
+  await pressButton('March 2020, choose a month');
+  await pressButton('Previous year');
+  await pressButton('July 2019');
+
+  expect(screen.getByRole('button', { name: 'July 31, 2019, no entry' })).toBeOnTheScreen();
+});
+
+test('the current month is the last', async () => {
+  stubJournal();
+
+  await renderScreen('Calendar', CalendarScreen);
+
+  expect(await screen.findByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+test.each([
+  [0, '2020-03-01', 5],
+  [1, '2020-02-24', 6],
+] as const)(
+  'with first weekday %d, the grid starts on %s',
+  (weekday, expectedDate, expectedWeekCount) => {
+    const weeks = listMonthWeeks('2020-03-01', weekday);
+
+    expect(weeks[0][0]).toBe(expectedDate);
+    expect(weeks).toHaveLength(expectedWeekCount);
+  },
+);

@@ -1,0 +1,131 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { buildEntry, buildUser, buildUserSummary } from '../../../test/builders';
+import { startTestStore } from '../../../test/startTestStore';
+import { buildProblem, setServerReachable, stubApi } from '../../../test/stubApi';
+import { buildVersion } from '../../../test/stubJournal';
+import { cursorPagingOptions } from '../../services/api/cursorPaging';
+import { generatedApi, type EntryPage } from '../../services/api/generated';
+import { saveDraft } from '../journal/entryThunks';
+import type { AppStore } from '../startStore';
+import type { AppThunk } from '../types';
+import { MAX_PAGES_PER_ENDPOINT } from './pageCache';
+
+const { blockUser, getEntry, listMyEntries, listTestPages } = generatedApi.injectEndpoints({
+  endpoints: build => ({
+    listTestPages: build.infiniteQuery<EntryPage, void, string>({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ pageParam }) => ({ url: '/feed', params: { cursor: pageParam } }),
+    }),
+  }),
+}).endpoints;
+
+function readStoredPage(store: AppStore, { queryCacheKey }: { queryCacheKey: string }) {
+  const pageId = {
+    userId: buildUser().id,
+    endpointName: queryCacheKey.split('(')[0],
+    queryCacheKey,
+  };
+  const readPage: AppThunk<Promise<unknown>> = (_dispatch, _getState, { pageCache }) =>
+    pageCache.readPage(pageId);
+  return store.dispatch(readPage);
+}
+
+async function startWithCachedEntry() {
+  const entry = buildEntry({ author: buildUserSummary() });
+  stubApi({ 'GET /entries/:id': entry });
+  const runningStore = await startTestStore();
+  const query = runningStore.store.dispatch(getEntry.initiate({ id: entry.id }));
+  await query;
+  expect(await readStoredPage(runningStore.store, query)).toEqual(entry);
+  return { ...runningStore, entry, query };
+}
+
+test('the first page of a list returns after an offline restart', async () => {
+  const firstPage = { results: [buildEntry()], nextCursor: 'second' };
+  stubApi({ 'GET /feed': ({ query }) => (query.cursor ? { results: [buildEntry()] } : firstPage) });
+  const { store, services, stop } = await startTestStore();
+  await store.dispatch(listTestPages.initiate());
+  const query = store.dispatch(listTestPages.initiate(undefined, { direction: 'forward' }));
+  await query;
+  await readStoredPage(store, query);
+  stop();
+  setServerReachable(false);
+
+  const restarted = await startTestStore({ services });
+  await restarted.store.dispatch(listTestPages.initiate());
+
+  await waitFor(() =>
+    expect(listTestPages.select()(restarted.store.getState()).data?.pages).toEqual([firstPage]),
+  );
+});
+
+test('the stored copy shows while the request is still pending', async () => {
+  const { services, stop, entry } = await startWithCachedEntry();
+  stop();
+  stubApi({ 'GET /entries/:id': () => new Promise(() => {}) });
+
+  const { store } = await startTestStore({ services });
+  store.dispatch(getEntry.initiate({ id: entry.id }));
+
+  await waitFor(() =>
+    expect(getEntry.select({ id: entry.id })(store.getState()).data).toEqual(entry),
+  );
+});
+
+test.each([
+  [403, 'forbidden'],
+  [404, 'not_found'],
+] as const)('a %d drops the copy from memory and from disk', async (status, code) => {
+  const { store, entry, query } = await startWithCachedEntry();
+  stubApi({ 'GET /entries/:id': buildProblem(status, code) });
+
+  await query.refetch();
+
+  const { data, error } = getEntry.select({ id: entry.id })(store.getState());
+  expect({ data, error }).toMatchObject({ data: undefined, error: { code } });
+  expect(await readStoredPage(store, query)).toBeUndefined();
+});
+
+test('blocking a user drops the stored pages that show them', async () => {
+  const { store, entry, query } = await startWithCachedEntry();
+  stubApi({ 'PUT /users/:id/block': null, 'GET /entries/:id': buildProblem(503, 'unavailable') });
+
+  await store.dispatch(blockUser.initiate({ id: entry.authorId }));
+
+  expect(await readStoredPage(store, query)).toBeUndefined();
+});
+
+test("an endpoint's oldest page is evicted at the limit", async () => {
+  const { store, query } = await startWithCachedEntry();
+
+  for (let index = 0; index < MAX_PAGES_PER_ENDPOINT; index++) {
+    await store.dispatch(getEntry.initiate({ id: `entry-${index}` }));
+  }
+
+  expect(await readStoredPage(store, query)).toBeUndefined();
+});
+
+test('searches are not stored', async () => {
+  stubApi({ 'GET /me/entries': { results: [buildEntry()] } });
+  const { store } = await startTestStore();
+
+  const query = store.dispatch(listMyEntries.initiate({ query: 'clinic' }));
+  await query;
+
+  expect(await readStoredPage(store, query)).toBeUndefined();
+});
+
+test('a corrupt page cache loses no draft', async () => {
+  const { store, services, stop, entry } = await startWithCachedEntry();
+  services.network.setOnline(false);
+  await store.dispatch(saveDraft('2026-01-15', buildVersion()));
+  stop();
+  services.storage.items.set(`v1/pages/${buildUser().id}/getEntry`, 'corrupt');
+
+  const restarted = await startTestStore({ services });
+  await restarted.store.dispatch(getEntry.initiate({ id: entry.id }));
+
+  expect(services.crashReporter.reportError).toHaveBeenCalled();
+  expect(restarted.store.getState().drafts).toEqual(store.getState().drafts);
+});

@@ -1,0 +1,14 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+const listeners = new Set<(appState: AppStateStatus) => void>();
+
+beforeEach(() => {
+  jest.mocked(AppState.addEventListener).mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+});
+
+export function emitAppState(appState: AppStateStatus) {
+  listeners.forEach(listener => listener(appState));
+}

@@ -1,0 +1,20 @@
+const { testEnvironment } = require('@react-native/jest-preset');
+
+const ReactNativeEnvironment = require(testEnvironment);
+
+/**
+ * Runs a test file in the zone of its `@time-zone` docblock pragma. A test cannot set `TZ` itself,
+ * because Jest gives it a copy of `process.env`.
+ */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    process.env.TZ = context.docblockPragmas['time-zone'];
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
