@@ -15,8 +15,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"threefold/server/api"
+	"threefold/server/internal/app"
+	"threefold/server/internal/config"
 	"threefold/server/internal/media"
 	"threefold/server/internal/mediafile/mediatest"
+	"threefold/server/internal/storage/storagetest"
 )
 
 // Upload is one file on its way to POST /media.
@@ -35,6 +38,13 @@ func (c *Client) UploadPhoto() api.Media {
 // UploadVideo returns a new, ready two-second video without a poster.
 func (c *Client) UploadVideo() api.Media {
 	return c.NewUpload(api.MediaKindVideo, mediatest.CreateVideo(c.Server.t, 2000, 0)).SendAllChunks()
+}
+
+// UploadVideoWithPoster is UploadVideo with a thumbnail.
+func (c *Client) UploadVideoWithPoster(poster api.Media) api.Media {
+	upload := c.NewUpload(api.MediaKindVideo, mediatest.CreateVideo(c.Server.t, 2000, 0))
+	upload.Fields["posterMediaId"] = poster.ID.String()
+	return upload.SendAllChunks()
 }
 
 // NewUpload prepares an upload with a new client id.
@@ -83,4 +93,18 @@ func (s *Server) ReadStoredFiles() map[string][]byte {
 func (s *Server) ListStoredKeys() []string {
 	s.WaitForJobs()
 	return slices.Sorted(maps.Keys(s.ReadStoredFiles()))
+}
+
+// WithFaultyStore puts faulty in front of the server's media store.
+func WithFaultyStore(faulty *storagetest.FaultyStore) Option {
+	return func(_ *config.Config, dependencies *app.Dependencies) {
+		faulty.Store, dependencies.Store = dependencies.Store, faulty
+	}
+}
+
+// CreateEntryWithMedia saves the first entry of a date, with attachments.
+func (c *Client) CreateEntryWithMedia(date string, visibility api.Visibility, mediaIDs ...uuid.UUID) api.Entry {
+	request := BuildEntryRequest(visibility)
+	request.MediaIds = &mediaIDs
+	return c.SaveEntry(date, request)
 }

@@ -132,7 +132,7 @@ func (s *Service) copyPoster(
 	if err := tx.Take(&poster, "id = ?", posterID).Error; err != nil {
 		return fmt.Errorf("load poster id=%s: %w", posterID, err)
 	}
-	thumbnail, err := s.OpenFile(ctx, DescribeThumbnail(poster))
+	thumbnail, err := s.OpenFile(ctx, describeThumbnail(poster))
 	if err != nil {
 		return err
 	}

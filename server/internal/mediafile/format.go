@@ -39,6 +39,9 @@ var rulesByKind = map[api.MediaKind]struct {
 	api.MediaKindVideo: {MaxVideoBytes, []string{typeMP4, typeQuickTime}, "MP4 or MOV"},
 }
 
+// ExtensionsByContentType covers every type in which a file is stored.
+var ExtensionsByContentType = map[string]string{typeJPEG: ".jpg", typeMP4: ".mp4", typeQuickTime: ".mov"}
+
 // CheckSize refuses a file that is larger than its kind allows.
 func CheckSize(kind api.MediaKind, totalBytes int64) error {
 	if maxBytes := rulesByKind[kind].maxBytes; totalBytes > maxBytes {

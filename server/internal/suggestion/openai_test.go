@@ -52,7 +52,7 @@ func TestOnlyThePromptAndTheNoteAreSent(t *testing.T) {
 	requestSuggestions(maya, "A long shift").RequireStatus(http.StatusOK)
 
 	body := <-bodies
-	assert.ElementsMatch(t, []string{"model", "messages", "response_format"}, lo.Keys(body))
+	assert.ElementsMatch(t, []string{"model", "messages", "response_format", "stream"}, lo.Keys(body))
 	assert.Equal(t, []any{map[string]any{"role": "user", "content": "A long shift"}}, body["messages"].([]any)[1:])
 }
 

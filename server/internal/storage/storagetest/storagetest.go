@@ -1,8 +1,12 @@
-// Package storagetest runs a test against every storage.Store implementation.
+// Package storagetest provides stores for tests.
 package storagetest
 
 import (
+	"context"
+	"errors"
+	"io"
 	"net/http/httptest"
+	"sync/atomic"
 	"testing"
 
 	"github.com/johannesboyne/gofakes3"
@@ -36,4 +40,36 @@ func newS3(t *testing.T) storage.Store {
 	return storage.NewS3(storage.S3Config{
 		Endpoint: server.URL, Region: "us-east-1", Bucket: "media", AccessKeyID: "test", SecretAccessKey: "test",
 	})
+}
+
+// FaultyStore fails every operation while IsFailing is set.
+type FaultyStore struct {
+	Store     storage.Store
+	IsFailing atomic.Bool
+}
+
+var errStoreFailure = errors.New("the store was set to fail")
+
+// Put implements storage.Store.
+func (s *FaultyStore) Put(ctx context.Context, key string, content io.Reader, byteCount int64) error {
+	if s.IsFailing.Load() {
+		return errStoreFailure
+	}
+	return s.Store.Put(ctx, key, content, byteCount)
+}
+
+// ReadAt implements storage.Store.
+func (s *FaultyStore) ReadAt(ctx context.Context, key string, buffer []byte, offset int64) error {
+	if s.IsFailing.Load() {
+		return errStoreFailure
+	}
+	return s.Store.ReadAt(ctx, key, buffer, offset)
+}
+
+// DeleteDirectory implements storage.Store.
+func (s *FaultyStore) DeleteDirectory(ctx context.Context, directory string) error {
+	if s.IsFailing.Load() {
+		return errStoreFailure
+	}
+	return s.Store.DeleteDirectory(ctx, directory)
 }
