@@ -16,7 +16,7 @@ import { isSwitchOn } from './previewSwitches';
 
 const BACKGROUND_FETCH_INTERVAL_MS = 15 * 60 * 1000;
 
-async function authenticate(): Promise<AuthenticationResult> {
+async function simulateAuthentication(): Promise<AuthenticationResult> {
   if (isSwitchOn('noPasscode')) {
     return 'unavailable';
   }
@@ -33,7 +33,7 @@ export function createPreviewServices(addresses: ServerAddresses): Services {
     config: { ...addresses, appVersion },
     crashReporter: { reportError: console.error },
     createPushGateway: createPrintingPushGateway,
-    deviceAuthentication: { authenticate },
+    deviceAuthentication: { authenticate: simulateAuthentication },
     files: browserFileStore,
     haptics: { trigger: effect => console.debug(`[haptics] ${effect}`) },
     imageCache: browserImageCache,

@@ -19,7 +19,7 @@ function writeFile(path: string, content: Buffer) {
   files.set(path, content);
 }
 
-function exists(path: string) {
+function hasPath(path: string) {
   return files.has(path) || directories.has(path);
 }
 
@@ -34,7 +34,7 @@ export const fakeBlobUtil = {
   wrap: (path: string) => `wrapped:${path}`,
   fs: {
     dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
-    exists: async (path: string) => exists(path),
+    exists: async (path: string) => hasPath(path),
     stat: async (path: string) => ({ size: readFile(path).length }),
 
     async ls(directory: string) {
@@ -44,7 +44,7 @@ export const fakeBlobUtil = {
     },
 
     async mkdir(path: string) {
-      if (exists(path)) {
+      if (hasPath(path)) {
         throw new Error(`'${path}' already exists`);
       }
       directories.add(path);
@@ -60,7 +60,7 @@ export const fakeBlobUtil = {
     },
 
     async unlink(deletedPath: string) {
-      if (!exists(deletedPath)) {
+      if (!hasPath(deletedPath)) {
         throw new Error(`Failed to delete '${deletedPath}'`);
       }
       directories.delete(deletedPath);

@@ -13,7 +13,7 @@ const DOWNLOAD_DIRECTORY = `${fs.dirs.CacheDir}/downloads`;
 const IDLE_TIMEOUT_MS = 60_000;
 
 /** `mkdir` rejects if the directory exists. */
-async function ensureDirectory(path: string): Promise<void> {
+export async function ensureDirectory(path: string): Promise<void> {
   await fs.mkdir(path).catch(async (error: unknown) => {
     if (!(await fs.exists(path))) {
       throw error;

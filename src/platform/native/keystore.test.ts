@@ -1,12 +1,27 @@
+import { resetFileSystem } from '../../../test/fakes/fakeBlobUtil';
 import { keychainModule } from '../../../test/fakes/keychainModule';
 import { keystore } from './keystore';
 
-beforeEach(() => jest.clearAllMocks());
+jest.mock('react-native-blob-util', () => require('../../../test/fakes/fakeBlobUtil').fakeBlobUtil);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetFileSystem();
+  keychainModule.setGenericPasswordForOptions.mockResolvedValue({ storage: 'keychain' });
+});
 
 test('returns a stored secret', async () => {
+  await keystore.setSecret('tokens', 'secret');
   keychainModule.getGenericPasswordForOptions.mockResolvedValue({ password: 'secret' });
 
   await expect(keystore.getSecret('tokens')).resolves.toBe('secret');
+});
+
+test('ignores the tokens of an earlier installation', async () => {
+  await keystore.setSecret('storageKey', 'key');
+  keychainModule.getGenericPasswordForOptions.mockResolvedValue({ password: 'secret' });
+
+  await expect(keystore.getSecret('tokens')).resolves.toBeNull();
 });
 
 test('returns null for an absent secret', async () => {
@@ -22,8 +37,6 @@ test('does not report a read error as an absent secret', async () => {
 });
 
 test('stores a secret for this device only, readable while locked and without a prompt', async () => {
-  keychainModule.setGenericPasswordForOptions.mockResolvedValue({ storage: 'keychain' });
-
   await keystore.setSecret('tokens', 'secret');
 
   const [options, , value] = keychainModule.setGenericPasswordForOptions.mock.lastCall;

@@ -1,3 +1,4 @@
+import BlobUtil from 'react-native-blob-util';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -7,6 +8,11 @@ import {
 } from 'react-native-keychain';
 
 import type { Keystore, SecretName } from '../keystore';
+import { ensureDirectory } from './fileStore';
+
+// The iOS keychain outlives an uninstall, but this marker and the app lock setting do not.
+// Ignoring tokens without it keeps a reinstall from opening a locked journal.
+const INSTALL_MARKER_PATH = `${BlobUtil.fs.dirs.DocumentDir}/installed`;
 
 function getServiceName(name: SecretName): string {
   return `app.threefold.${name}`;
@@ -14,6 +20,9 @@ function getServiceName(name: SecretName): string {
 
 export const keystore: Keystore = {
   async getSecret(name) {
+    if (name === 'tokens' && !(await BlobUtil.fs.exists(INSTALL_MARKER_PATH))) {
+      return null;
+    }
     const credentials = await getGenericPassword({ service: getServiceName(name) });
     return credentials ? credentials.password : null;
   },
@@ -27,6 +36,9 @@ export const keystore: Keystore = {
     });
     if (!result) {
       throw new Error(`the keystore did not store secret name=${name}`);
+    }
+    if (name === 'tokens') {
+      await ensureDirectory(INSTALL_MARKER_PATH);
     }
   },
 
