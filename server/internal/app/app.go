@@ -14,6 +14,7 @@ import (
 	"threefold/server/internal/config"
 	"threefold/server/internal/database"
 	"threefold/server/internal/encryption"
+	"threefold/server/internal/event"
 	"threefold/server/internal/httpapi"
 	"threefold/server/internal/mail"
 	"threefold/server/internal/outbox"
@@ -42,6 +43,7 @@ type App struct {
 	Keyring *encryption.Keyring
 	Limiter *ratelimit.Limiter
 	Queue   *outbox.Queue
+	Bus     *event.Bus
 	// Services gives operator commands, demo data and tests the services behind the handlers.
 	Services *httpapi.Handlers
 }
@@ -67,11 +69,13 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	a := &App{Config: settings, Logger: dependencies.Logger, DB: db, Redis: redis.NewClient(redisOptions), Keyring: keyring}
 	a.Limiter = &ratelimit.Limiter{Redis: a.Redis, KeyPrefix: settings.RedisPrefix, Logger: a.Logger}
 	a.Queue = outbox.NewQueue(db)
+	a.Bus = event.NewBus(a.Redis, settings.RedisPrefix, keyring, a.Logger)
 	a.Services = a.buildServices(dependencies)
 	return a, nil
 }
 
-// Close closes the connections to PostgreSQL and Redis.
+// Close publishes the queued events, then closes the connections to PostgreSQL and Redis.
 func (a *App) Close() error {
+	a.Bus.Close()
 	return errors.Join(a.Redis.Close(), database.Close(a.DB))
 }

@@ -3,8 +3,10 @@ package app
 import (
 	"context"
 
+	"threefold/server/internal/chat"
 	"threefold/server/internal/jobs"
 	"threefold/server/internal/media"
+	"threefold/server/internal/notification"
 	"threefold/server/internal/outbox"
 )
 
@@ -16,6 +18,10 @@ func (a *App) runJobs(ctx context.Context) error {
 		RedisPrefix: a.Config.RedisPrefix,
 		Logger:      a.Logger,
 		Handlers: map[outbox.Kind]jobs.Handler{
+			chat.JobNotifyGroup:                 services.Chats.NotifyGroup,
+			notification.JobPushBatch:           services.Notifications.PushBatch,
+			notification.JobDeliverAnnouncement: services.Notifications.DeliverAnnouncement,
+
 			media.JobDeleteChunks:     services.Media.DeleteChunks,
 			media.JobDeleteFiles:      services.Media.DeleteFiles,
 			media.JobDeleteUnattached: services.Media.DeleteUnattached,

@@ -16,6 +16,7 @@ const shutdownTimeout = 20 * time.Second
 func (a *App) Serve(ctx context.Context, listeners Listeners) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, listeners.HTTP) })
+	group.Go(func() error { return a.serveSockets(ctx, listeners.Socket) })
 	group.Go(func() error { return a.runJobs(ctx) })
 	return group.Wait()
 }

@@ -5,11 +5,14 @@ import (
 
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
+	"threefold/server/internal/badge"
+	"threefold/server/internal/chat"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/httpapi"
 	"threefold/server/internal/legal"
 	"threefold/server/internal/media"
+	"threefold/server/internal/notification"
 	"threefold/server/internal/suggestion"
 )
 
@@ -24,8 +27,28 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		HashKey:   encryption.HashKey(a.Config.EmailHashKey),
 		JWTSecret: []byte(a.Config.JWTSecret),
 		Mailer:    dependencies.Mailer,
+		Bus:       a.Bus,
 		Now:       now,
 	}
+	services.Notifications = &notification.Service{
+		DB:       a.DB,
+		Keyring:  a.Keyring,
+		Bus:      a.Bus,
+		Queue:    a.Queue,
+		SendPush: notification.NewSocketPushSender(a.Bus),
+		Now:      now,
+		Logger:   a.Logger,
+	}
+	services.Chats = &chat.Service{
+		DB:            a.DB,
+		Keyring:       a.Keyring,
+		Bus:           a.Bus,
+		Queue:         a.Queue,
+		Notifications: services.Notifications,
+		Now:           now,
+		Logger:        a.Logger,
+	}
+	services.Badges = &badge.Service{DB: a.DB}
 	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
 	services.Media = &media.Service{DB: a.DB, Keyring: a.Keyring, Store: dependencies.Store, Queue: a.Queue, Now: now}
 	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -30,6 +31,8 @@ func (s *Service) deleteSignIns(tx *gorm.DB, column string, id uuid.UUID) error 
 	if err := tx.Clauses(clause.Returning{}).Where(column+" = ?", id).Delete(&signIns).Error; err != nil {
 		return fmt.Errorf("delete sign-ins with %s=%s: %w", column, id, err)
 	}
+	signInIDs := lo.Map(signIns, func(signIn model.SignIn, _ int) uuid.UUID { return signIn.ID })
+	database.AfterCommit(tx, func(ctx context.Context) { s.Bus.CloseSockets(ctx, signInIDs...) })
 	return nil
 }
 

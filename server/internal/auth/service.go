@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"threefold/server/internal/encryption"
+	"threefold/server/internal/event"
 	"threefold/server/internal/mail"
 	"threefold/server/internal/model"
 )
@@ -20,6 +21,7 @@ type Service struct {
 	HashKey   encryption.HashKey
 	JWTSecret []byte
 	Mailer    mail.Mailer
+	Bus       *event.Bus
 	Now       func() time.Time
 }
 

@@ -5,15 +5,22 @@ import (
 
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
+	"threefold/server/internal/badge"
+	"threefold/server/internal/chat"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/legal"
 	"threefold/server/internal/media"
+	"threefold/server/internal/notification"
 	"threefold/server/internal/suggestion"
 )
 
 // Handlers implements ServerInterface, in one file per resource.
 type Handlers struct {
 	ServerInterface
+
+	Notifications *notification.Service
+	Chats         *chat.Service
+	Badges        *badge.Service
 
 	DB          *gorm.DB
 	Auth        *auth.Service
