@@ -89,7 +89,7 @@ export function TextField({
 
 const INPUT_HEIGHT = 48;
 
-const useStyles = createStyles(({ colors, fonts, radius, spacing }) => ({
+const useStyles = createStyles(({ colors, fonts, radius }) => ({
   field: { gap: 6 },
   // Border and padding add up to 2 in both states, so focus moves nothing.
   box: {
