@@ -9,10 +9,12 @@ import (
 	"threefold/server/internal/chat"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/entry"
+	"threefold/server/internal/export"
 	"threefold/server/internal/httpapi"
 	"threefold/server/internal/legal"
 	"threefold/server/internal/media"
 	"threefold/server/internal/notification"
+	"threefold/server/internal/stats"
 	"threefold/server/internal/suggestion"
 )
 
@@ -54,5 +56,14 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}
 	services.Legal = &legal.Service{ContactEmail: a.Config.ContactEmail}
 	services.Entries = &entry.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
+	services.Stats = &stats.Service{DB: a.DB, Keyring: a.Keyring}
+	services.Exports = &export.Service{
+		DB:       a.DB,
+		Accounts: services.Accounts,
+		Entries:  services.Entries,
+		Media:    services.Media,
+		Logger:   a.Logger,
+		Now:      now,
+	}
 	return services
 }

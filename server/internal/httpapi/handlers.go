@@ -8,9 +8,11 @@ import (
 	"threefold/server/internal/badge"
 	"threefold/server/internal/chat"
 	"threefold/server/internal/entry"
+	"threefold/server/internal/export"
 	"threefold/server/internal/legal"
 	"threefold/server/internal/media"
 	"threefold/server/internal/notification"
+	"threefold/server/internal/stats"
 	"threefold/server/internal/suggestion"
 )
 
@@ -27,6 +29,8 @@ type Handlers struct {
 	Accounts    *account.Service
 	Media       *media.Service
 	Suggestions *suggestion.Service
+	Stats       *stats.Service
+	Exports     *export.Service
 	Legal       *legal.Service
 	Entries     *entry.Service
 }
