@@ -98,6 +98,22 @@ export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
   );
 }
 
+/** The shape of cards with a heading and a paragraph. */
+export function TextSkeleton({ count = 3 }: { count?: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock width="50%" height={22} />
+          <SkeletonBlock />
+          <SkeletonBlock />
+          <SkeletonBlock width="65%" />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
 const useStyles = createStyles(({ colors, spacing }) => ({
   skeleton: { gap: spacing.md },
   block: { backgroundColor: colors.divider },

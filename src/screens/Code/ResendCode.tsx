@@ -23,7 +23,7 @@ export function ResendCode({ email, isExpired, onResent, onError }: ResendCodePr
   const styles = useStyles();
   const showToast = useToast();
   const [requestCode, { isLoading }] = useRequestCodeMutation();
-  const { remainingSec, restart } = useCountdown(RESEND_DELAY_SEC);
+  const { remainingSec, restartCountdown } = useCountdown(RESEND_DELAY_SEC);
 
   async function resendCode(): Promise<void> {
     const { error } = await requestCode({ codeRequest: { email } });
@@ -31,7 +31,7 @@ export function ResendCode({ email, isExpired, onResent, onError }: ResendCodePr
       onError(error);
       return;
     }
-    restart();
+    restartCountdown();
     showToast('A new code is on its way.');
     onResent();
   }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 interface Countdown {
   remainingSec: number;
-  restart: () => void;
+  restartCountdown: () => void;
 }
 
 /** Reads the clock on each tick, because timers are suspended while the user is in the mail app. */
@@ -18,10 +18,10 @@ export function useCountdown(durationSec: number): Countdown {
     return () => clearInterval(timer);
   }, [durationSec, startMs]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setStartMs(Date.now());
     setRemainingSec(durationSec);
   }
 
-  return { remainingSec, restart };
+  return { remainingSec, restartCountdown };
 }

@@ -14,7 +14,7 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 function getEmailError(text: string): string | undefined {
   return EMAIL_PATTERN.test(text.trim())
     ? undefined
-    : 'Enter an email address like name@example.com.';
+    : getErrorMessage({ code: 'invalid_input', status: 400, field: 'email' });
 }
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement {

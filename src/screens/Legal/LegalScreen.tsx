@@ -5,6 +5,7 @@ import { Card, CardHeader } from '../../components/Card';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { TextSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetLegalDocumentQuery, type LegalDocumentName } from '../../services/api/generated';
@@ -20,7 +21,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
   return (
     <Screen>
       <StackHeader title={TITLES[route.params.document]} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TextSkeleton />}>
         {({ updatedOn, sections, contactEmail }) => (
           <ScreenScrollView>
             <AppText variant="metadata" color="textSubtle" align="center">
