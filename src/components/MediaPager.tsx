@@ -1,0 +1,71 @@
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+
+import { getMediaKey, type EntryMedia } from '../services/sync/draft';
+
+export interface MediaPagerHandle {
+  scrollToIndex(index: number): void;
+}
+
+interface MediaPagerProps {
+  ref?: Ref<MediaPagerHandle>;
+  media: readonly EntryMedia[];
+  currentIndex: number;
+  isScrollEnabled?: boolean;
+  onIndexChange(index: number): void;
+  renderPage(item: EntryMedia, index: number): ReactNode;
+}
+
+/** Fills its parent with one horizontal page per element of `media`. */
+export function MediaPager({
+  ref,
+  media,
+  currentIndex,
+  isScrollEnabled = true,
+  onIndexChange,
+  renderPage,
+}: MediaPagerProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const pageWidth = useRef(0);
+
+  function scrollToIndex(index: number): void {
+    scrollViewRef.current?.scrollTo({ x: index * pageWidth.current, animated: false });
+    onIndexChange(index);
+  }
+  useImperativeHandle(ref, () => ({ scrollToIndex }));
+
+  function handleContentSizeChange(contentWidth: number): void {
+    pageWidth.current = contentWidth / media.length;
+    scrollToIndex(currentIndex);
+  }
+
+  function handleScroll({ contentOffset, layoutMeasurement: { width } }: NativeScrollEvent): void {
+    if (width > 0) {
+      onIndexChange(clamp(Math.round(contentOffset.x / width), 0, media.length - 1));
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      testID="media-pager"
+      horizontal
+      pagingEnabled
+      scrollEnabled={isScrollEnabled && media.length > 1}
+      scrollEventThrottle={32}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ width: `${media.length * 100}%` }}
+      onContentSizeChange={handleContentSizeChange}
+      onScroll={event => handleScroll(event.nativeEvent)}
+    >
+      {media.map((item, index) => (
+        <View key={getMediaKey(item)} style={styles.page}>
+          {renderPage(item, index)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, overflow: 'hidden' } });
