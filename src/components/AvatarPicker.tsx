@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { PhotoField } from '../hooks/usePhotoField';
+import type { UserSummary } from '../services/api/generated';
+import { createStyles } from '../theme/createStyles';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { MediaPreview } from './MediaPreview';
+import { PhotoMenu } from './PhotoMenu';
+import { Spinner } from './Spinner';
+import { Touchable } from './Touchable';
+
+const AVATAR_SIZE = 88;
+
+interface AvatarPickerProps {
+  field: PhotoField;
+  /** Supplies the initial that shows without a photo. Absent during profile setup. */
+  user?: UserSummary;
+}
+
+export function AvatarPicker({ field, user }: AvatarPickerProps): ReactElement {
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isPending = field.isPicking || field.isUploading;
+  const label = field.localPhoto || field.url ? 'Change photo' : 'Add a photo';
+
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        aria-busy={isPending}
+        disabled={isPending}
+        style={styles.button}
+        onPress={() => setIsMenuOpen(true)}
+      >
+        <View>
+          <View style={styles.circle}>
+            {user ? (
+              <Avatar user={{ ...user, avatarUrl: field.url }} size={AVATAR_SIZE} />
+            ) : (
+              <IconCircle icon="account-outline" size={AVATAR_SIZE} />
+            )}
+            {field.localPhoto && <MediaPreview media={field.localPhoto} />}
+          </View>
+          <View style={styles.badge}>
+            {isPending ? (
+              <Spinner color="onPrimary" />
+            ) : (
+              <Icon name="camera" size={16} color="onPrimary" />
+            )}
+          </View>
+        </View>
+        <AppText variant="label" color="primaryText">
+          {label}
+        </AppText>
+      </Touchable>
+      <PhotoMenu
+        title="Profile photo"
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        pickMedia={field.pickMedia}
+        onRemove={field.removePhoto}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  circle: { overflow: 'hidden', borderRadius: radius.pill },
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 34,
+    height: 34,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));
