@@ -3,6 +3,7 @@ import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EntryConflictScreen } from '../screens/EntryConflict/EntryConflictScreen';
 import { EntryEditorScreen } from '../screens/EntryEditor/EntryEditorScreen';
 import { ExportJournalScreen } from '../screens/ExportJournal/ExportJournalScreen';
+import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
 import { Stack } from './Stack';
 
@@ -15,6 +16,11 @@ export const fullScreens = (
     <Stack.Screen name="EditProfile" component={EditProfileScreen} options={SLIDE_UP} />
     <Stack.Screen name="EntryConflict" component={EntryConflictScreen} />
     <Stack.Screen name="EntryEditor" component={EntryEditorScreen} options={SLIDE_UP} />
+    <Stack.Screen
+      name="MediaViewer"
+      component={MediaViewerScreen}
+      options={{ animation: 'fade' }}
+    />
     <Stack.Screen name="Report" component={ReportScreen} options={SLIDE_UP} />
     <Stack.Screen name="ExportJournal" component={ExportJournalScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

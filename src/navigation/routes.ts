@@ -4,10 +4,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   Emotion,
   LegalDocumentName,
-  Media,
   ReportTargetType,
   UserSummary,
 } from '../services/api/generated';
+import type { EntryMedia } from '../services/sync/draft';
 
 export type TabParamList = {
   TodayTab: undefined;
@@ -37,7 +37,7 @@ export type RouteParamList = {
   EntryEditor: { date: string; emotion?: Emotion; communityId?: string };
   EntryConflict: { date: string };
   Support: undefined;
-  MediaViewer: { media: Media[]; initialIndex: number };
+  MediaViewer: { media: EntryMedia[]; initialIndex: number };
   SendThanks: { text: string };
   ShareEntry: { date: string };
 
