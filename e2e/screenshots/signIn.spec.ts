@@ -4,6 +4,12 @@ import { failRoute, holdRoute } from '../support/routes';
 import { createWrongCode, requestSignInCode, signInWithCode } from '../support/signIn';
 import { createEmail, createHandle, createUser } from '../support/users';
 
+test('Welcome', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+  await captureScreen(page, 'welcome');
+});
+
 test('Email', async ({ openApp }) => {
   const page = await openApp();
   await page.getByRole('button', { name: 'Continue with email' }).click();
