@@ -21,6 +21,7 @@ import (
 	"threefold/server/internal/app"
 	"threefold/server/internal/config"
 	"threefold/server/internal/database"
+	"threefold/server/internal/redisclient"
 	"threefold/server/internal/storage"
 )
 
@@ -89,8 +90,9 @@ func runServer(ctx context.Context) (err error) {
 }
 
 func prepareStorage(ctx context.Context, application *app.App) error {
-	if err := application.Redis.Ping(ctx).Err(); err != nil {
-		return fmt.Errorf("cannot connect to Redis at %s; start it or set REDIS_URL: %w", application.Redis.Options().Addr, err)
+	redisClient := redisclient.Unwrap(application.Redis)
+	if err := redisClient.Ping(ctx).Err(); err != nil {
+		return fmt.Errorf("cannot connect to Redis at %s; start it or set REDIS_URL: %w", redisClient.Options().Addr, err)
 	}
 	if err := database.Migrate(ctx, application.DB); err != nil {
 		return err

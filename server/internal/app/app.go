@@ -8,7 +8,6 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"threefold/server/internal/config"
@@ -19,6 +18,7 @@ import (
 	"threefold/server/internal/mail"
 	"threefold/server/internal/outbox"
 	"threefold/server/internal/ratelimit"
+	"threefold/server/internal/redisclient"
 	"threefold/server/internal/rotation"
 	"threefold/server/internal/storage"
 	"threefold/server/internal/suggestion"
@@ -39,7 +39,7 @@ type App struct {
 	Config  config.Config
 	Logger  *slog.Logger
 	DB      *gorm.DB
-	Redis   *redis.Client
+	Redis   redisclient.Handle
 	Keyring *encryption.Keyring
 	Limiter *ratelimit.Limiter
 	Queue   *outbox.Queue
@@ -54,22 +54,19 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse ENCRYPTION_KEYS: %w", err)
 	}
-	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	redisClient, err := redisclient.Open(settings.RedisURL)
 	if err != nil {
-		// The parse error is not wrapped, because it would print the password.
-		return nil, errors.New("REDIS_URL must be redis://[user:password@]host:port[/database] or the same with rediss://")
+		return nil, err
 	}
-	// go-redis ignores context deadlines by default.
-	redisOptions.ContextTimeoutEnabled = true
 	db, err := database.OpenAs(rotation.FormatApplicationName(keyring), settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return nil, err
 	}
 
-	a := &App{Config: settings, Logger: dependencies.Logger, DB: db, Redis: redis.NewClient(redisOptions), Keyring: keyring}
+	a := &App{Config: settings, Logger: dependencies.Logger, DB: db, Redis: redisclient.Wrap(redisClient), Keyring: keyring}
 	a.Limiter = &ratelimit.Limiter{Redis: a.Redis, KeyPrefix: settings.RedisPrefix, Logger: a.Logger}
 	a.Queue = outbox.NewQueue(db)
-	a.Bus = event.NewBus(a.Redis, settings.RedisPrefix, keyring, a.Logger)
+	a.Bus = event.NewBus(redisClient, settings.RedisPrefix, keyring, a.Logger)
 	a.Services = a.buildServices(dependencies)
 	return a, nil
 }
@@ -77,5 +74,5 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 // Close publishes the queued events, then closes the connections to PostgreSQL and Redis.
 func (a *App) Close() error {
 	a.Bus.Close()
-	return errors.Join(a.Redis.Close(), database.Close(a.DB))
+	return errors.Join(redisclient.Unwrap(a.Redis).Close(), database.Close(a.DB))
 }

@@ -8,13 +8,14 @@ import (
 	"threefold/server/internal/media"
 	"threefold/server/internal/notification"
 	"threefold/server/internal/outbox"
+	"threefold/server/internal/redisclient"
 )
 
 func (a *App) runJobs(ctx context.Context) error {
 	services := a.Services
 	runner, err := jobs.Start(jobs.Options{
 		Queue:       a.Queue,
-		Redis:       a.Redis,
+		Redis:       redisclient.Unwrap(a.Redis),
 		RedisPrefix: a.Config.RedisPrefix,
 		Logger:      a.Logger,
 		Handlers: map[outbox.Kind]jobs.Handler{
@@ -27,6 +28,7 @@ func (a *App) runJobs(ctx context.Context) error {
 			media.JobDeleteUnattached: services.Media.DeleteUnattached,
 		},
 		Periodic: []jobs.Periodic{
+			{Name: "auth:delete-expired", Schedule: "@hourly", Run: services.Auth.DeleteExpired},
 			{Name: "media:delete-expired-uploads", Schedule: "@hourly", Run: services.Media.DeleteExpiredUploads},
 		},
 	})

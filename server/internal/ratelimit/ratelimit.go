@@ -10,6 +10,7 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"threefold/server/internal/problem"
+	"threefold/server/internal/redisclient"
 )
 
 const redisTimeout = 100 * time.Millisecond
@@ -28,7 +29,7 @@ type Rule struct {
 
 // Limiter applies rules.
 type Limiter struct {
-	Redis     *redis.Client
+	Redis     redisclient.Handle
 	KeyPrefix string
 	Logger    *slog.Logger
 }
@@ -41,7 +42,7 @@ func (l *Limiter) CountRequest(ctx context.Context, operation, subject string, r
 	defer cancel()
 
 	key := fmt.Sprintf("%s:ratelimit:%s:%s", l.KeyPrefix, operation, subject)
-	reply, err := countScript.Run(ctx, l.Redis, []string{key}, rule.Window.Milliseconds()).Int64Slice()
+	reply, err := countScript.Run(ctx, redisclient.Unwrap(l.Redis), []string{key}, rule.Window.Milliseconds()).Int64Slice()
 	if err != nil {
 		l.Logger.Warn("rate limit not applied", "operation", operation, "error", err)
 		return nil

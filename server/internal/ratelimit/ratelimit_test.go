@@ -6,19 +6,20 @@ import (
 	"testing"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
 	"threefold/server/internal/ratelimit"
+	"threefold/server/internal/redisclient"
 )
 
 func TestARequestIsAllowedWhenRedisDoesNotAnswer(t *testing.T) {
 	silentListener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	defer silentListener.Close()
-	client := redis.NewClient(&redis.Options{Addr: silentListener.Addr().String(), ContextTimeoutEnabled: true})
+	client, err := redisclient.Open("redis://" + silentListener.Addr().String())
+	require.NoError(t, err)
 	defer client.Close()
-	limiter := ratelimit.Limiter{Redis: client, Logger: slog.New(slog.DiscardHandler)}
+	limiter := ratelimit.Limiter{Redis: redisclient.Wrap(client), Logger: slog.New(slog.DiscardHandler)}
 
 	err = limiter.CountRequest(t.Context(), "saveEntry", "user", ratelimit.Rule{MaxCount: 0, Window: time.Minute})
 
