@@ -20,7 +20,7 @@ func Open(redisURL string) (*redis.Client, error) {
 }
 
 // Handle stores a client in a struct that other packages use. It hides the client's type, whose
-// generics add about four seconds of compile time to every package that can reach it.
+// promoted methods add seconds of compile time to every package that can reach it.
 type Handle struct {
 	client any
 }
