@@ -6,7 +6,7 @@ import type { OwnEntry } from '../../hooks/useOwnEntry';
 import type { Entry } from '../../services/api/generated';
 import type { Draft, EntryContent } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';
-import { selectAutosave } from '../../store/journal/autosavesSlice';
+import { selectHasAutosave } from '../../store/journal/autosavesSlice';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';
@@ -35,7 +35,7 @@ export function OwnEntryCard({
 }: OwnEntryCardProps): ReactElement {
   const { date, draft, entry } = ownEntry;
   const navigation = useNavigation();
-  const hasAutosave = useAppSelector(state => selectAutosave(state, date) !== undefined);
+  const hasAutosave = useAppSelector(state => selectHasAutosave(state, date));
   const openEditor = (): void => navigation.navigate('EntryEditor', { date });
   const editButton = <PillButton label="Edit" icon="pencil-outline" onPress={openEditor} />;
 
@@ -75,7 +75,7 @@ function DraftFooter({ draft, children }: { draft: Draft; children: ReactNode })
           {presentation.action ? (
             <VisibilityLabel audience={draft.content} />
           ) : (
-            <AppText variant="metadata" color="textSubtle">
+            <AppText variant="metadata" color="textSubtle" style={styles.message}>
               {presentation.message}
             </AppText>
           )}
@@ -124,6 +124,7 @@ function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode })
 
 const useStyles = createStyles(({ spacing }) => ({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flex: 1 },
   details: {
     flex: 1,
     flexDirection: 'row',

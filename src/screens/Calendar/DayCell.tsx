@@ -73,7 +73,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
   shape: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: '100%',
+    width: '90%',
     maxWidth: 40,
     aspectRatio: 1,
   },

@@ -6,6 +6,8 @@ import { StackHeader } from '../../components/StackHeader';
 import { useOwnEntry } from '../../hooks/useOwnEntry';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasAutosave } from '../../store/journal/autosavesSlice';
 import { formatShortDayTitle } from '../../utils/dates';
 import { EntryEditor } from './EntryEditor';
 
@@ -13,11 +15,14 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
   const { date, emotion, communityId } = route.params;
   const title = formatShortDayTitle(date, useToday());
   const query = useOwnEntry(date);
+  const hasAutosave = useAppSelector(state => selectHasAutosave(state, date));
+  // An autosave is a complete version, so it stays editable while the saved one cannot load.
+  const currentData = query.currentData ?? (hasAutosave ? { date } : undefined);
 
   return (
     <Screen>
-      {query.currentData === undefined && <StackHeader title={title} backVariant="close" />}
-      <QueryView query={query}>
+      {currentData === undefined && <StackHeader title={title} backVariant="close" />}
+      <QueryView query={{ ...query, currentData }}>
         {ownEntry => (
           <EntryEditor
             key={date}

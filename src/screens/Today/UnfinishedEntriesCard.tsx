@@ -48,6 +48,7 @@ function UnfinishedEntryRow({ date, title }: { date: LocalDate; title: string })
     <ListRow
       title={title}
       subtitle="Not saved yet"
+      aria-label={`Continue ${title}. Not saved yet`}
       trailing={<Pill label="Continue" />}
       onPress={openEditor}
     />
@@ -62,11 +63,13 @@ interface DraftRowProps {
 
 function DraftRow({ draft, title, onOpen }: DraftRowProps): ReactElement {
   const { message, action } = useDraftPresentation(draft);
+  const label = action?.label ?? 'Draft';
   return (
     <ListRow
       title={title}
       subtitle={message}
-      trailing={<Pill label={action?.label ?? 'Draft'} tone="warning" />}
+      aria-label={`${label}: ${title}. ${message}`}
+      trailing={<Pill label={label} tone="warning" />}
       onPress={action?.onPress ?? onOpen}
     />
   );

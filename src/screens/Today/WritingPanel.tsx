@@ -9,7 +9,7 @@ import { EmotionPicker } from '../../components/EmotionPicker';
 import { LogoMark } from '../../components/LogoMark';
 import type { Emotion } from '../../services/api/generated';
 import { useAppSelector } from '../../store/hooks';
-import { selectAutosave } from '../../store/journal/autosavesSlice';
+import { selectHasAutosave } from '../../store/journal/autosavesSlice';
 import { createStyles } from '../../theme/createStyles';
 import type { LocalDate } from '../../utils/dates';
 
@@ -17,7 +17,7 @@ import type { LocalDate } from '../../utils/dates';
 export function WritingPanel({ date }: { date: LocalDate }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const hasAutosave = useAppSelector(state => selectAutosave(state, date) !== undefined);
+  const hasAutosave = useAppSelector(state => selectHasAutosave(state, date));
 
   function openEditor(emotion?: Emotion): void {
     navigation.navigate('EntryEditor', { date, emotion });

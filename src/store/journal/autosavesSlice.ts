@@ -36,8 +36,9 @@ export const autosavesSlice = createSlice({
       }),
   selectors: {
     selectAutosave: (state, date: LocalDate) => state[date],
+    selectHasAutosave: (state, date: LocalDate) => state[date] !== undefined,
   },
 });
 
 export const { autosaveUpdated, autosaveDiscarded } = autosavesSlice.actions;
-export const { selectAutosave } = autosavesSlice.selectors;
+export const { selectAutosave, selectHasAutosave } = autosavesSlice.selectors;
