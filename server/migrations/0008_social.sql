@@ -1,5 +1,3 @@
-CREATE INDEX users_by_search_text ON users USING gin (search_text gin_trgm_ops);
-
 CREATE TABLE follows (
     follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -8,6 +6,7 @@ CREATE TABLE follows (
     PRIMARY KEY (follower_id, followee_id),
     CHECK (follower_id <> followee_id)
 );
+CREATE INDEX follows_by_follower ON follows (follower_id, status, created_at DESC, followee_id DESC);
 CREATE INDEX follows_by_followee ON follows (followee_id, status, created_at DESC, follower_id DESC);
 
 CREATE TABLE blocks (
@@ -25,6 +24,7 @@ CREATE TABLE likes (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (entry_id, user_id)
 );
+CREATE INDEX likes_by_entry ON likes (entry_id, created_at DESC, user_id DESC);
 CREATE INDEX likes_by_user ON likes (user_id);
 
 CREATE TABLE comments (
@@ -42,3 +42,37 @@ CREATE TABLE comments (
     UNIQUE (author_id, client_id)
 );
 CREATE INDEX comments_by_entry ON comments (entry_id, created_at, id);
+
+-- Every suffix of each user's and community's search_text, so that a substring search is a range
+-- scan. Unlike a trigram index, it serves one or two characters and returns matches in order.
+CREATE TABLE name_suffixes (
+    row_id     uuid NOT NULL,
+    position   integer NOT NULL,
+    table_name text NOT NULL,
+    -- 0 at the start of the text, 1 at the start of a later word, 2 inside a word.
+    rank       smallint NOT NULL,
+    -- At most 16 characters, as in package namesearch.
+    suffix     text COLLATE "C" NOT NULL,
+    PRIMARY KEY (row_id, position)
+);
+CREATE INDEX name_suffixes_by_rank ON name_suffixes (table_name, rank, suffix, row_id) INCLUDE (position);
+
+CREATE FUNCTION index_name_suffixes() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF NEW.search_text IS DISTINCT FROM OLD.search_text THEN
+        DELETE FROM name_suffixes WHERE TG_OP <> 'INSERT' AND row_id = OLD.id;
+        INSERT INTO name_suffixes (row_id, position, table_name, rank, suffix)
+        SELECT NEW.id, position, TG_TABLE_NAME,
+            CASE WHEN position = 1 THEN 0 WHEN substr(NEW.search_text, position - 1, 1) = ' ' THEN 1 ELSE 2 END,
+            substr(NEW.search_text, position, 16)
+        FROM generate_series(1, length(NEW.search_text)) AS position;
+    END IF;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER index_name_suffixes AFTER INSERT OR DELETE OR UPDATE OF search_text ON users
+    FOR EACH ROW EXECUTE FUNCTION index_name_suffixes();
+
+CREATE TRIGGER index_name_suffixes AFTER INSERT OR DELETE OR UPDATE OF search_text ON communities
+    FOR EACH ROW EXECUTE FUNCTION index_name_suffixes();

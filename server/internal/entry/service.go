@@ -15,7 +15,6 @@ import (
 	"threefold/server/api"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/model"
-	"threefold/server/internal/visibility"
 )
 
 var (
@@ -53,20 +52,6 @@ func (s *Service) ListDates(ctx context.Context, userID uuid.UUID) (api.EntryDat
 	}
 	results := lo.Map(dates, func(date time.Time, _ int) api.EntryDate { return api.EntryDate{Time: date} })
 	return api.EntryDateList{Results: results}, nil
-}
-
-// RequireVisible refuses an entry that is unknown or hidden from the viewer.
-func RequireVisible(db *gorm.DB, viewerID, entryID uuid.UUID) error {
-	return visibility.Require(db, viewerID, visibility.CanSeeEntry, "entries", entryID)
-}
-
-// LockVisible is RequireVisible for a transaction that adds a like or a comment. The entry can be
-// neither changed nor deleted until tx ends.
-func LockVisible(tx *gorm.DB, viewerID, entryID uuid.UUID) error {
-	if err := tx.Exec("SELECT FROM entries WHERE id = ? FOR SHARE", entryID).Error; err != nil {
-		return fmt.Errorf("lock entry id=%s: %w", entryID, err)
-	}
-	return RequireVisible(tx, viewerID, entryID)
 }
 
 func (s *Service) readOwnEntry(db *gorm.DB, userID uuid.UUID, date time.Time) (api.Entry, error) {

@@ -12,6 +12,20 @@ func CanModerate(userID, communityID string) string {
 	return hasMembership(userID, communityID, "membership.role IN ('leader', 'coleader')")
 }
 
+// CanSeeCommunityContent holds when the viewer may read the community's feed and pinned prompt. Every
+// user may see its name, cover, description and member count.
+func CanSeeCommunityContent(viewerID, community string) string {
+	return IsActiveMember(viewerID, community+".id")
+}
+
+// CanSeeMembership holds when a membership counts for the viewer. The leader and coleaders also see
+// requests, and the users with whom they have a block.
+func CanSeeMembership(viewerID, member string) string {
+	return fmt.Sprintf(`(SELECT %[1]s AND (%[2]s.status = 'active' AND %[3]s OR %[4]s)
+		FROM users member_user WHERE member_user.id = %[2]s.user_id)`,
+		IsActive("member_user"), member, HasNoBlock(viewerID, "member_user.id"), CanModerate(viewerID, member+".community_id"))
+}
+
 func hasMembership(userID, communityID, condition string) string {
 	return fmt.Sprintf(`EXISTS (SELECT FROM memberships membership
 		WHERE membership.user_id = %s AND membership.community_id = %s AND %s)`, userID, communityID, condition)

@@ -4,9 +4,13 @@ import "fmt"
 
 // CanSeeEntry holds when the viewer may read the entry and download its media.
 func CanSeeEntry(viewerID, entry string) string {
-	isReader := isInAudience(viewerID, SelectEffectiveVisibility(entry, "entry_author"), entry+".author_id", entry+".community_id")
 	return fmt.Sprintf("(SELECT %s AND %s FROM users entry_author WHERE entry_author.id = %s.author_id)",
-		CanSeeUser(viewerID, "entry_author"), isReader, entry)
+		CanSeeUser(viewerID, "entry_author"), CanSeeEntryOfAuthor(viewerID, entry, "entry_author"), entry)
+}
+
+// CanSeeEntryOfAuthor is CanSeeEntry for an author who has already passed CanSeeUser.
+func CanSeeEntryOfAuthor(viewerID, entry, author string) string {
+	return isInAudience(viewerID, SelectEffectiveVisibility(entry, author), author+".id", entry+".community_id")
 }
 
 // SelectEffectiveVisibility returns an SQL expression for the entry's visibility, in which a private
@@ -28,6 +32,12 @@ func CanSeeCommentOnEntry(viewerID, comment, entry string) string {
 	return fmt.Sprintf("(%s.author_id = %s OR (%s AND %s))", comment, viewerID,
 		isInAudience(viewerID, comment+".visibility", entry+".author_id", comment+".community_id"),
 		CanSeeUserID(viewerID, comment+".author_id"))
+}
+
+// CanDeleteComment holds for the entry's author, and for the comment's author even once the entry is hidden.
+func CanDeleteComment(userID, comment string) string {
+	return fmt.Sprintf(`(%[2]s.author_id = %[1]s
+		OR (SELECT author_id FROM entries commented_entry WHERE commented_entry.id = %[2]s.entry_id) = %[1]s)`, userID, comment)
 }
 
 // SelectLikeCount returns an SQL expression for the number of a visible entry's likes that the

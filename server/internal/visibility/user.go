@@ -39,14 +39,14 @@ func CanSeeProfileLists(viewerID, user string) string {
 		CanSeeUser(viewerID, user), user, viewerID, IsFollower(viewerID, user+".id"))
 }
 
+// CanSeeInBlockList holds when a user whom the viewer has blocked appears in the viewer's block list.
+func CanSeeInBlockList(_, user string) string {
+	return IsActive(user)
+}
+
 // IsFollower holds for an accepted follow.
 func IsFollower(followerID, followeeID string) string {
 	return hasFollow(followerID, followeeID, "accepted")
-}
-
-// HasFollowRequest holds for a follow that waits for approval.
-func HasFollowRequest(followerID, followeeID string) string {
-	return hasFollow(followerID, followeeID, "pending")
 }
 
 func hasFollow(followerID, followeeID, status string) string {

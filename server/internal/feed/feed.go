@@ -1,0 +1,62 @@
+// Package feed lists the entries of a user's followees and of a community.
+package feed
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"threefold/server/api"
+	"threefold/server/internal/entry"
+	"threefold/server/internal/paging"
+	"threefold/server/internal/visibility"
+)
+
+// Each followee whose last_shared_at is before the cursor has an entry at exactly that time. The
+// newest @rowLimit of them would fill the page, so nothing older than the last of those can be on it,
+// and the entries of all other such followees are never read.
+var followeeEntriesQuery = entry.NewQuery(`
+	WITH followees AS (
+		SELECT followee.id, followee.last_shared_at
+		FROM follows JOIN users followee ON followee.id = follows.followee_id
+		WHERE follows.follower_id = @viewerID AND follows.status = 'accepted'
+			AND `+visibility.CanSeeUser("@viewerID", "followee")+`
+	), lower_bound AS MATERIALIZED (
+		SELECT COALESCE((
+			SELECT last_shared_at FROM followees WHERE last_shared_at < @cursorTime
+			ORDER BY last_shared_at DESC OFFSET @rowLimit - 1 LIMIT 1
+		), '-infinity') AS shared_at
+	), page AS (
+		SELECT newest.id FROM lower_bound, followees, LATERAL (
+			SELECT id, shared_at FROM entries
+			WHERE author_id = followees.id AND visibility IN ('public', 'followers')
+				AND (shared_at, id) < (@cursorTime, @cursorID) AND shared_at >= lower_bound.shared_at
+			ORDER BY shared_at DESC, id DESC LIMIT @rowLimit
+		) newest
+		WHERE followees.last_shared_at >= lower_bound.shared_at
+		ORDER BY newest.shared_at DESC, newest.id DESC LIMIT @rowLimit
+	)
+	SELECT entries.* FROM page JOIN entries USING (id)`, entry.BySharedAt)
+
+var communityEntriesQuery = entry.NewQuery("SELECT * FROM entries WHERE community_id = @communityID", entry.BySharedAt)
+
+// Service implements the feeds.
+type Service struct {
+	DB      *gorm.DB
+	Entries *entry.Service
+}
+
+// ListFolloweeEntries lists the public and followers entries of the users whom the viewer follows.
+func (s *Service) ListFolloweeEntries(ctx context.Context, viewerID uuid.UUID, page paging.Request) (api.EntryPage, error) {
+	return s.Entries.ReadPage(ctx, viewerID, followeeEntriesQuery, nil, page)
+}
+
+// ListCommunityEntries lists a community's entries for one of its members.
+func (s *Service) ListCommunityEntries(ctx context.Context, viewerID, communityID uuid.UUID, page paging.Request) (api.EntryPage, error) {
+	err := visibility.Require(s.DB.WithContext(ctx), viewerID, visibility.CanSeeCommunityContent, "communities", communityID)
+	if err != nil {
+		return api.EntryPage{}, err
+	}
+	return s.Entries.ReadPage(ctx, viewerID, communityEntriesQuery, map[string]any{"communityID": communityID}, page)
+}
