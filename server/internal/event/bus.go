@@ -13,6 +13,7 @@ import (
 	"github.com/samber/lo"
 
 	"threefold/server/internal/encryption"
+	"threefold/server/internal/redisclient"
 )
 
 const (
@@ -28,7 +29,7 @@ const (
 // Pub/Sub. Pub/Sub stores nothing, so whenever a process may have missed an event it closes its
 // sockets, and their clients fetch the current state from PostgreSQL.
 type Bus struct {
-	redis     *redis.Client
+	redis     redisclient.Handle
 	channel   string
 	keyring   *encryption.Keyring
 	logger    *slog.Logger
@@ -45,7 +46,7 @@ type Bus struct {
 // NewBus returns a bus that publishes on the channel of keyPrefix until Close.
 func NewBus(client *redis.Client, keyPrefix string, keyring *encryption.Keyring, logger *slog.Logger) *Bus {
 	bus := &Bus{
-		redis:     client,
+		redis:     redisclient.Wrap(client),
 		channel:   keyPrefix + ":events",
 		keyring:   keyring,
 		logger:    logger,
@@ -116,7 +117,7 @@ func (b *Bus) sendBatch(batch []envelope) {
 	defer cancel()
 
 	batch[0].FollowsLoss = b.hasLostEnvelopes.Swap(false)
-	pipeline := b.redis.Pipeline()
+	pipeline := redisclient.Unwrap(b.redis).Pipeline()
 	for _, message := range batch {
 		message.ProcessID = b.processID
 		pipeline.Publish(ctx, b.channel, b.keyring.Encrypt(envelopeLabel, uuid.Nil, lo.Must(json.Marshal(message))))

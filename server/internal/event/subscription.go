@@ -7,6 +7,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+
+	"threefold/server/internal/redisclient"
 )
 
 // Subscribe delivers every process's events to sockets until Close. If Redis is unreachable it
@@ -16,7 +18,7 @@ func (b *Bus) Subscribe(ctx context.Context, sockets Sockets) {
 
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	subscription := b.redis.Subscribe(ctx, b.channel)
+	subscription := redisclient.Unwrap(b.redis).Subscribe(ctx, b.channel)
 	// Reading the first confirmation here means that each later one follows an interruption.
 	if _, err := subscription.Receive(ctx); err != nil {
 		b.logger.Warn("not subscribed to events of other processes", "error", err)
