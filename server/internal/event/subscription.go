@@ -23,10 +23,11 @@ func (b *Bus) Subscribe(ctx context.Context, sockets Sockets) {
 	if _, err := subscription.Receive(ctx); err != nil {
 		b.logger.Warn("not subscribed to events of other processes", "error", err)
 	}
-	b.workers.Go(func() { b.runSubscriber(subscription, sockets) })
+	b.workers.Go(func() { runSubscriber(b, subscription, sockets) })
 }
 
-func (b *Bus) runSubscriber(subscription *redis.PubSub, sockets Sockets) {
+// runSubscriber is no method, because a go-redis type in Bus's method set slows every importer's build.
+func runSubscriber(b *Bus, subscription *redis.PubSub, sockets Sockets) {
 	replies := subscription.ChannelWithSubscriptions()
 	processes := newProcessMonitor(b.processID, time.Now())
 	checks := time.Tick(heartbeatInterval)
