@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
+import { useToday } from '../../hooks/useToday';
+import { useGetStatsQuery, useListEntryDatesQuery } from '../../services/api/generated';
+import type { LocalDate } from '../../utils/dates';
+import { EmotionsCard } from './EmotionsCard';
+import { MIN_ENTRY_COUNT, StatsEmptyState } from './StatsEmptyState';
+import {
+  computePeriod,
+  countEntriesByWeek,
+  filterByPeriod,
+  RANGE_LABELS,
+  type StatsRange,
+} from './statsPeriod';
+import { SummaryCard } from './SummaryCard';
+import { TopWordsCard } from './TopWordsCard';
+import { WeeklyEntriesCard } from './WeeklyEntriesCard';
+import { YearGridCard } from './YearGridCard';
+
+const RANGES = Object.keys(RANGE_LABELS) as StatsRange[];
+const RANGE_OPTIONS = RANGES.map(value => ({ value, label: RANGE_LABELS[value] }));
+
+export function StatsScreen(): ReactElement {
+  const today = useToday();
+  const firstDayOfWeek = useFirstDayOfWeek();
+  const [range, setRange] = useState<StatsRange>('days');
+  const period = computePeriod(range, today, firstDayOfWeek);
+  const datesQuery = useListEntryDatesQuery();
+  const statsQuery = useGetStatsQuery(period);
+
+  function renderCharts(entryDates: LocalDate[]): ReactElement {
+    if (entryDates.length < MIN_ENTRY_COUNT) {
+      return <StatsEmptyState entryDates={entryDates} range={range} today={today} />;
+    }
+    // The first two cards need only the stored dates, so they work offline in every range.
+    return (
+      <>
+        <WeeklyEntriesCard weeks={countEntriesByWeek(entryDates, period, firstDayOfWeek)} />
+        {range === 'months' && <YearGridCard entryDates={entryDates} period={period} />}
+        <QueryView query={statsQuery} skeleton={<ChartsSkeleton count={2} />} isInline>
+          {stats => (
+            <>
+              <SummaryCard stats={stats} range={range} />
+              <EmotionsCard emotionCounts={stats.emotionCounts} />
+              <TopWordsCard topWords={stats.topWords} />
+            </>
+          )}
+        </QueryView>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Stats" />
+      <OfflineBanner />
+      <ScreenScrollView onRefresh={() => Promise.all([datesQuery.refetch(), statsQuery.refetch()])}>
+        <SegmentedControl label="Range" options={RANGE_OPTIONS} value={range} onChange={setRange} />
+        <QueryView query={datesQuery} skeleton={<ChartsSkeleton count={3} />} isInline>
+          {({ results }) => renderCharts(filterByPeriod(results, period))}
+        </QueryView>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function ChartsSkeleton({ count }: { count: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock width="55%" height={28} />
+          <SkeletonBlock height={110} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

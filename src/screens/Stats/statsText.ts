@@ -1,0 +1,21 @@
+import type { Stats } from '../../services/api/generated';
+import { RANGE_LABELS, type StatsRange } from './statsPeriod';
+
+export function formatEntryCount(entryCount: number): string {
+  return `${entryCount} ${entryCount === 1 ? 'entry' : 'entries'}`;
+}
+
+/** Compares a period with the previous one. It never scolds a decrease. */
+export function describeTrend(
+  { entryCount, previousEntryCount }: Pick<Stats, 'entryCount' | 'previousEntryCount'>,
+  range: StatsRange,
+): string {
+  const previousPeriod = `the ${RANGE_LABELS[range]} before`;
+  if (entryCount > previousEntryCount) {
+    return `That's ${entryCount - previousEntryCount} more than in ${previousPeriod}.`;
+  }
+  if (entryCount === previousEntryCount) {
+    return `Just as steady as ${previousPeriod}.`;
+  }
+  return `It was ${previousEntryCount} in ${previousPeriod}. Every one counts.`;
+}
