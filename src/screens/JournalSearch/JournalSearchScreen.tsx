@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SearchField } from '../../components/SearchField';
+import { StackHeader } from '../../components/StackHeader';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Emotion } from '../../services/api/generated';
+import { limits } from '../../services/api/limits.generated';
+import { createStyles } from '../../theme/createStyles';
+import { countCodePoints } from '../../utils/text';
+import { EmotionFilter } from './EmotionFilter';
+import { SearchResults } from './SearchResults';
+
+export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): ReactElement {
+  const styles = useStyles();
+  const initialQuery = route.params?.query ?? '';
+  const [text, setText] = useState(initialQuery);
+  const [emotion, setEmotion] = useState<Emotion>();
+  const query = useDebouncedValue(text.trim());
+  const hasFilter = query !== '' || emotion !== undefined;
+
+  return (
+    <Screen>
+      <StackHeader title="Search your journal" />
+      <OfflineBanner />
+      <View style={styles.field}>
+        <SearchField
+          label="Search your entries"
+          placeholder="A person, a place, a moment"
+          autoFocus={initialQuery === ''}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <EmotionFilter value={emotion} onChange={setEmotion} />
+      {hasFilter && countCodePoints(query) <= limits.searchQuery.maxLength ? (
+        <SearchResults
+          query={query}
+          emotion={emotion}
+          onClearEmotion={() => setEmotion(undefined)}
+        />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon="book-search-outline"
+            title="Find a good moment"
+            message="Search everything you've written, private entries too, or pick a mood."
+          />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ field: { paddingHorizontal: spacing.lg } }));

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useToday } from '../../hooks/useToday';
+import type { Emotion } from '../../services/api/generated';
+import { useSearchJournalInfiniteQuery } from '../../services/api/journalSearchApi';
+import { EMOTION_LABELS } from '../../utils/emotions';
+import { SearchResultCard } from './SearchResultCard';
+
+interface SearchResultsProps {
+  query: string;
+  emotion?: Emotion;
+  onClearEmotion(): void;
+}
+
+export function SearchResults({
+  query,
+  emotion,
+  onClearEmotion,
+}: SearchResultsProps): ReactElement {
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const resultsQuery = useSearchJournalInfiniteQuery({ query, emotion });
+
+  if (isOffline && resultsQuery.currentData === undefined) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon="wifi-off"
+          title="Search needs a connection"
+          message="Your results will appear as soon as you're back online."
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <PagedList
+      // A new search starts at the top of the list.
+      key={`${emotion}:${query}`}
+      query={resultsQuery}
+      keyboardDismissMode="on-drag"
+      keyExtractor={entry => entry.id}
+      renderItem={({ item }) => <SearchResultCard entry={item} query={query} today={today} />}
+      emptyState={
+        <EmptyState
+          icon="magnify"
+          title="No entries match"
+          message={
+            emotion
+              ? `Nothing turned up with the mood ${EMOTION_LABELS[emotion]}.`
+              : 'Try fewer words, or just the start of one.'
+          }
+          action={
+            emotion && { label: 'Search any mood', variant: 'tonal', onPress: onClearEmotion }
+          }
+        />
+      }
+    />
+  );
+}
