@@ -62,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={formatUnreadLabel(label, unreadCount)}
             aria-selected={isActive}
             onPress={() => handlePress(route, isActive)}
-            style={styles.tab}
+            style={[styles.tab, route.name === 'CommunitiesTab' && styles.wideTab]}
           >
             <View style={[styles.pill, isActive && styles.activePill]}>
               <Icon name={isActive ? activeIcon : icon} color={color} />
@@ -94,6 +94,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.background,
   },
   tab: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 58 },
+  // "Communities" is wider than a fifth of a 320-wide screen.
+  wideTab: { minWidth: 80 },
   pill: {
     alignSelf: 'center',
     alignItems: 'center',
@@ -105,6 +107,11 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   activePill: { backgroundColor: colors.primaryContainer },
   badge: { position: 'absolute', top: -3, left: 32 },
-  // "Communities" is wider than a fifth of a narrow screen, so a label may overhang its tab.
-  label: { maxWidth: '200%', marginHorizontal: -spacing.lg, letterSpacing: -0.2 },
+  // An enlarged label overhangs its tab instead of being truncated.
+  label: {
+    maxWidth: '200%',
+    marginHorizontal: -spacing.lg,
+    letterSpacing: -0.2,
+    pointerEvents: 'none',
+  },
 }));
