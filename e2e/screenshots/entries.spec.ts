@@ -81,7 +81,7 @@ test('Today and Calendar with a month of entries', async ({ openApp }) => {
   await captureScreen(page, 'calendar-month-picker');
 
   await page.reload();
-  await page.getByRole('button', { name: 'not a member' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Fix' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-earlier-draft');
 });
 

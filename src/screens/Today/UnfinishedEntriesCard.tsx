@@ -48,7 +48,7 @@ function UnfinishedEntryRow({ date, title }: { date: LocalDate; title: string })
     <ListRow
       title={title}
       subtitle="Not saved yet"
-      aria-label={`Continue ${title}. Not saved yet`}
+      aria-label={`Continue ${title}`}
       trailing={<Pill label="Continue" />}
       onPress={openEditor}
     />
@@ -68,7 +68,7 @@ function DraftRow({ draft, title, onOpen }: DraftRowProps): ReactElement {
     <ListRow
       title={title}
       subtitle={message}
-      aria-label={`${label}: ${title}. ${message}`}
+      aria-label={`${label}: ${title}`}
       trailing={<Pill label={label} tone="warning" />}
       onPress={action?.onPress ?? onOpen}
     />
