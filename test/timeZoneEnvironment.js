@@ -1,3 +1,4 @@
+/* global module, process, require */
 const { testEnvironment } = require('@react-native/jest-preset');
 
 const ReactNativeEnvironment = require(testEnvironment);
