@@ -7,9 +7,14 @@ interface SettingsState {
   themePreference: ThemePreference;
   /** Null follows the device's locale. */
   firstDayOfWeekOverride: Weekday | null;
+  areMemoriesEnabled: boolean;
 }
 
-const initialState: SettingsState = { themePreference: 'system', firstDayOfWeekOverride: null };
+const initialState: SettingsState = {
+  themePreference: 'system',
+  firstDayOfWeekOverride: null,
+  areMemoriesEnabled: true,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -21,12 +26,18 @@ export const settingsSlice = createSlice({
     firstDayOfWeekChanged(state, action: PayloadAction<Weekday | null>) {
       state.firstDayOfWeekOverride = action.payload;
     },
+    memoriesToggled(state, action: PayloadAction<boolean>) {
+      state.areMemoriesEnabled = action.payload;
+    },
   },
   selectors: {
+    selectAreMemoriesEnabled: state => state.areMemoriesEnabled,
     selectThemePreference: state => state.themePreference,
     selectFirstDayOfWeekOverride: state => state.firstDayOfWeekOverride,
   },
 });
 
-export const { themePreferenceChanged, firstDayOfWeekChanged } = settingsSlice.actions;
-export const { selectThemePreference, selectFirstDayOfWeekOverride } = settingsSlice.selectors;
+export const { themePreferenceChanged, firstDayOfWeekChanged, memoriesToggled } =
+  settingsSlice.actions;
+export const { selectAreMemoriesEnabled, selectThemePreference, selectFirstDayOfWeekOverride } =
+  settingsSlice.selectors;

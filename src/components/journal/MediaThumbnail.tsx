@@ -2,43 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { LocalMedia } from '../../platform/mediaPicker';
-import { useServices } from '../../platform/ServicesProvider';
 import { getMediaKey, isLocalMedia, type EntryMedia } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';
 import { selectUploadProgress } from '../../store/uploads/uploadsSlice';
 import { createStyles } from '../../theme/createStyles';
+import { MEDIA_KIND_LABELS } from '../../utils/mediaLabels';
 import { IconCircle } from '../IconCircle';
-import { MediaImage } from '../MediaImage';
-
-const KIND_LABELS = { photo: 'Photo', video: 'Video' };
+import { MediaPreview } from '../MediaPreview';
 
 interface MediaThumbnailProps {
   media: EntryMedia;
+  playIconSize?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A photo or a video's poster, from the server or from the device with its upload progress. */
-export function MediaThumbnail({ media, style }: MediaThumbnailProps): ReactElement {
+export function MediaThumbnail({ media, playIconSize, style }: MediaThumbnailProps): ReactElement {
   const styles = useStyles();
-  const { CachedImage, files } = useServices();
-  const imageProps = {
-    accessibilityLabel: KIND_LABELS[media.kind],
-    style: StyleSheet.absoluteFill,
-  };
   return (
     <View style={[styles.thumbnail, style]}>
-      {isLocalMedia(media) ? (
-        <>
-          <CachedImage
-            uri={files.getUri((media.kind === 'video' ? media.poster : media).fileName)}
-            {...imageProps}
-          />
-          <UploadProgress media={media} />
-        </>
-      ) : (
-        <MediaImage url={media.url} isThumbnail {...imageProps} />
-      )}
-      {media.kind === 'video' && <IconCircle icon="play" />}
+      <MediaPreview media={media} accessibilityLabel={MEDIA_KIND_LABELS[media.kind]} />
+      {isLocalMedia(media) && <UploadProgress media={media} />}
+      {media.kind === 'video' && <IconCircle icon="play" size={playIconSize} />}
     </View>
   );
 }
@@ -54,7 +39,7 @@ function UploadProgress({ media }: { media: LocalMedia }): ReactElement | null {
     <View
       accessible
       role="progressbar"
-      aria-label={`${KIND_LABELS[media.kind]} upload`}
+      aria-label={`${MEDIA_KIND_LABELS[media.kind]} upload`}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

@@ -14,8 +14,8 @@ import { Banner } from '../Banner';
 import { Card, CardHeader } from '../Card';
 import { EmotionChip } from '../EmotionChip';
 import { ItemList } from '../ItemList';
+import { MediaCarousel } from '../MediaCarousel';
 import { Pill, PillButton } from '../Pill';
-import { MediaThumbnailRow } from './MediaThumbnail';
 import { useDraftPresentation } from './useDraftPresentation';
 import { VisibilityLabel } from './VisibilityLabel';
 
@@ -47,7 +47,7 @@ export function OwnEntryCard({
         trailing={content.emotion && <EmotionChip emotion={content.emotion} />}
       />
       <ItemList items={content.items} />
-      <MediaThumbnailRow media={content.media} />
+      <MediaCarousel media={content.media} />
       {hasAutosave && (
         <Banner
           variant="inset"

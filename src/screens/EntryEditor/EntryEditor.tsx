@@ -3,9 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { FormScrollView } from '../../components/FormScrollView';
-import { MediaThumbnailRow } from '../../components/journal/MediaThumbnail';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
+import { useMediaPicker } from '../../hooks/useMediaPicker';
 import type { OwnEntry } from '../../hooks/useOwnEntry';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useGetCommunityQuery, type Emotion } from '../../services/api/generated';
@@ -15,6 +15,7 @@ import { AudienceBar } from './AudienceBar';
 import { CommunityPromptBanner, RefusalBanner } from './EditorBanners';
 import { EmotionCard } from './EmotionCard';
 import { ItemsCard } from './ItemsCard';
+import { MediaCard } from './MediaCard';
 import { useCommunityPostConfirmation } from './useCommunityPostConfirmation';
 import { useEditorActions } from './useEditorActions';
 import { useEntryForm } from './useEntryForm';
@@ -55,6 +56,9 @@ export function EntryEditor({
   useCommunityPostConfirmation(pendingAction ? undefined : communityAudience, form);
   const { updateContent } = form;
   const { content } = form.version;
+  const mediaPicker = useMediaPicker(pickedMedia =>
+    updateContent(({ media }) => ({ media: [...media, ...pickedMedia] })),
+  );
 
   return (
     <>
@@ -66,7 +70,8 @@ export function EntryEditor({
             label="Save"
             size="small"
             isPending={pendingAction === 'save'}
-            disabled={pendingAction === 'delete'}
+            // A save while a video is being compressed would leave the video out.
+            disabled={pendingAction === 'delete' || mediaPicker.isPicking}
             onPress={handleSave}
           />
         }
@@ -78,7 +83,7 @@ export function EntryEditor({
         )}
         <ItemsCard items={content.items} updateContent={updateContent} />
         <EmotionCard emotion={content.emotion} updateContent={updateContent} />
-        <MediaThumbnailRow media={content.media} />
+        <MediaCard media={content.media} updateContent={updateContent} {...mediaPicker} />
         {ownEntry.savedVersion && pendingAction !== 'save' && (
           <TextButton
             label={pendingAction === 'delete' ? 'Deleting…' : 'Delete entry'}

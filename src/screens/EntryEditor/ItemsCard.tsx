@@ -4,6 +4,7 @@ import { Card, CardHeader } from '../../components/Card';
 import { LogoMark } from '../../components/LogoMark';
 import { listWrittenItems } from '../../services/sync/draft';
 import { ItemField } from './ItemField';
+import { SuggestButton } from './suggestions/SuggestButton';
 import type { EntryForm } from './useEntryForm';
 
 interface ItemsCardProps extends Pick<EntryForm, 'updateContent'> {
@@ -24,6 +25,7 @@ export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElemen
       <CardHeader
         title="I'm grateful for…"
         leading={<LogoMark size={36} filledCount={listWrittenItems(items).length} />}
+        trailing={<SuggestButton items={items} onFillItem={setItem} />}
       />
       {items.map((item, index) => (
         <ItemField key={index} index={index} text={item} onChange={setItem} />

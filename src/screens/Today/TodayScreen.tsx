@@ -17,6 +17,7 @@ import { useCurrentUser } from '../../hooks/useSession';
 import { useCurrentHour, useToday } from '../../hooks/useToday';
 import { formatDayTitle } from '../../utils/dates';
 import { formatGreeting } from './formatGreeting';
+import { MemoryCard } from './MemoryCard';
 import { StreakCard } from './StreakCard';
 import { UnfinishedEntriesCard } from './UnfinishedEntriesCard';
 import { useCelebratedValue } from './useCelebratedValue';
@@ -60,6 +61,7 @@ export function TodayScreen(): ReactElement {
         </QueryView>
         <UnfinishedEntriesCard today={today} />
         <StreakCard today={today} />
+        <MemoryCard today={today} />
       </ScreenScrollView>
     </Screen>
   );
