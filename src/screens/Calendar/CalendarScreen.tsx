@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
@@ -17,7 +17,7 @@ import { MonthCard } from './MonthCard';
 import { SelectedDay } from './SelectedDay';
 import { StreakTiles } from './StreakTiles';
 
-/** How much of the selected day's card a tap on a day brings into view. */
+/** How much of a chosen day's card is scrolled into view. */
 const MIN_VISIBLE_ENTRY_HEIGHT = 170;
 
 export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): ReactElement {
@@ -43,18 +43,26 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
 function CalendarContent({ initialDate }: { initialDate?: LocalDate }): ReactElement {
   const today = useToday();
   const { writtenDates, isLoaded, error, refetch, ...streaks } = useStreaks();
-  const [selectedDate, setSelectedDate] = useState(initialDate ?? today);
+  const [chosenDate, setChosenDate] = useState(initialDate);
+  const selectedDate = chosenDate ?? today;
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [entryOffset, setEntryOffset] = useState(0);
+  const isMeasured = viewportHeight > 0 && entryOffset > 0;
 
-  function selectDate(date: LocalDate): void {
-    setSelectedDate(date);
+  // Paging to a longer month also moves the entry, and must not scroll.
+  const scrollToEntry = useEffectEvent(() => {
     const scrollOffset = entryOffset + MIN_VISIBLE_ENTRY_HEIGHT - viewportHeight;
     if (scrollOffset > 0) {
       scrollViewRef.current?.scrollTo({ y: scrollOffset });
     }
-  }
+  });
+
+  useEffect(() => {
+    if (isMeasured && chosenDate !== undefined) {
+      scrollToEntry();
+    }
+  }, [chosenDate, isMeasured]);
 
   return (
     <ScreenScrollView
@@ -68,7 +76,7 @@ function CalendarContent({ initialDate }: { initialDate?: LocalDate }): ReactEle
             today={today}
             writtenDates={writtenDates}
             selectedDate={selectedDate}
-            onSelect={selectDate}
+            onSelect={setChosenDate}
           />
           <View onLayout={event => setEntryOffset(event.nativeEvent.layout.y)}>
             <SelectedDay date={selectedDate} today={today} />
