@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 CREATE TABLE users (
     id                 uuid PRIMARY KEY,
     -- The address and the handle become NULL on deletion, so that both can be registered again.

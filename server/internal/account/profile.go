@@ -74,7 +74,11 @@ func (s *Service) applyChanges(tx *gorm.DB, user *model.User, changes api.Update
 	}
 	user.Bio = usertext.Trim(lo.FromPtrOr(changes.Bio, user.Bio))
 	user.DefaultVisibility = lo.FromPtrOr(changes.DefaultVisibility, user.DefaultVisibility)
+	wasPrivate := user.IsPrivate
 	user.IsPrivate = lo.FromPtrOr(changes.IsPrivate, user.IsPrivate)
+	if wasPrivate && !user.IsPrivate {
+		return s.Relationships.AcceptPendingRequests(tx, user.ID)
+	}
 	return nil
 }
 

@@ -16,13 +16,15 @@ import (
 	"threefold/server/internal/media"
 	"threefold/server/internal/model"
 	"threefold/server/internal/problem"
+	"threefold/server/internal/relationship"
 )
 
 // Service implements profile setup and editing.
 type Service struct {
-	DB      *gorm.DB
-	Keyring *encryption.Keyring
-	Now     func() time.Time
+	DB            *gorm.DB
+	Keyring       *encryption.Keyring
+	Relationships *relationship.Service
+	Now           func() time.Time
 }
 
 // GetUser returns a user's own account.

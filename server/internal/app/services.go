@@ -7,13 +7,19 @@ import (
 	"threefold/server/internal/auth"
 	"threefold/server/internal/badge"
 	"threefold/server/internal/chat"
+	"threefold/server/internal/comment"
+	"threefold/server/internal/community"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/export"
+	"threefold/server/internal/feed"
 	"threefold/server/internal/httpapi"
 	"threefold/server/internal/legal"
+	"threefold/server/internal/like"
 	"threefold/server/internal/media"
 	"threefold/server/internal/notification"
+	"threefold/server/internal/profile"
+	"threefold/server/internal/relationship"
 	"threefold/server/internal/stats"
 	"threefold/server/internal/suggestion"
 )
@@ -51,7 +57,8 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		Logger:        a.Logger,
 	}
 	services.Badges = &badge.Service{DB: a.DB}
-	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
+	services.Relationships = &relationship.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
+	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Relationships: services.Relationships, Now: now}
 	services.Media = &media.Service{DB: a.DB, Keyring: a.Keyring, Store: dependencies.Store, Queue: a.Queue, Now: now}
 	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}
 	services.Legal = &legal.Service{ContactEmail: a.Config.ContactEmail}
@@ -65,5 +72,10 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		Logger:   a.Logger,
 		Now:      now,
 	}
+	services.Feed = &feed.Service{DB: a.DB, Entries: services.Entries}
+	services.Profiles = &profile.Service{DB: a.DB, Entries: services.Entries}
+	services.Likes = &like.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
+	services.Comments = &comment.Service{DB: a.DB, Keyring: a.Keyring, Notifications: services.Notifications, Now: now}
+	services.Communities = &community.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
 	return services
 }

@@ -7,11 +7,17 @@ import (
 	"threefold/server/internal/auth"
 	"threefold/server/internal/badge"
 	"threefold/server/internal/chat"
+	"threefold/server/internal/comment"
+	"threefold/server/internal/community"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/export"
+	"threefold/server/internal/feed"
 	"threefold/server/internal/legal"
+	"threefold/server/internal/like"
 	"threefold/server/internal/media"
 	"threefold/server/internal/notification"
+	"threefold/server/internal/profile"
+	"threefold/server/internal/relationship"
 	"threefold/server/internal/stats"
 	"threefold/server/internal/suggestion"
 )
@@ -24,13 +30,19 @@ type Handlers struct {
 	Chats         *chat.Service
 	Badges        *badge.Service
 
-	DB          *gorm.DB
-	Auth        *auth.Service
-	Accounts    *account.Service
-	Media       *media.Service
-	Suggestions *suggestion.Service
-	Stats       *stats.Service
-	Exports     *export.Service
-	Legal       *legal.Service
-	Entries     *entry.Service
+	DB            *gorm.DB
+	Auth          *auth.Service
+	Accounts      *account.Service
+	Media         *media.Service
+	Suggestions   *suggestion.Service
+	Stats         *stats.Service
+	Exports       *export.Service
+	Legal         *legal.Service
+	Entries       *entry.Service
+	Relationships *relationship.Service
+	Feed          *feed.Service
+	Profiles      *profile.Service
+	Likes         *like.Service
+	Comments      *comment.Service
+	Communities   *community.Service
 }
