@@ -33,7 +33,7 @@ export type RouteParamList = {
 
   Calendar: { date?: string } | undefined;
   Stats: undefined;
-  JournalSearch: undefined;
+  JournalSearch: { query?: string } | undefined;
   EntryEditor: { date: string; emotion?: Emotion; communityId?: string };
   EntryConflict: { date: string };
   Support: undefined;

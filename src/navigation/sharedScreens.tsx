@@ -1,6 +1,9 @@
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { JournalSearchScreen } from '../screens/JournalSearch/JournalSearchScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StatsScreen } from '../screens/Stats/StatsScreen';
+import { SupportScreen } from '../screens/Support/SupportScreen';
 import { Stack } from './Stack';
 
 /**
@@ -10,6 +13,9 @@ import { Stack } from './Stack';
 export const sharedScreens = (
   <>
     <Stack.Screen name="Calendar" component={CalendarScreen} />
+    <Stack.Screen name="Stats" component={StatsScreen} />
+    <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
+    <Stack.Screen name="Support" component={SupportScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Licenses" component={LicensesScreen} />
   </>
