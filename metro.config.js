@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
 const defaultConfig = getDefaultConfig(__dirname);
 
@@ -9,6 +10,8 @@ const unwatchedPatterns = ['.cache', 'server', 'test-results'].map(name => {
   return new RegExp(`^${escapedPath}\\b`);
 });
 
-module.exports = mergeConfig(defaultConfig, {
+const config = mergeConfig(defaultConfig, {
   resolver: { blockList: unwatchedPatterns.concat(defaultConfig.resolver.blockList) },
 });
+
+module.exports = withSentryConfig(config);

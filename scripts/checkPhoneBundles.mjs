@@ -7,6 +7,8 @@ const OUTPUT_DIRECTORY = '.cache/bundles';
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test|e2e|node_modules\/react-native-web)\//;
 const HOST_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER_PATH = `node_modules/hermes-compiler/hermesc/${HOST_DIRECTORY}/hermesc`;
+// As in Gradle's release build, where the source map keeps debug data out of the bytecode.
+const HERMES_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['android', 'ios']) {
@@ -21,10 +23,11 @@ for (const platform of ['android', 'ios']) {
     '--minify=false',
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   assertNoDevelopmentCode(sourceMapPath);
-  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runCommand(HERMES_COMPILER_PATH, [...HERMES_FLAGS, '-out', bytecodePath, bundlePath]);
   console.log(
     `${platform}: JavaScript ${formatFileSize(bundlePath)}, Hermes bytecode ${formatFileSize(bytecodePath)}`,
   );
