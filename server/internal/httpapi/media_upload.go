@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"cmp"
 	"io"
 	"mime/multipart"
@@ -8,7 +9,6 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"threefold/server/api"
 	"threefold/server/internal/media"
@@ -16,10 +16,11 @@ import (
 )
 
 func (h *Handlers) UploadMedia(c *fiber.Ctx) error {
-	// The body is not streamed, so Fiber parses it in memory and writes no temporary file.
-	form, err := c.MultipartForm()
+	form, err := parseMultipartForm(c.Request().Body(), string(c.Request().Header.MultipartFormBoundary()))
+	// The connection would otherwise keep its 4 MiB body buffer, even while idle.
+	c.Request().ReleaseBody(0)
 	if err != nil {
-		return problem.NewInvalidInput("body", "must be multipart/form-data")
+		return problem.NewInvalidInput("body", "must be complete multipart/form-data")
 	}
 	chunk, err := decodeChunk(form)
 	if err != nil {
@@ -29,47 +30,56 @@ func (h *Handlers) UploadMedia(c *fiber.Ctx) error {
 	return sendJSON(c, result, err)
 }
 
-func decodeChunk(form *multipart.Form) (media.Chunk, error) {
-	var clientIDError, totalBytesError, byteOffsetError, posterError, fileError error
-	chunk := media.Chunk{Kind: api.MediaKind(lo.FirstOrEmpty(form.Value["kind"]))}
-	chunk.ClientID, clientIDError = parseFormID(form, "clientId")
-	chunk.TotalBytes, totalBytesError = parseFormInteger(form, "totalBytes")
-	chunk.ByteOffset, byteOffsetError = parseFormInteger(form, "byteOffset")
-	chunk.Content, fileError = readFormFile(form, "file")
-	if lo.HasKey(form.Value, "posterMediaId") {
+func decodeChunk(form multipartForm) (media.Chunk, error) {
+	var clientIDError, totalBytesError, byteOffsetError, posterError error
+	chunk := media.Chunk{Kind: api.MediaKind(form["kind"]), Content: form["file"]}
+	chunk.ClientID, clientIDError = form.parseID("clientId")
+	chunk.TotalBytes, totalBytesError = form.parseInteger("totalBytes")
+	chunk.ByteOffset, byteOffsetError = form.parseInteger("byteOffset")
+	if _, hasPoster := form["posterMediaId"]; hasPoster {
 		chunk.PosterMediaID = new(uuid.UUID)
-		*chunk.PosterMediaID, posterError = parseFormID(form, "posterMediaId")
+		*chunk.PosterMediaID, posterError = form.parseID("posterMediaId")
 	}
-	return chunk, cmp.Or(clientIDError, totalBytesError, byteOffsetError, posterError, fileError)
+	return chunk, cmp.Or(clientIDError, totalBytesError, byteOffsetError, posterError)
 }
 
-func parseFormID(form *multipart.Form, field string) (uuid.UUID, error) {
-	id, err := uuid.Parse(lo.FirstOrEmpty(form.Value[field]))
+// multipartForm holds each part's content by name.
+type multipartForm map[string][]byte
+
+// parseMultipartForm copies the body once, into memory. Fiber's parser allocates several times its size.
+func parseMultipartForm(body []byte, boundary string) (multipartForm, error) {
+	form := multipartForm{}
+	contents := bytes.NewBuffer(make([]byte, 0, len(body)+bytes.MinRead))
+	reader := multipart.NewReader(bytes.NewReader(body), boundary)
+	for {
+		part, err := reader.NextRawPart()
+		// A wrapped io.EOF means a truncated body, so errors.Is would be wrong.
+		if err == io.EOF {
+			return form, nil
+		}
+		if err != nil {
+			return nil, err
+		}
+		startOffset := contents.Len()
+		if _, err := contents.ReadFrom(part); err != nil {
+			return nil, err
+		}
+		form[part.FormName()] = contents.Bytes()[startOffset:]
+	}
+}
+
+func (f multipartForm) parseID(field string) (uuid.UUID, error) {
+	id, err := uuid.ParseBytes(f[field])
 	if err != nil {
 		return uuid.Nil, problem.NewInvalidInput(field, "must be a UUID")
 	}
 	return id, nil
 }
 
-func parseFormInteger(form *multipart.Form, field string) (int64, error) {
-	integer, err := strconv.ParseInt(lo.FirstOrEmpty(form.Value[field]), 10, 64)
+func (f multipartForm) parseInteger(field string) (int64, error) {
+	integer, err := strconv.ParseInt(string(f[field]), 10, 64)
 	if err != nil {
 		return 0, problem.NewInvalidInput(field, "must be an integer")
 	}
 	return integer, nil
-}
-
-func readFormFile(form *multipart.Form, field string) ([]byte, error) {
-	if len(form.File[field]) != 1 {
-		return nil, problem.NewInvalidInput(field, "must be one part with a filename")
-	}
-	header := form.File[field][0]
-	file, err := header.Open()
-	if err != nil {
-		return nil, err
-	}
-	defer file.Close()
-	content := make([]byte, header.Size)
-	_, err = io.ReadFull(file, content)
-	return content, err
 }

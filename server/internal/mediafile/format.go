@@ -57,8 +57,7 @@ func CheckSize(kind api.MediaKind, totalBytes int64) error {
 func CheckFormat(kind api.MediaKind, prefix []byte) (string, error) {
 	rules, contentType := rulesByKind[kind], detectContentType(prefix)
 	if !slices.Contains(rules.contentTypes, contentType) {
-		return "", refuseFile(http.StatusUnsupportedMediaType, api.ProblemCodeMediaUnsupported,
-			"file content is %s; kind %s requires %s", contentType, kind, rules.formatNames)
+		return "", refuseUnsupportedFile("file content is %s; kind %s requires %s", contentType, kind, rules.formatNames)
 	}
 	return contentType, nil
 }
@@ -88,6 +87,10 @@ func checkDimensions(width, height int) error {
 			width, height, MaxPixelCount/1_000_000, maxEdgePixels)
 	}
 	return nil
+}
+
+func refuseUnsupportedFile(format string, args ...any) error {
+	return refuseFile(http.StatusUnsupportedMediaType, api.ProblemCodeMediaUnsupported, format, args...)
 }
 
 func refuseCorruptFile(cause error) error {

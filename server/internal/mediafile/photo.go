@@ -58,6 +58,10 @@ func ProcessPhoto(ctx context.Context, content []byte) (Photo, error) {
 	if err != nil {
 		return Photo{}, err
 	}
+	metadata := readPhotoMetadata(content, contentType)
+	if metadata.isAnimatedWebP {
+		return Photo{}, refuseUnsupportedFile("file is an animated WebP; only a still one is supported")
+	}
 	pixelCount, err := checkDecodingCost(content, contentType)
 	if err != nil {
 		return Photo{}, err
@@ -71,7 +75,6 @@ func ProcessPhoto(ctx context.Context, content []byte) (Photo, error) {
 	if err != nil {
 		return Photo{}, refuseCorruptFile(err)
 	}
-	metadata := readPhotoMetadata(content, contentType)
 	pixels = imaging.PasteOntoBackground(pixels, color.White)
 	if transform, isNeeded := uprightTransforms[readOrientation(metadata.exif)]; isNeeded {
 		pixels = transform(pixels)
@@ -98,7 +101,7 @@ func encodePhoto(pixels image.Image, colorProfile []byte) (Photo, error) {
 	if err != nil {
 		return Photo{}, err
 	}
-	scaled := imaging.Fit(pixels, thumbnailEdgePixels, thumbnailEdgePixels, imaging.CatmullRom)
+	scaled := imaging.Fit(pixels, thumbnailEdgePixels, thumbnailEdgePixels, imaging.Hamming)
 	thumbnail, err := encodeJPEG(scaled, thumbnailQuality, colorProfile)
 	if err != nil {
 		return Photo{}, err
@@ -109,6 +112,10 @@ func encodePhoto(pixels image.Image, colorProfile []byte) (Photo, error) {
 
 // encodeJPEG keeps the color profile, because converting Display P3 to sRGB takes many seconds.
 func encodeJPEG(pixels image.Image, quality int, colorProfile []byte) ([]byte, error) {
+	// The encoder has no fast path for the type that imaging's transforms return.
+	if _, isNRGB := pixels.(*imaging.NRGB); isNRGB {
+		pixels = imaging.AsNRGBA(pixels)
+	}
 	var encoded bytes.Buffer
 	if err := imaging.Encode(&encoded, pixels, imaging.JPEG, imaging.JPEGQuality(quality)); err != nil {
 		return nil, fmt.Errorf("encode JPEG bounds=%v: %w", pixels.Bounds(), err)

@@ -8,7 +8,7 @@ import (
 	"slices"
 )
 
-// imaging's own metadata readers allocate whatever length a file declares, so the two values that
+// imaging's own metadata readers allocate whatever length a file declares, so the few values that
 // are needed are read here. Damaged metadata is ignored: the pixels are still worth keeping.
 
 const (
@@ -22,8 +22,9 @@ const (
 )
 
 type photoMetadata struct {
-	exif         []byte
-	colorProfile []byte
+	exif           []byte
+	colorProfile   []byte
+	isAnimatedWebP bool
 }
 
 func readPhotoMetadata(content []byte, contentType string) photoMetadata {
@@ -85,6 +86,8 @@ func readWebPMetadata(content []byte) (metadata photoMetadata) {
 		switch string(rest[:4]) {
 		case "EXIF":
 			metadata.exif = payload
+		case "ANIM":
+			metadata.isAnimatedWebP = true
 		case "ICCP":
 			metadata.colorProfile = payload
 		}

@@ -205,6 +205,12 @@ func TestUnsupportedPhotoIsRefusedWithItsActualFormat(t *testing.T) {
 	}
 }
 
+func TestAnimatedWebPIsRefusedAsUnsupported(t *testing.T) {
+	_, err := mediafile.ProcessPhoto(t.Context(), mediatest.ReadFixture(t, "animated.webp"))
+
+	assertRefusal(t, err, api.ProblemCodeMediaUnsupported, "animated WebP")
+}
+
 func FuzzProcessPhoto(f *testing.F) {
 	for _, name := range []string{"located.jpg", "located.png", "located.webp"} {
 		f.Add(mediatest.ReadFixture(f, name))

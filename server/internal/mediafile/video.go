@@ -45,6 +45,9 @@ func inspectVideo(file io.ReaderAt, size int64) (video Video, err error) {
 	if err != nil {
 		return Video{}, refuseCorruptFile(err)
 	}
+	if root.hasDescendant("moov", "mvex") && !root.hasDescendant("moov", "mvex", "mehd") {
+		return Video{}, refuseUnsupportedFile("file is a fragmented MP4 that declares no total duration")
+	}
 	if video.DurationSec, err = readDurationSec(root); err != nil {
 		return Video{}, refuseCorruptFile(err)
 	}
@@ -62,7 +65,7 @@ func inspectVideo(file io.ReaderAt, size int64) (video Video, err error) {
 
 func checkVideoLimits(video Video) error {
 	if video.Width == 0 {
-		return refuseFile(http.StatusUnsupportedMediaType, api.ProblemCodeMediaUnsupported, "file has no video track")
+		return refuseUnsupportedFile("file has no video track")
 	}
 	if video.DurationSec > MaxVideoDurationSec {
 		return refuseFile(http.StatusUnprocessableEntity, api.ProblemCodeMediaTooLong,
@@ -81,7 +84,7 @@ func readDurationSec(root *box) (int, error) {
 	var fragments mp4.Mehd
 	if root.hasDescendant("moov", "mvex") {
 		if err := root.decodeDescendant(&fragments, "moov", "mvex"); err != nil {
-			return 0, fmt.Errorf("fragmented video without a total duration: %w", err)
+			return 0, err
 		}
 	}
 	duration := max(header.GetDuration(), fragments.GetFragmentDuration())

@@ -87,6 +87,7 @@ func TestInvalidVideoIsRefusedWithTheCause(t *testing.T) {
 		"no duration": {mediatest.CreateVideo(t, 0, 0), api.ProblemCodeMediaCorrupt, "no duration"},
 		"truncated":   {valid[:len(valid)-50], api.ProblemCodeMediaCorrupt, "declares 108 bytes, but 58 remain"},
 		"audio only":  {mediatest.ReadFixture(t, "audio-only.mp4"), api.ProblemCodeMediaUnsupported, "no video track"},
+		"fragmented":  {mediatest.ReadFixture(t, "fragmented.mp4"), api.ProblemCodeMediaUnsupported, "no total duration"},
 		"photo":       {mediatest.CreatePhoto(t, 8, 8), api.ProblemCodeMediaUnsupported, "image/jpeg; kind video requires MP4 or MOV"},
 		"endless boxes": {
 			append(mediatest.CreateVideo(t, 2000, 0), bytes.Repeat(mediatest.EncodeBox("free", nil), 10_000)...),

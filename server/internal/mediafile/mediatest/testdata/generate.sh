@@ -23,3 +23,5 @@ printf '1\n00:00:00,000 --> 00:00:01,000\nGPS +48.8584\n\n2\n00:00:01,000 --> 00
   encode $frames -f srt -i - -t 2 -c:v libx264 -c:s mov_text route-track.mp4
 
 encode -f lavfi -i anullsrc=sample_rate=8000 -t 1 -c:a aac audio-only.mp4
+encode $frames -t 2 -c:v libx264 -movflags frag_keyframe+empty_moov fragmented.mp4
+convert -size 8x8 xc:red xc:blue animated.webp
