@@ -5,11 +5,9 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"threefold/server/api"
 	"threefold/server/internal/model"
-	"threefold/server/internal/problem"
 	"threefold/server/internal/usersummary"
 	"threefold/server/internal/visibility"
 )
@@ -21,7 +19,7 @@ var chatTables = `chats
 	LEFT JOIN users peer ON peer.id = ` + visibility.SelectPeerID("@userID", "conversations")
 
 var chatQuery = `
-SELECT ` + visibility.CanSeeChat("@userID", "chats.id") + ` AS is_visible, communities.id AS community_id,
+SELECT communities.id AS community_id,
 	member.last_read_sequence_number, member.is_muted, ` + SelectUnreadCount("@userID", "chats.id") + ` AS unread_count,
 	` + usersummary.SelectColumns("peer") + `
 FROM ` + chatTables + `
@@ -29,7 +27,6 @@ LEFT JOIN chat_members member ON member.chat_id = chats.id AND member.user_id = 
 WHERE chats.id = @chatID`
 
 type chatRow struct {
-	IsVisible              bool
 	CommunityID            *uuid.UUID
 	LastReadSequenceNumber int64
 	IsMuted                bool
@@ -37,26 +34,19 @@ type chatRow struct {
 	Peer                   usersummary.Row `gorm:"embedded;embeddedPrefix:peer_"`
 }
 
-// requireVisible interprets the result of a query for one row with an is_visible column.
-func requireVisible(result *gorm.DB, isVisible bool, resource string, id uuid.UUID) error {
-	switch {
-	case result.Error != nil:
-		return fmt.Errorf("load %s id=%s: %w", resource, id, result.Error)
-	case result.RowsAffected == 0:
-		return problem.NewNotFound("%s id=%s does not exist", resource, id)
-	case !isVisible:
-		return problem.NewForbidden("%s id=%s is hidden from the caller", resource, id)
-	default:
-		return nil
-	}
+func (s *Service) requireVisibleChat(ctx context.Context, userID, chatID uuid.UUID) error {
+	rule := func(viewerID, chat string) string { return visibility.CanSeeChat(viewerID, chat+".id") }
+	return visibility.Require(s.DB.WithContext(ctx), userID, rule, "chats", chatID)
 }
 
 // GetChat returns a chat that the user may see.
 func (s *Service) GetChat(ctx context.Context, userID, chatID uuid.UUID) (api.Chat, error) {
-	var row chatRow
-	result := s.DB.WithContext(ctx).Raw(chatQuery, map[string]any{"userID": userID, "chatID": chatID}).Scan(&row)
-	if err := requireVisible(result, row.IsVisible, "chat", chatID); err != nil {
+	if err := s.requireVisibleChat(ctx, userID, chatID); err != nil {
 		return api.Chat{}, err
+	}
+	var row chatRow
+	if err := s.DB.WithContext(ctx).Raw(chatQuery, map[string]any{"userID": userID, "chatID": chatID}).Scan(&row).Error; err != nil {
+		return api.Chat{}, fmt.Errorf("load chat id=%s: %w", chatID, err)
 	}
 	return api.Chat{
 		ID:                     chatID,

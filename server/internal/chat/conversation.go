@@ -16,9 +16,7 @@ import (
 	"threefold/server/internal/visibility"
 )
 
-var peerQuery = `
-SELECT ` + visibility.CanSeeUser("@userID", "peer") + ` AS is_visible, ` + visibility.CanMessage("@userID", "peer") + ` AS can_message
-FROM users peer WHERE peer.id = @peerID`
+var canMessageQuery = "SELECT " + visibility.CanMessage("@userID", "peer") + " FROM users peer WHERE peer.id = @peerID"
 
 // OpenConversation returns the conversation with another user, and creates it if needed.
 func (s *Service) OpenConversation(ctx context.Context, userID, peerID uuid.UUID) (api.Conversation, error) {
@@ -40,12 +38,14 @@ func (s *Service) OpenConversation(ctx context.Context, userID, peerID uuid.UUID
 }
 
 func requireCanMessage(tx *gorm.DB, userID, peerID uuid.UUID) error {
-	var peer struct{ IsVisible, CanMessage bool }
-	result := tx.Raw(peerQuery, map[string]any{"userID": userID, "peerID": peerID}).Scan(&peer)
-	if err := requireVisible(result, peer.IsVisible, "user", peerID); err != nil {
+	if err := visibility.Require(tx, userID, visibility.CanSeeUser, "users", peerID); err != nil {
 		return err
 	}
-	if !peer.CanMessage {
+	var canMessage bool
+	if err := tx.Raw(canMessageQuery, map[string]any{"userID": userID, "peerID": peerID}).Scan(&canMessage).Error; err != nil {
+		return fmt.Errorf("authorize conversation with peerID=%s: %w", peerID, err)
+	}
+	if !canMessage {
 		return newCannotMessageError(peerID)
 	}
 	return nil

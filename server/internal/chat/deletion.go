@@ -15,17 +15,10 @@ import (
 	"threefold/server/internal/visibility"
 )
 
-var canDeleteQuery = `
-SELECT messages.sender_id = @userID OR ` + visibility.CanModerate("@userID", "communities.id") + `
-FROM messages LEFT JOIN communities ON communities.chat_id = messages.chat_id
-WHERE messages.id = @messageID`
-
 // DeleteMessage deletes a message for its sender, or for a leader or coleader of its community.
 func (s *Service) DeleteMessage(ctx context.Context, userID, messageID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		var canDelete bool
-		result := tx.Raw(canDeleteQuery, map[string]any{"userID": userID, "messageID": messageID}).Scan(&canDelete)
-		if err := requireVisible(result, canDelete, "message", messageID); err != nil {
+		if err := visibility.Require(tx, userID, visibility.CanDeleteMessage, "messages", messageID); err != nil {
 			return err
 		}
 		return s.RemoveMessage(tx, messageID)
@@ -42,8 +35,12 @@ func (s *Service) RemoveMessage(tx *gorm.DB, messageID uuid.UUID) error {
 		return fmt.Errorf("erase message id=%s: %w", messageID, result.Error)
 	}
 	if result.RowsAffected > 0 {
-		deletion := api.MessageDeletedEvent{ChatID: message.ChatID, MessageID: messageID}
-		database.AfterCommit(tx, func(ctx context.Context) { s.publishToMembers(ctx, message, event.ChatMessageDeleted, deletion) })
+		deletion := messageEvent{
+			name:     event.ChatMessageDeleted,
+			senderID: message.SenderID,
+			payload:  api.MessageDeletedEvent{ChatID: message.ChatID, MessageID: messageID},
+		}
+		database.AfterCommit(tx, func(ctx context.Context) { s.publishToMembers(ctx, message.ChatID, deletion) })
 	}
 	return nil
 }

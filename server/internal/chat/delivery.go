@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,40 +10,56 @@ import (
 
 	"threefold/server/api"
 	"threefold/server/internal/event"
-	"threefold/server/internal/model"
 	"threefold/server/internal/visibility"
 )
 
 const publishTimeout = 5 * time.Second
 
-// Only the other user of a conversation gets an unread count; a group would need one per member.
-var recipientsQuery = `
-SELECT member.user_id,
-	CASE WHEN EXISTS (SELECT FROM conversations WHERE chat_id = @ChatID) AND member.user_id <> @SenderID
-		THEN ` + SelectUnreadCount("member.user_id", "member.chat_id") + ` END AS unread_count
-FROM chat_members member
-WHERE member.chat_id = @ChatID AND ` + visibility.HasNoBlock("member.user_id", "@SenderID")
-
-type recipientRow struct {
-	UserID      uuid.UUID
-	UnreadCount *int
+// messageEvent is an event about one message, for the members who may see its sender.
+type messageEvent struct {
+	name     event.Name
+	senderID uuid.UUID
+	payload  any
 }
 
-// publishToMembers sends an event about a committed message to the members who may see it at this
-// moment. It only logs a failure, because the history has the change.
-func (s *Service) publishToMembers(ctx context.Context, message model.Message, name event.Name, payload any) {
+type audienceRow struct {
+	SenderID     uuid.UUID
+	RecipientIDs []uuid.UUID `gorm:"serializer:json"`
+	// PeerID is uuid.Nil in a group chat, where unread counts would cost an event per member.
+	PeerID          uuid.UUID
+	PeerUnreadCount int
+}
+
+var audiencesQuery = `
+SELECT sender.id AS sender_id, peer.id AS peer_id, ` + SelectUnreadCount("peer.id", "@chatID") + ` AS peer_unread_count,
+	(SELECT json_agg(member.user_id) FROM chat_members member
+		WHERE member.chat_id = @chatID AND ` + visibility.CanSeeUser("member.user_id", "sender") + `) AS recipient_ids
+FROM users sender
+LEFT JOIN conversations ON conversations.chat_id = @chatID
+LEFT JOIN users peer ON peer.id = ` + visibility.SelectPeerID("sender.id", "conversations") + `
+WHERE sender.id IN @senderIDs`
+
+// publishToMembers sends events about committed messages to the members who may see them at this
+// moment. It only logs a failure, because the history has the changes.
+func (s *Service) publishToMembers(ctx context.Context, chatID uuid.UUID, events ...messageEvent) {
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	var recipients []recipientRow
-	if err := s.DB.WithContext(ctx).Raw(recipientsQuery, message).Scan(&recipients).Error; err != nil {
-		s.Logger.Error("event not published", "event", name, "messageID", message.ID, "error", err)
+	senderIDs := lo.UniqMap(events, func(published messageEvent, _ int) uuid.UUID { return published.senderID })
+	var audiences []audienceRow
+	err := s.DB.WithContext(ctx).Raw(audiencesQuery, map[string]any{"chatID": chatID, "senderIDs": senderIDs}).Scan(&audiences).Error
+	if err != nil {
+		s.Logger.Error("message events not published", "chatID", chatID, "error", err)
 		return
 	}
-	userIDs := lo.Map(recipients, func(recipient recipientRow, _ int) uuid.UUID { return recipient.UserID })
-	s.Bus.Publish(ctx, event.Event{Name: name, UserIDs: userIDs, Payload: payload})
-	for _, recipient := range recipients {
-		if recipient.UnreadCount != nil {
-			s.publishUnreadCount(ctx, recipient.UserID, api.ChatUnreadEvent{ChatID: message.ChatID, UnreadCount: *recipient.UnreadCount})
+
+	audiencesBySender := lo.KeyBy(audiences, func(audience audienceRow) uuid.UUID { return audience.SenderID })
+	for _, published := range events {
+		recipientIDs := audiencesBySender[published.senderID].RecipientIDs
+		s.Bus.Publish(ctx, event.Event{Name: published.name, UserIDs: recipientIDs, Payload: published.payload})
+	}
+	for _, audience := range audiences {
+		if slices.Contains(audience.RecipientIDs, audience.PeerID) {
+			s.publishUnreadCount(ctx, audience.PeerID, api.ChatUnreadEvent{ChatID: chatID, UnreadCount: audience.PeerUnreadCount})
 		}
 	}
 }

@@ -61,7 +61,7 @@ func (s *Service) ListMessages(ctx context.Context, userID, chatID uuid.UUID, pa
 	if params.Before != nil && params.After != nil {
 		return api.MessagePage{}, problem.NewInvalidInput("after", "cannot be combined with before")
 	}
-	if _, err := s.GetChat(ctx, userID, chatID); err != nil {
+	if err := s.requireVisibleChat(ctx, userID, chatID); err != nil {
 		return api.MessagePage{}, err
 	}
 

@@ -3,7 +3,6 @@ package chat
 
 import (
 	"log/slog"
-	"sync"
 	"time"
 
 	"gorm.io/gorm"
@@ -24,6 +23,5 @@ type Service struct {
 	Now           func() time.Time
 	Logger        *slog.Logger
 
-	// sendLocks is indexed by the last byte of a chat's id.
-	sendLocks [256]sync.Mutex
+	sendQueue sendQueue
 }

@@ -25,10 +25,13 @@ func CanSeeMessage(viewerID, message string) string {
 
 // CanSeeMessageInChat is CanSeeMessage for a chat that has already passed CanSeeChat.
 func CanSeeMessageInChat(viewerID, message string) string {
-	// A scalar subquery, unlike EXISTS, cannot become a join that reads the whole chat before a LIMIT.
-	return fmt.Sprintf(`(%[1]s.deleted_at IS NULL
-		AND (SELECT %[2]s FROM users message_sender WHERE message_sender.id = %[1]s.sender_id))`,
-		message, CanSeeUser(viewerID, "message_sender"))
+	return fmt.Sprintf("(%s.deleted_at IS NULL AND %s)", message, CanSeeUserID(viewerID, message+".sender_id"))
+}
+
+// CanDeleteMessage holds for the message's sender, and for the leader and coleaders of its community.
+func CanDeleteMessage(userID, message string) string {
+	communityID := fmt.Sprintf("(SELECT id FROM communities WHERE communities.chat_id = %s.chat_id)", message)
+	return fmt.Sprintf("(%s.sender_id = %s OR %s)", message, userID, CanModerate(userID, communityID))
 }
 
 // CanMessage holds when the sender may write to the recipient. Only its accepted followers and the

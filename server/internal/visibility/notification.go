@@ -7,8 +7,7 @@ import "fmt"
 func CanSeeNotification(notification string) string {
 	userID, actorID, targetID := notification+".user_id", notification+".actor_id", notification+".target_id"
 
-	isActorVisible := fmt.Sprintf("(%[1]s IS NULL OR (SELECT %[2]s FROM users notifier WHERE notifier.id = %[1]s))",
-		actorID, CanSeeUser(userID, "notifier"))
+	isActorVisible := fmt.Sprintf("(%s IS NULL OR %s)", actorID, CanSeeUserID(userID, actorID))
 	isMessageVisible := fmt.Sprintf("(SELECT %s FROM messages notified WHERE notified.id = %s.message_id)",
 		CanSeeMessage(userID, "notified"), notification)
 	isLiked := fmt.Sprintf("EXISTS (SELECT FROM likes WHERE likes.entry_id = %s AND likes.user_id = %s)", targetID, actorID)
