@@ -2,6 +2,7 @@ package webpage
 
 import (
 	"strings"
+	"unicode/utf8"
 
 	"github.com/samber/lo"
 
@@ -40,6 +41,9 @@ type DeletionOutcome struct {
 
 // ValidateEmailStep applies the contract's limits to the first step.
 func (f DeletionForm) ValidateEmailStep() error {
+	if !utf8.ValidString(f.Email) {
+		return problem.NewInvalidInput("email", "must be UTF-8")
+	}
 	return contract.ValidatePayload("CodeRequest", map[string]any{"email": f.Email})
 }
 
