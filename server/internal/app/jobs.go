@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"threefold/server/internal/chat"
+	"threefold/server/internal/deletion"
 	"threefold/server/internal/jobs"
 	"threefold/server/internal/media"
 	"threefold/server/internal/notification"
@@ -26,6 +27,7 @@ func (a *App) runJobs(ctx context.Context) error {
 			media.JobDeleteChunks:     services.Media.DeleteChunks,
 			media.JobDeleteFiles:      services.Media.DeleteFiles,
 			media.JobDeleteUnattached: services.Media.DeleteUnattached,
+			deletion.JobEraseUser:     services.Deletion.EraseUser,
 		},
 		Periodic: []jobs.Periodic{
 			{Name: "auth:delete-expired", Schedule: "@hourly", Run: services.Auth.DeleteExpired},

@@ -9,6 +9,7 @@ import (
 	"threefold/server/internal/chat"
 	"threefold/server/internal/comment"
 	"threefold/server/internal/community"
+	"threefold/server/internal/deletion"
 	"threefold/server/internal/encryption"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/export"
@@ -17,6 +18,7 @@ import (
 	"threefold/server/internal/legal"
 	"threefold/server/internal/like"
 	"threefold/server/internal/media"
+	"threefold/server/internal/moderation"
 	"threefold/server/internal/notification"
 	"threefold/server/internal/profile"
 	"threefold/server/internal/relationship"
@@ -77,5 +79,15 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 	services.Likes = &like.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
 	services.Comments = &comment.Service{DB: a.DB, Keyring: a.Keyring, Notifications: services.Notifications, Now: now}
 	services.Communities = &community.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
+	services.Moderation = &moderation.Service{DB: a.DB, Keyring: a.Keyring, Auth: services.Auth, Chats: services.Chats, Now: now}
+	services.Deletion = &deletion.Service{
+		DB:          a.DB,
+		Queue:       a.Queue,
+		Auth:        services.Auth,
+		Communities: services.Communities,
+		Media:       services.Media,
+		Now:         now,
+		Logger:      a.Logger,
+	}
 	return services
 }

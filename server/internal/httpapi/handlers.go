@@ -9,12 +9,14 @@ import (
 	"threefold/server/internal/chat"
 	"threefold/server/internal/comment"
 	"threefold/server/internal/community"
+	"threefold/server/internal/deletion"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/export"
 	"threefold/server/internal/feed"
 	"threefold/server/internal/legal"
 	"threefold/server/internal/like"
 	"threefold/server/internal/media"
+	"threefold/server/internal/moderation"
 	"threefold/server/internal/notification"
 	"threefold/server/internal/profile"
 	"threefold/server/internal/relationship"
@@ -45,4 +47,6 @@ type Handlers struct {
 	Likes         *like.Service
 	Comments      *comment.Service
 	Communities   *community.Service
+	Deletion      *deletion.Service
+	Moderation    *moderation.Service
 }

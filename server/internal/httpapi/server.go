@@ -58,5 +58,6 @@ func NewServer(handlers *Handlers, options Options) *fiber.App {
 		HandlerMiddlewares: []HandlerMiddlewareFunc{guard.checkRequest},
 	})
 	handlers.registerPages(server)
+	registerDeletionPages(server, handlers, options)
 	return server
 }
