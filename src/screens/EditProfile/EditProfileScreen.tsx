@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
+import { AvatarPicker } from '../../components/AvatarPicker';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,6 +12,7 @@ import { ProfileNameFields } from '../../components/ProfileNameFields';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePhotoField } from '../../hooks/usePhotoField';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,20 +26,27 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const styles = useStyles();
   const showToast = useToast();
   const user = useCurrentUser();
-  const [updateMe, { error, isLoading }] = useUpdateMeMutation();
+  const [updateMe, { error: updateError, isLoading }] = useUpdateMeMutation();
+  const avatar = usePhotoField(user.avatarUrl);
+  const error = avatar.uploadError ?? updateError;
   const form = useForm({
     mode: 'onTouched',
     defaultValues: { displayName: user.displayName, handle: user.handle, bio: user.bio },
   });
-  const { isDirty } = form.formState;
+  const isDirty = form.formState.isDirty || avatar.hasChanged;
   const { allowLeaving } = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit(async ({ displayName, handle, bio }) => {
+    const upload = await avatar.uploadPhoto();
+    if (upload.error) {
+      return;
+    }
     const result = await updateMe({
       updateMeRequest: {
         displayName: displayName.trim(),
         handle: normalizeHandle(handle),
         bio: bio.trim(),
+        avatarMediaId: upload.data,
       },
     });
     if (!result.error) {
@@ -58,8 +65,8 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           <Button
             label="Save"
             size="small"
-            disabled={!isDirty}
-            isPending={isLoading}
+            disabled={!isDirty || avatar.isPicking}
+            isPending={avatar.isUploading || isLoading}
             onPress={submitForm}
           />
         }
@@ -71,9 +78,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       )}
       <FormScrollView>
         <Card style={styles.card}>
-          <View style={styles.avatar}>
-            <Avatar user={user} size={88} />
-          </View>
+          <AvatarPicker field={avatar} user={user} />
           <FormProvider {...form}>
             <ProfileNameFields currentHandle={user.handle} />
           </FormProvider>
@@ -94,6 +99,5 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.lg },
-  avatar: { alignItems: 'center', paddingTop: spacing.sm },
   bio: { minHeight: 100 },
 }));

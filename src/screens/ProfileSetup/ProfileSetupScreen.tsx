@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 
+import { AvatarPicker } from '../../components/AvatarPicker';
 import { Button } from '../../components/Button';
 import { FieldMessage } from '../../components/FieldMessage';
 import { ProfileNameFields } from '../../components/ProfileNameFields';
 import { SignInStep } from '../../components/SignInStep';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useConfirm } from '../../hooks/useConfirm';
+import { usePhotoField } from '../../hooks/usePhotoField';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useCreateProfileMutation, type CreateProfileRequest } from '../../services/api/generated';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,22 +19,30 @@ import { TermsAcceptance } from './TermsAcceptance';
 export function ProfileSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const [createProfile, { error, isLoading, isSuccess }] = useCreateProfileMutation();
+  const [createProfile, { error: creationError, isLoading, isSuccess }] =
+    useCreateProfileMutation();
+  const avatar = usePhotoField();
+  const error = avatar.uploadError ?? creationError;
   const form = useForm<CreateProfileRequest>({
     mode: 'onTouched',
     defaultValues: { displayName: '', handle: '', isPrivate: false, termsAccepted: false },
   });
 
   // The response signs the user in, which replaces this screen with the tabs.
-  const submitForm = form.handleSubmit(({ displayName, handle, ...values }) =>
-    createProfile({
+  const submitForm = form.handleSubmit(async ({ displayName, handle, ...values }) => {
+    const upload = await avatar.uploadPhoto();
+    if (upload.error) {
+      return;
+    }
+    await createProfile({
       createProfileRequest: {
         ...values,
         displayName: displayName.trim(),
         handle: normalizeHandle(handle),
+        avatarMediaId: upload.data ?? undefined,
       },
-    }),
-  );
+    });
+  });
 
   async function handleBack(): Promise<void> {
     const isConfirmed = await confirm({
@@ -53,6 +63,7 @@ export function ProfileSetupScreen(): ReactElement {
       description="You can change all of this later."
       onBack={handleBack}
     >
+      <AvatarPicker field={avatar} />
       <FormProvider {...form}>
         <ProfileNameFields />
       </FormProvider>
@@ -71,7 +82,12 @@ export function ProfileSetupScreen(): ReactElement {
       />
       <TermsAcceptance control={form.control} />
       {error && <FieldMessage error={getErrorMessage(error)} />}
-      <Button label="Start my journal" isPending={isLoading || isSuccess} onPress={submitForm} />
+      <Button
+        label="Start my journal"
+        disabled={avatar.isPicking}
+        isPending={avatar.isUploading || isLoading || isSuccess}
+        onPress={submitForm}
+      />
     </SignInStep>
   );
 }
