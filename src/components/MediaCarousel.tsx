@@ -45,7 +45,7 @@ function Carousel({ media }: MediaCarouselProps): ReactElement {
             style={styles.page}
             onPress={() => navigation.navigate('MediaViewer', { media, initialIndex: index })}
           >
-            <MediaThumbnail media={item} style={styles.page} />
+            <MediaThumbnail media={item} playIconSize={56} style={styles.page} />
             {item.kind === 'video' && item.durationSec !== undefined && (
               <Badge label={formatDuration(item.durationSec)} style={styles.duration} />
             )}
