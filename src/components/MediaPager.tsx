@@ -1,4 +1,11 @@
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
@@ -27,18 +34,13 @@ export function MediaPager({
   renderPage,
 }: MediaPagerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const pageWidth = useRef(0);
+  const [pageWidth, setPageWidth] = useState(0);
 
   function scrollToIndex(index: number): void {
-    scrollViewRef.current?.scrollTo({ x: index * pageWidth.current, animated: false });
+    scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated: false });
     onIndexChange(index);
   }
   useImperativeHandle(ref, () => ({ scrollToIndex }));
-
-  function handleContentSizeChange(contentWidth: number): void {
-    pageWidth.current = contentWidth / media.length;
-    scrollToIndex(currentIndex);
-  }
 
   function handleScroll({ contentOffset, layoutMeasurement: { width } }: NativeScrollEvent): void {
     if (width > 0) {
@@ -55,12 +57,12 @@ export function MediaPager({
       scrollEnabled={isScrollEnabled && media.length > 1}
       scrollEventThrottle={32}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ width: `${media.length * 100}%` }}
-      onContentSizeChange={handleContentSizeChange}
+      onLayout={event => setPageWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={() => scrollToIndex(currentIndex)}
       onScroll={event => handleScroll(event.nativeEvent)}
     >
       {media.map((item, index) => (
-        <View key={getMediaKey(item)} style={styles.page}>
+        <View key={getMediaKey(item)} style={[styles.page, { width: pageWidth }]}>
           {renderPage(item, index)}
         </View>
       ))}
@@ -68,4 +70,4 @@ export function MediaPager({
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ page: { flexGrow: 1, overflow: 'hidden' } });

@@ -27,7 +27,7 @@ export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): Re
   return (
     <Screen>
       <StackHeader title="Search your journal" />
-      <OfflineBanner />
+      <OfflineBanner message="Offline. Reconnect to search." />
       <View style={styles.field}>
         <SearchField
           label="Search your entries"
