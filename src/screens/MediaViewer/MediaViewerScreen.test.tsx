@@ -7,6 +7,7 @@ import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { stubApi } from '../../../test/stubApi';
 import type { EntryMedia } from '../../services/sync/draft';
+import { uploadsReset, uploadUpdated } from '../../store/uploads/uploadsSlice';
 import { MediaViewerScreen } from './MediaViewerScreen';
 
 const VIDEO = buildMedia({ kind: 'video', durationSec: 12 });
@@ -68,6 +69,20 @@ test("a draft's video plays from the device", async () => {
   await renderViewer([new FakeFileStore().addVideo({ fileName: 'walk.mp4' })]);
 
   expect(getPlayer().props.uri).toBe('file:///media/walk.mp4');
+});
+
+test('a video plays from the server once its draft has synced', async () => {
+  const fileName = 'walk.mp4';
+  const { store } = await renderViewer([new FakeFileStore().addVideo({ fileName })]);
+
+  await act(async () =>
+    store.dispatch(
+      uploadUpdated({ fileName, clientId: 'client-1', receivedBytes: 9, mediaId: 'media-1' }),
+    ),
+  );
+  await act(async () => store.dispatch(uploadsReset([fileName])));
+
+  expect(getPlayer().props.uri).toBe('https://threefold.invalid/media/media-1');
 });
 
 test('paging is off while a photo is zoomed by a pinch', async () => {

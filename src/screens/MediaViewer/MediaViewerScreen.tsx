@@ -11,12 +11,14 @@ import { createStyles } from '../../theme/createStyles';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { formatMediaLabel } from '../../utils/mediaLabels';
 import { FullSizeMedia } from './FullSizeMedia';
+import { usePlayableMedia } from './usePlayableMedia';
 import { VideoPoster } from './VideoPoster';
 
 export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactElement {
+  const media = usePlayableMedia(route.params.media);
   return (
     <ThemeProvider preference="dark">
-      <MediaViewer {...route.params} />
+      <MediaViewer media={media} initialIndex={route.params.initialIndex} />
     </ThemeProvider>
   );
 }
