@@ -40,7 +40,7 @@ func newTestProcess(t *testing.T) *testProcess {
 	t.Cleanup(func() { assert.NoError(t, application.Close()) })
 	server.App = application
 
-	redisProxy, err := tcpproxy.Start(server.Redis.Options().Addr)
+	redisProxy, err := tcpproxy.Start(lo.Must(redis.ParseURL(server.Config.RedisURL)).Addr)
 	require.NoError(t, err)
 	t.Cleanup(redisProxy.Close)
 	return &testProcess{Server: server, t: t, redisProxy: redisProxy}
