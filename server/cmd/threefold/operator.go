@@ -3,7 +3,7 @@ package main
 import "github.com/spf13/cobra"
 
 func newOperatorCommands() []*cobra.Command {
-	return []*cobra.Command{newKeysCommand()}
+	return []*cobra.Command{newKeysCommand(), newAnnounceCommand(), newReportsCommand(), newUsersCommand()}
 }
 
 func newCommandGroup(name, description string, subcommands ...*cobra.Command) *cobra.Command {
