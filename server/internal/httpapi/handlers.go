@@ -26,8 +26,6 @@ import (
 
 // Handlers implements ServerInterface, in one file per resource.
 type Handlers struct {
-	ServerInterface
-
 	Notifications *notification.Service
 	Chats         *chat.Service
 	Badges        *badge.Service
