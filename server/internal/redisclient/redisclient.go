@@ -5,7 +5,13 @@ import (
 	"errors"
 
 	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/logging"
 )
+
+// go-redis prints an unstructured line for every failed dial. Callers log the errors that it returns.
+func init() {
+	logging.Disable()
+}
 
 // Open returns a client for redisURL, which connects on first use.
 func Open(redisURL string) (*redis.Client, error) {
