@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useConfirm } from '../../hooks/useConfirm';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useCurrentUser } from '../../hooks/useSession';
+import type { FollowStatus, ListedUser } from '../../services/api/generated';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPendingToggle } from '../../store/social/togglesSlice';
+import { setFollow } from '../../store/social/toggleThunks';
+import { Button } from '../Button';
+import { PillButton } from '../Pill';
+
+const APPEARANCES = {
+  none: { label: 'Follow', icon: 'plus', tone: 'primary' },
+  pending: { label: 'Requested', icon: 'clock-outline', tone: 'tonal' },
+  accepted: { label: 'Following', icon: 'check', tone: 'tonal' },
+} as const;
+
+interface FollowButtonProps {
+  user: ListedUser;
+  /** `pill` suits a row, `button` a profile. */
+  variant?: 'pill' | 'button';
+  style?: StyleProp<ViewStyle>;
+}
+
+function predictStatus(user: ListedUser, pendingValue: boolean | undefined): FollowStatus {
+  if (pendingValue === undefined) {
+    return user.followStatus;
+  }
+  if (!pendingValue) {
+    return 'none';
+  }
+  return user.isPrivate ? 'pending' : 'accepted';
+}
+
+/** Follow, Requested or Following. Renders nothing for the current user. */
+export function FollowButton({
+  user,
+  variant = 'pill',
+  style,
+}: FollowButtonProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const isOffline = useIsOffline();
+  const currentUser = useCurrentUser();
+  const status = useAppSelector(state => predictStatus(user, selectPendingToggle(state, user.id)));
+
+  function confirmUnfollow(): Promise<boolean> {
+    return confirm({
+      title: `Unfollow ${user.displayName}?`,
+      message: "Their account is private, so you'd need to ask to follow again.",
+      confirmLabel: 'Unfollow',
+      isDestructive: true,
+    });
+  }
+
+  async function handlePress(): Promise<void> {
+    const losesApproval = status === 'accepted' && user.isPrivate;
+    if (!losesApproval || (await confirmUnfollow())) {
+      dispatch(setFollow(user, status === 'none')).catch(showError);
+    }
+  }
+
+  if (user.id === currentUser.id) {
+    return null;
+  }
+  const { label, icon, tone } = APPEARANCES[status];
+  const buttonProps = {
+    label,
+    style,
+    'aria-label': `${label} ${user.displayName}`,
+    disabled: isOffline,
+    onPress: handlePress,
+  };
+  return variant === 'pill' ? (
+    <PillButton {...buttonProps} tone={tone} />
+  ) : (
+    <Button {...buttonProps} icon={icon} variant={tone} />
+  );
+}

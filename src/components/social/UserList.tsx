@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { ListedUser } from '../../services/api/generated';
+import { EmptyState, type EmptyStateProps } from '../EmptyState';
+import { PagedList, type PagedQuery } from '../PagedList';
+import { FollowButton } from './FollowButton';
+import { UserRow } from './UserRow';
+
+interface UserListProps {
+  query: PagedQuery<ListedUser>;
+  emptyState: EmptyStateProps;
+  /** Defaults to the follow button. */
+  renderTrailing?: (user: ListedUser) => ReactNode;
+}
+
+function renderFollowButton(user: ListedUser): ReactElement {
+  return <FollowButton user={user} />;
+}
+
+export function UserList({
+  query,
+  emptyState,
+  renderTrailing = renderFollowButton,
+}: UserListProps): ReactElement {
+  return (
+    <PagedList
+      variant="group"
+      query={query}
+      keyboardDismissMode="on-drag"
+      keyExtractor={user => user.id}
+      renderItem={({ item }) => <UserRow user={item} trailing={renderTrailing(item)} />}
+      emptyState={<EmptyState {...emptyState} />}
+    />
+  );
+}
