@@ -2,12 +2,14 @@ import { addReachabilityProbe } from './connectivityListeners';
 import { addDraftListeners } from './journal/draftListeners';
 import { addPageCacheListeners } from './persistence/pageCacheListeners';
 import { addSessionListener } from './sessionThunks';
+import { addHiddenContentListeners } from './social/hiddenContent';
 import type { StartAppListening } from './types';
 
 /** Registers every effect that reacts to actions. They are cancelled when the store stops. */
 export function addListeners(startListening: StartAppListening): void {
   addDraftListeners(startListening);
   addPageCacheListeners(startListening);
+  addHiddenContentListeners(startListening);
   addReachabilityProbe(startListening);
   addSessionListener(startListening);
 }

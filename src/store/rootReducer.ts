@@ -7,6 +7,7 @@ import { draftsSlice } from './journal/draftsSlice';
 import { ratingSlice } from './journal/ratingSlice';
 import { accountOpened, deviceStateRestored, sessionSlice, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
+import { togglesSlice } from './social/togglesSlice';
 import { uploadProgressSlice, uploadsSlice } from './uploads/uploadsSlice';
 
 const combinedReducer = combineSlices(
@@ -17,6 +18,7 @@ const combinedReducer = combineSlices(
   ratingSlice,
   sessionSlice,
   settingsSlice,
+  togglesSlice,
   uploadProgressSlice,
   uploadsSlice,
 );
