@@ -31,7 +31,7 @@ func (h *Handlers) DownloadMedia(c *fiber.Ctx, id api.ID, params api.DownloadMed
 	if err != nil {
 		return err
 	}
-	// The stream is read after the handler has returned and its context has been cancelled.
+	// The request's deadline applies to opening the file, but not to the stream, which Fiber reads later.
 	streamContext, cancelStream := context.WithCancel(context.WithoutCancel(c.UserContext()))
 	detachStream := context.AfterFunc(c.UserContext(), cancelStream)
 	defer detachStream()

@@ -53,6 +53,9 @@ func (s *Service) UploadChunk(ctx context.Context, userID uuid.UUID, chunk Chunk
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
 			Take(&row, "owner_id = ? AND client_id = ?", userID, chunk.ClientID).Error
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			return problem.NewUnavailable(err, "the upload expired during this request; send the chunk again")
+		}
 		if err != nil {
 			return fmt.Errorf("lock upload clientID=%s: %w", chunk.ClientID, err)
 		}

@@ -13,8 +13,8 @@ import (
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
 
-// A streamed response has no deadline of its own, so each read gets one.
-const s3ReadTimeout = 30 * time.Second
+// s3Timeout applies to reads and deletions, whose callers are streams and jobs without a short deadline.
+const s3Timeout = 30 * time.Second
 
 // S3Config locates a bucket on an S3-compatible server.
 type S3Config struct {
@@ -61,7 +61,7 @@ func (s *S3) Put(ctx context.Context, key string, content io.Reader, byteCount i
 
 // ReadAt implements Store.
 func (s *S3) ReadAt(ctx context.Context, key string, buffer []byte, offset int64) error {
-	ctx, cancel := context.WithTimeout(ctx, s3ReadTimeout)
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
 	defer cancel()
 
 	byteRange := fmt.Sprintf("bytes=%d-%d", offset, offset+int64(len(buffer))-1)
@@ -82,6 +82,9 @@ func (s *S3) ReadAt(ctx context.Context, key string, buffer []byte, offset int64
 // DeleteDirectory deletes one object per request, because compatible servers disagree on the
 // checksum that a batch deletion requires.
 func (s *S3) DeleteDirectory(ctx context.Context, directory string) error {
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
+
 	input := &s3.ListObjectsV2Input{Bucket: &s.bucket, Prefix: aws.String(directory + "/")}
 	for paginator := s3.NewListObjectsV2Paginator(s.client, input); paginator.HasMorePages(); {
 		page, err := paginator.NextPage(ctx)
