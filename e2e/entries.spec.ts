@@ -56,6 +56,15 @@ test('writing a missed day restores the streak', async ({ openApp }) => {
   await expect(page.getByLabel('Current streak: 4 days')).toBeVisible();
 });
 
+test('a small screen scrolls to the chosen day', async ({ openApp }) => {
+  const page = await openApp(await createUserWhoMissedMarchFourth(), { now: MARCH_FIFTH });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.getByRole('button', { name: 'March 2, written' }).click();
+
+  await expect(page.getByText('A quiet morning')).toBeInViewport();
+});
+
 test('an entry started before midnight keeps its date', async ({ openApp }) => {
   const user = await createUser();
   const page = await openApp(user, { now: new Date(2026, 2, 5, 23, 50) });

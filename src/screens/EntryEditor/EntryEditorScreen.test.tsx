@@ -62,6 +62,16 @@ describe('saving', () => {
     expect(services.haptics.trigger).toHaveBeenCalledWith('success');
   });
 
+  test('the seventh entry asks for a rating', async () => {
+    stubJournal([1, 2, 3, 4, 5, 6].map(day => buildEntry({ date: `2026-01-0${day}` })));
+    const { services } = await renderEditor();
+    await typeItem(1, 'Tea');
+
+    await saveAndGetRequest();
+
+    expect(services.appReview.requestReview).toHaveBeenCalledTimes(1);
+  });
+
   test('an edit carries the revision that it started from', async () => {
     stubJournal([buildEntry({ date: DATE, revision: 7 })]);
     await renderEditor();
@@ -132,6 +142,23 @@ describe('unsaved changes', () => {
     expect(getField(2)).toHaveDisplayValue('Half a thou');
     expect(screen.getByRole('radio', { name: 'Tired' })).toBeChecked();
     expect(listRequests(SAVE_ROUTE)).toEqual([]);
+  });
+
+  test('keep a picked photo and its file after the app is killed', async () => {
+    const { services, killApp } = await renderEditor();
+    const photo = services.files.addPhoto();
+    services.mediaPicker.pickMedia.mockResolvedValue({
+      status: 'picked',
+      media: [photo],
+      rejections: [],
+    });
+    await pressButton(/library/i);
+    await killApp();
+
+    await renderEditor({}, { services });
+
+    expect(screen.getByTestId('cached-image').props.uri).toContain(photo.fileName);
+    expect([...services.files.fileNames]).toEqual([photo.fileName]);
   });
 
   test('stay if the user keeps editing after system Back', async () => {
