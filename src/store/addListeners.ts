@@ -1,15 +1,19 @@
+import { addChatListeners } from './chat/chatListeners';
 import { addReachabilityProbe } from './connectivityListeners';
 import { addDraftListeners } from './journal/draftListeners';
 import { addPageCacheListeners } from './persistence/pageCacheListeners';
+import { addSocketListener } from './realtime/socketThunks';
 import { addSessionListener } from './sessionThunks';
 import { addHiddenContentListeners } from './social/hiddenContent';
 import type { StartAppListening } from './types';
 
 /** Registers every effect that reacts to actions. They are cancelled when the store stops. */
 export function addListeners(startListening: StartAppListening): void {
+  addChatListeners(startListening);
   addDraftListeners(startListening);
   addPageCacheListeners(startListening);
   addHiddenContentListeners(startListening);
   addReachabilityProbe(startListening);
   addSessionListener(startListening);
+  addSocketListener(startListening);
 }

@@ -1,10 +1,13 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { generatedApi } from '../services/api/generated';
+import { composerTextsSlice } from './chat/composerTextsSlice';
+import { messageQueueSlice } from './chat/messageQueueSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { autosavesSlice } from './journal/autosavesSlice';
 import { draftsSlice } from './journal/draftsSlice';
 import { ratingSlice } from './journal/ratingSlice';
+import { socketSlice } from './realtime/socketSlice';
 import { accountOpened, deviceStateRestored, sessionSlice, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { togglesSlice } from './social/togglesSlice';
@@ -13,11 +16,14 @@ import { uploadProgressSlice, uploadsSlice } from './uploads/uploadsSlice';
 const combinedReducer = combineSlices(
   generatedApi,
   autosavesSlice,
+  composerTextsSlice,
   connectivitySlice,
   draftsSlice,
+  messageQueueSlice,
   ratingSlice,
   sessionSlice,
   settingsSlice,
+  socketSlice,
   togglesSlice,
   uploadProgressSlice,
   uploadsSlice,
@@ -30,7 +36,13 @@ export type SliceName = keyof RootState;
 export const DEVICE_SLICE_NAMES: SliceName[] = ['rating', 'session', 'settings'];
 
 /** Stored per account. A forced sign-out keeps them on disk for that account's next sign-in. */
-export const ACCOUNT_SLICE_NAMES: SliceName[] = ['autosaves', 'drafts', 'uploads'];
+export const ACCOUNT_SLICE_NAMES: SliceName[] = [
+  'autosaves',
+  'composerTexts',
+  'drafts',
+  'messageQueue',
+  'uploads',
+];
 
 function pickDeviceState(state: RootState | undefined): Partial<RootState> {
   const names: SliceName[] = [...DEVICE_SLICE_NAMES, 'connectivity'];
