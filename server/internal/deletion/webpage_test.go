@@ -72,8 +72,9 @@ func TestTheCodeOfAnotherAddressDeletesNothing(t *testing.T) {
 	server := apitest.NewServer(t)
 	maya := server.CreateUser("maya")
 
-	submitCode(server, maya.Email, receiveCode(server, "sam@example.com"), "DELETE")
+	page := submitCode(server, maya.Email, receiveCode(server, "sam@example.com"), "DELETE")
 
+	require.Contains(t, page, "That code has expired")
 	maya.Get("/me").RequireStatus(http.StatusOK)
 }
 

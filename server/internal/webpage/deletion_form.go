@@ -31,6 +31,7 @@ type DeletionForm struct {
 	Code         string
 	Confirmation string
 	Error        string
+	ErrorField   string
 }
 
 // DeletionOutcome is shown only to a visitor who has proved to own Email.
@@ -57,9 +58,10 @@ func (f DeletionForm) ValidateCodeStep() error {
 
 // WithRefusal returns the form with the sentence that explains refusal to the visitor.
 func (f DeletionForm) WithRefusal(refusal api.Problem) DeletionForm {
+	f.ErrorField = lo.FromPtr(refusal.Field)
 	f.Error = lo.CoalesceOrEmpty(
 		messagesByCode[refusal.Code],
-		messagesByField[lo.FromPtr(refusal.Field)],
+		messagesByField[f.ErrorField],
 		"Something went wrong on our side. Please try again.",
 	)
 	return f

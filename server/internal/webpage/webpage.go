@@ -10,7 +10,7 @@ import (
 	"threefold/server/api"
 )
 
-// Assets holds the directory "assets", to which every page links by a relative URL.
+// Assets holds the directory "assets", which the pages expect at /assets.
 //
 //go:embed assets
 var Assets embed.FS
