@@ -1,15 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Banner } from '../../components/Banner';
+import { ConnectionBanner } from '../../components/chat/ConnectionBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TabHeader } from '../../components/TabHeader';
+import { useListConversationPagesInfiniteQuery } from '../../services/api/chatApi';
+import { selectFirstRefusedMessage } from '../../store/chat/messageQueueSlice';
+import { useAppSelector } from '../../store/hooks';
+import { ConversationRow } from './ConversationRow';
 
 export function MessagesScreen(): ReactElement {
   const navigation = useNavigation();
+  const conversationsQuery = useListConversationPagesInfiniteQuery();
+  // Its chat may be in no list, as after a block or a removal.
+  const refusedMessage = useAppSelector(selectFirstRefusedMessage);
   const openNewMessage = (): void => navigation.navigate('NewMessage');
+
   return (
     <Screen>
       <TabHeader
@@ -18,14 +28,31 @@ export function MessagesScreen(): ReactElement {
           <IconButton icon="square-edit-outline" label="New message" onPress={openNewMessage} />
         }
       />
-      <ScreenScrollView>
-        <EmptyState
-          icon="chat-outline"
-          title="No messages yet"
-          message="Say hello, or tell someone what you appreciate about them."
-          action={{ label: 'Write a message', icon: 'pencil-outline', onPress: openNewMessage }}
+      <ConnectionBanner />
+      {refusedMessage && (
+        <Banner
+          icon="alert-circle-outline"
+          message="A message wasn't sent."
+          action={{
+            label: 'View',
+            onPress: () => navigation.navigate('Chat', { chatId: refusedMessage.chatId }),
+          }}
         />
-      </ScreenScrollView>
+      )}
+      <PagedList
+        variant="group"
+        query={conversationsQuery}
+        keyExtractor={conversation => conversation.id}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
+        emptyState={
+          <EmptyState
+            icon="chat-outline"
+            title="No messages yet"
+            message="Say hello, or tell someone what you appreciate about them."
+            action={{ label: 'Write a message', icon: 'pencil-outline', onPress: openNewMessage }}
+          />
+        }
+      />
     </Screen>
   );
 }

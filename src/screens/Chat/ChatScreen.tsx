@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { ConnectionBanner } from '../../components/chat/ConnectionBanner';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { isMissingContentError } from '../../services/api/apiError';
+import { useGetChatHistoryQuery } from '../../store/chat/chatHistoryApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsSocketConnected } from '../../store/realtime/socketSlice';
+import { ChatComposer } from './ChatComposer';
+import { ChatHeader } from './ChatHeader';
+import { ChatMessages } from './ChatMessages';
+import { useChatDetails } from './useChatDetails';
+import { useMarkRead } from './useMarkRead';
+
+/** A conversation or a community's group chat. */
+export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
+  const { chatId } = route.params;
+  const isConnected = useAppSelector(selectIsSocketConnected);
+  const chat = useChatDetails(chatId);
+  const historyQuery = useGetChatHistoryQuery(chatId);
+  const accessError = [chat.error, historyQuery.error].find(isMissingContentError);
+  const loadError = historyQuery.isFetching ? undefined : historyQuery.error;
+  const history = accessError ? undefined : historyQuery.currentData;
+  const role = chat.community?.membership?.role;
+  useMarkRead(chatId, history);
+
+  function refetchChat(): void {
+    chat.refetch();
+    void historyQuery.refetch();
+  }
+
+  return (
+    // A notification can change `chatId` while the screen stays mounted.
+    <Screen key={chatId} avoidsKeyboard>
+      {accessError ? <StackHeader title="Chat" /> : <ChatHeader chat={chat} />}
+      {history && loadError && isConnected ? (
+        <Banner
+          icon="alert-circle-outline"
+          message="We couldn't check for new messages."
+          action={{ label: 'Retry', onPress: refetchChat }}
+        />
+      ) : (
+        <ConnectionBanner offlineMessage="Offline. Messages send when you're back." />
+      )}
+      <ChatMessages
+        chatId={chatId}
+        history={history}
+        error={accessError ?? loadError}
+        isGroupChat={chat.peer === undefined}
+        canModerate={role === 'leader' || role === 'coleader'}
+        onRetry={refetchChat}
+      />
+      {!accessError && <ChatComposer chatId={chatId} />}
+    </Screen>
+  );
+}

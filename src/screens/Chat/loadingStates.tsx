@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Spinner } from '../../components/Spinner';
+import { TextButton } from '../../components/TextButton';
+import { createStyles } from '../../theme/createStyles';
+
+const SKELETON_BUBBLES = [
+  { alignItems: 'flex-start', width: '64%', height: 66 },
+  { alignItems: 'flex-end', width: '48%', height: 44 },
+  { alignItems: 'flex-start', width: '40%', height: 44 },
+  { alignItems: 'flex-end', width: '70%', height: 66 },
+  { alignItems: 'flex-start', width: '56%', height: 44 },
+] as const;
+
+export function ChatSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.skeleton}>
+      {SKELETON_BUBBLES.map(({ alignItems, ...size }, index) => (
+        <View key={index} style={{ alignItems }}>
+          <SkeletonBlock {...size} borderRadius={20} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+interface OlderMessagesStatusProps {
+  request: { isLoading: boolean; isError: boolean };
+  onLoad(): void;
+}
+
+export function OlderMessagesStatus({ request, onLoad }: OlderMessagesStatusProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.status}>
+      {request.isError && <AppText color="textMuted">We couldn't load earlier messages.</AppText>}
+      {request.isLoading ? (
+        <Spinner />
+      ) : (
+        <TextButton label={request.isError ? 'Retry' : 'Show earlier messages'} onPress={onLoad} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ minTouchSize }) => ({
+  skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
+  status: { alignItems: 'center', justifyContent: 'center', minHeight: minTouchSize },
+}));
