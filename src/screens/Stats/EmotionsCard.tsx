@@ -24,14 +24,11 @@ interface Slice extends EmotionCount {
   startFraction: number;
 }
 
-/** Returns the slices from largest to smallest. */
 function computeSlices(emotionCounts: EmotionCount[]): Slice[] {
   const totalCount = emotionCounts.reduce((sum, { count }) => sum + count, 0);
   const slices: Slice[] = [];
   let startFraction = 0;
-  for (const emotionCount of [...emotionCounts].sort(
-    (first, second) => second.count - first.count,
-  )) {
+  for (const emotionCount of emotionCounts) {
     const fraction = emotionCount.count / totalCount;
     slices.push({ ...emotionCount, fraction, startFraction });
     startFraction += fraction;

@@ -28,11 +28,13 @@ export function StatsEmptyState({ entryDates, range, today }: StatsEmptyStatePro
         icon: 'pencil-outline',
         onPress: () => navigation.navigate('EntryEditor', { date: today }),
       };
+  const progress =
+    entryDates.length > 0 ? ` Just ${MIN_ENTRY_COUNT - entryDates.length} to go.` : '';
   return (
     <EmptyState
       icon="chart-bar"
       title="Your patterns will show here"
-      message={`Charts appear once you have ${MIN_ENTRY_COUNT} entries in the last ${RANGE_LABELS[range]}. Just ${MIN_ENTRY_COUNT - entryDates.length} to go.`}
+      message={`Charts appear once you have ${MIN_ENTRY_COUNT} entries in the last ${RANGE_LABELS[range]}.${progress}`}
       action={action}
     />
   );

@@ -25,7 +25,8 @@ export function ReplacementPicker({
     <>
       <CardHeader icon="swap-horizontal" title="Replace which one?" />
       <AppText color="textMuted">
-        {`All three are written. Choose one to swap for “${replacementText.trim()}”.`}
+        All three are written. Choose one to swap for:{' '}
+        <AppText weight="bold">{replacementText}</AppText>
       </AppText>
       {items.map((item, index) => (
         <Touchable
