@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 
+	"threefold/server/internal/auth"
 	"threefold/server/internal/chat"
 	"threefold/server/internal/deletion"
 	"threefold/server/internal/jobs"
@@ -28,6 +29,7 @@ func (a *App) runJobs(ctx context.Context) error {
 			media.JobDeleteFiles:      services.Media.DeleteFiles,
 			media.JobDeleteUnattached: services.Media.DeleteUnattached,
 			deletion.JobEraseUser:     services.Deletion.EraseUser,
+			auth.JobCloseSockets:      services.Auth.CloseSockets,
 		},
 		Periodic: []jobs.Periodic{
 			{Name: "auth:delete-expired", Schedule: "@hourly", Run: services.Auth.DeleteExpired},

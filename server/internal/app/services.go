@@ -37,6 +37,7 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		HashKey:   encryption.HashKey(a.Config.EmailHashKey),
 		JWTSecret: []byte(a.Config.JWTSecret),
 		Mailer:    dependencies.Mailer,
+		Queue:     a.Queue,
 		Bus:       a.Bus,
 		Now:       now,
 	}

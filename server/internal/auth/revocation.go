@@ -11,8 +11,12 @@ import (
 
 	"threefold/server/internal/database"
 	"threefold/server/internal/model"
+	"threefold/server/internal/outbox"
 	"threefold/server/internal/problem"
 )
+
+// JobCloseSockets is handled by CloseSockets.
+const JobCloseSockets outbox.Kind = "auth:close-sockets"
 
 // RevokeSignIn signs one device out.
 func (s *Service) RevokeSignIn(ctx context.Context, signInID uuid.UUID) error {
@@ -33,6 +37,13 @@ func (s *Service) deleteSignIns(tx *gorm.DB, column string, id uuid.UUID) error 
 	}
 	signInIDs := lo.Map(signIns, func(signIn model.SignIn, _ int) uuid.UUID { return signIn.ID })
 	database.AfterCommit(tx, func(ctx context.Context) { s.Bus.CloseSockets(ctx, signInIDs...) })
+	// The job repeats the event, because an operator command exits even if Redis never received it.
+	return s.Queue.Add(tx, JobCloseSockets, signInIDs...)
+}
+
+// CloseSockets closes the sockets of a revoked sign-in in every process.
+func (s *Service) CloseSockets(ctx context.Context, signInID uuid.UUID) error {
+	s.Bus.CloseSockets(ctx, signInID)
 	return nil
 }
 

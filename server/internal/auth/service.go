@@ -12,6 +12,7 @@ import (
 	"threefold/server/internal/event"
 	"threefold/server/internal/mail"
 	"threefold/server/internal/model"
+	"threefold/server/internal/outbox"
 )
 
 // Service implements sign-in.
@@ -22,6 +23,7 @@ type Service struct {
 	JWTSecret []byte
 	Mailer    mail.Mailer
 	Bus       *event.Bus
+	Queue     *outbox.Queue
 	Now       func() time.Time
 }
 
