@@ -4,7 +4,14 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 
 import { useContentPadding } from '../hooks/useContentPadding';
@@ -18,6 +25,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { ListGroupItem } from './ListGroup';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { CardsSkeleton, RowsSkeleton } from './Skeleton';
 import { Spinner } from './Spinner';
 
@@ -54,6 +62,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A screen's virtualized list, with every loading and failure state of an infinite query. */
 export function PagedList<Item>({
+  ref,
   query,
   items,
   renderItem,
@@ -66,6 +75,8 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles();
   const padding = useContentPadding();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!);
   const showToast = useToast();
   const { currentData, error, isFetching, hasNextPage } = query;
   const isMissing = isMissingContentError(error);
@@ -108,20 +119,24 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      data={rows}
-      renderItem={variant === 'group' ? renderGroupItem : renderItem}
-      ItemSeparatorComponent={variant === 'cards' ? CardSeparator : undefined}
-      ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={hasNextPage && !isMissing ? <NextPageFooter query={query} /> : null}
-      contentContainerStyle={[padding, rows.length === 0 && styles.filled, contentContainerStyle]}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      refreshControl={refreshControl}
-      onEndReached={handleEndReached}
-      onEndReachedThreshold={1}
-      {...listProps}
-    />
+    <>
+      <ScrollToTopOnTabPress scrollRef={listRef} />
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={variant === 'group' ? renderGroupItem : renderItem}
+        ItemSeparatorComponent={variant === 'cards' ? CardSeparator : undefined}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={hasNextPage && !isMissing ? <NextPageFooter query={query} /> : null}
+        contentContainerStyle={[padding, rows.length === 0 && styles.filled, contentContainerStyle]}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        refreshControl={refreshControl}
+        onEndReached={handleEndReached}
+        onEndReachedThreshold={1}
+        {...listProps}
+      />
+    </>
   );
 }
 

@@ -1,9 +1,10 @@
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useContentPadding } from '../hooks/useContentPadding';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createStyles } from '../theme/createStyles';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 
 interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -13,6 +14,7 @@ interface ScreenScrollViewProps extends ScrollViewProps {
 
 /** A column of cards with the screen margins. */
 export function ScreenScrollView({
+  ref,
   onRefresh,
   contentContainerStyle,
   ...scrollViewProps
@@ -20,13 +22,19 @@ export function ScreenScrollView({
   const styles = useStyles();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scrollViewRef.current!);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, padding, contentContainerStyle]}
-      {...scrollViewProps}
-    />
+    <>
+      <ScrollToTopOnTabPress scrollRef={scrollViewRef} />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, padding, contentContainerStyle]}
+        {...scrollViewProps}
+      />
+    </>
   );
 }
 

@@ -1,16 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { NotificationsButton } from '../../components/NotificationsButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedList } from '../../components/PagedList';
+import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { PostCard } from '../../components/social/PostCard';
 import { TabHeader } from '../../components/TabHeader';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { flattenPages } from '../../services/api/cursorPaging';
+import { useListFeedPagesInfiniteQuery } from '../../services/api/feedApi';
+import type { Entry } from '../../services/api/generated';
+import { createStyles } from '../../theme/createStyles';
+import { useNewPosts } from './useNewPosts';
+
+// An automatic refetch would insert posts above the reader. useNewPosts covers these events.
+const QUERY_OPTIONS = { refetchOnFocus: false, refetchOnReconnect: false };
 
 export function FeedScreen(): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
+  const showError = useErrorToast();
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  const feedQuery = useListFeedPagesInfiniteQuery(undefined, QUERY_OPTIONS);
+  const { hasNewPosts, dismissNewPosts } = useNewPosts(flattenPages(feedQuery.currentData));
   const openSearch = (): void => navigation.navigate('Search');
+
+  function showNewPosts(): void {
+    dismissNewPosts();
+    listRef.current?.scrollToTop({ animated: true });
+    feedQuery.refetch().unwrap().catch(showError);
+  }
+
   return (
     <Screen>
       <TabHeader
@@ -22,14 +48,39 @@ export function FeedScreen(): ReactElement {
           </>
         }
       />
-      <ScreenScrollView>
-        <EmptyState
-          icon="account-heart-outline"
-          title="Good things are better shared"
-          message="Follow a friend, and what they are grateful for will show up here."
-          action={{ label: 'Find people', icon: 'magnify', onPress: openSearch }}
+      <OfflineBanner message="Offline. Likes and comments are paused." />
+      <View style={styles.content}>
+        <PagedList
+          ref={listRef}
+          query={feedQuery}
+          keyExtractor={entry => entry.id}
+          renderItem={({ item }) => <PostCard entry={item} />}
+          onRefresh={dismissNewPosts}
+          emptyState={
+            <EmptyState
+              icon="account-heart-outline"
+              title="Good things are better shared"
+              message="Follow a friend, and what they are grateful for will show up here."
+              action={{ label: 'Find people', icon: 'magnify', onPress: openSearch }}
+            />
+          }
         />
-      </ScreenScrollView>
+        {hasNewPosts && (
+          <PillButton
+            label="New posts"
+            icon="arrow-up"
+            tone="primary"
+            aria-live="polite"
+            style={styles.newPosts}
+            onPress={showNewPosts}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { flex: 1 },
+  newPosts: { position: 'absolute', top: spacing.xs, alignSelf: 'center' },
+}));

@@ -5,46 +5,75 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
+import { IconLabel } from '../../components/IconLabel';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { EntryGrid } from '../../components/social/EntryGrid';
+import { ProfileCounts } from '../../components/social/ProfileCounts';
 import { TabHeader } from '../../components/TabHeader';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { useGetProfileQuery } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 
 export function ProfileScreen(): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const user = useCurrentUser();
+  const today = useToday();
+  const { currentData: profile, refetch } = useGetProfileQuery({ id: user.id });
   return (
     <Screen>
       <TabHeader
         title="Profile"
         actions={
-          <IconButton
-            icon="cog-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <IconButton icon="cog-outline" label="Settings" onPress={() => navigate('Settings')} />
         }
       />
-      <ScreenScrollView>
+      <OfflineBanner />
+      <EntryGrid
+        userId={user.id}
+        onRefresh={refetch}
+        emptyState={{
+          icon: 'book-heart-outline',
+          title: 'Your good things gather here',
+          message: 'Each day you write becomes a card. You choose who sees it.',
+          action: {
+            label: "Write today's entry",
+            icon: 'pencil-outline',
+            onPress: () => navigate('EntryEditor', { date: today }),
+          },
+        }}
+      >
         <View style={styles.header}>
           <Avatar user={user} size={72} />
           <View style={styles.names}>
-            <AppText variant="sectionTitle">{user.displayName}</AppText>
-            <AppText variant="metadata" color="textSubtle">
+            <AppText variant="sectionTitle" numberOfLines={3}>
+              {user.displayName}
+            </AppText>
+            <AppText variant="metadata" color="textSubtle" numberOfLines={1}>
               @{user.handle}
             </AppText>
-            {user.bio !== '' && <AppText color="textMuted">{user.bio}</AppText>}
+            {user.isPrivate && <IconLabel icon="lock-outline" label="Private account" />}
           </View>
           <PillButton
             label="Edit"
             aria-label="Edit profile"
-            onPress={() => navigation.navigate('EditProfile')}
+            onPress={() => navigate('EditProfile')}
           />
         </View>
-      </ScreenScrollView>
+        {user.bio !== '' && (
+          <AppText color="textMuted" style={styles.bio}>
+            {user.bio}
+          </AppText>
+        )}
+        <ProfileCounts
+          userId={user.id}
+          profile={profile}
+          onEntriesPress={() => navigate('Calendar')}
+        />
+      </EntryGrid>
     </Screen>
   );
 }
@@ -53,8 +82,9 @@ const useStyles = createStyles(({ spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  names: { flex: 1 },
+  names: { flex: 1, gap: 2 },
+  bio: { paddingHorizontal: spacing.xs },
 }));

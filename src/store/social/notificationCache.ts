@@ -1,11 +1,11 @@
 import {
   generatedApi,
   type addTagTypes,
-  type Notification,
   type NotificationPrefs,
   type NotificationType,
 } from '../../services/api/generated';
-import type { AppThunk } from '../types';
+import { serverEvents } from '../realtime/socketSlice';
+import type { AppThunk, StartAppListening } from '../types';
 
 /** The data that the event behind each type of notification has changed. */
 const STALE_TAGS: Record<NotificationType, (typeof addTagTypes)[number][]> = {
@@ -18,12 +18,6 @@ const STALE_TAGS: Record<NotificationType, (typeof addTagTypes)[number][]> = {
   news: [],
 };
 
-export function applyNotification({ type }: Notification): AppThunk {
-  return dispatch => {
-    dispatch(generatedApi.util.invalidateTags(['badges', 'notifications', ...STALE_TAGS[type]]));
-  };
-}
-
 export function cacheNotificationPrefs(prefs: NotificationPrefs): AppThunk {
   return dispatch => {
     dispatch(
@@ -33,4 +27,17 @@ export function cacheNotificationPrefs(prefs: NotificationPrefs): AppThunk {
       ),
     );
   };
+}
+
+export function addNotificationListeners(startListening: StartAppListening): void {
+  startListening({
+    actionCreator: serverEvents['notification:new'],
+    effect: ({ payload: { type } }, { dispatch }) => {
+      dispatch(generatedApi.util.invalidateTags(['badges', 'notifications', ...STALE_TAGS[type]]));
+    },
+  });
+  startListening({
+    actionCreator: serverEvents['prefs:updated'],
+    effect: ({ payload: prefs }, { dispatch }) => dispatch(cacheNotificationPrefs(prefs)),
+  });
 }

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCurrentUser } from '../../hooks/useSession';
+import { useListUserEntryPagesInfiniteQuery } from '../../services/api/usersApi';
+import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/useTheme';
+import { Card } from '../Card';
+import { EmptyState, type EmptyStateProps } from '../EmptyState';
+import { PagedList } from '../PagedList';
+import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { EntryTile } from './EntryTile';
+
+interface EntryGridProps {
+  userId: string;
+  emptyState: EmptyStateProps;
+  onRefresh(): unknown;
+  /** The cards that scroll above the grid. */
+  children: ReactNode;
+}
+
+/** A profile's entries in two columns. */
+export function EntryGrid({
+  userId,
+  emptyState,
+  onRefresh,
+  children,
+}: EntryGridProps): ReactElement {
+  const styles = useStyles();
+  const isOwn = useCurrentUser().id === userId;
+  const entriesQuery = useListUserEntryPagesInfiniteQuery(userId);
+  return (
+    <PagedList
+      variant="plain"
+      numColumns={2}
+      query={entriesQuery}
+      keyExtractor={entry => entry.id}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, index % 2 === 0 ? styles.startCell : styles.endCell]}>
+          <EntryTile entry={item} showsVisibility={isOwn} />
+        </View>
+      )}
+      onRefresh={onRefresh}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      skeleton={<GridSkeleton />}
+      emptyState={
+        <Card>
+          <EmptyState {...emptyState} />
+        </Card>
+      }
+    />
+  );
+}
+
+function GridSkeleton(): ReactElement {
+  const styles = useStyles();
+  const { radius } = useTheme();
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <SkeletonBlock key={index} width="48.3%" height={160} borderRadius={radius.listGroup} />
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  cell: { flexGrow: 1, paddingBottom: spacing.md },
+  startCell: { paddingEnd: spacing.md / 2 },
+  endCell: { paddingStart: spacing.md / 2 },
+  skeleton: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 0,
+  },
+}));

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedList } from '../../components/PagedList';
+import { PillButton } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { UserRow } from '../../components/social/UserRow';
+import { StackHeader } from '../../components/StackHeader';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import type { ListedUser } from '../../services/api/generated';
+import {
+  useListBlockedUserPagesInfiniteQuery,
+  useUnblockUserMutation,
+} from '../../services/api/usersApi';
+
+export function BlockedUsersScreen(): ReactElement {
+  const blockedUsersQuery = useListBlockedUserPagesInfiniteQuery();
+  return (
+    <Screen>
+      <StackHeader title="Blocked users" />
+      <OfflineBanner />
+      <PagedList
+        variant="group"
+        query={blockedUsersQuery}
+        keyExtractor={user => user.id}
+        renderItem={({ item }) => <BlockedUserRow user={item} />}
+        emptyState={
+          <EmptyState
+            icon="account-cancel-outline"
+            title="You haven't blocked anyone"
+            message="You can block someone from the menu on their profile, post or comment."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BlockedUserRow({ user }: { user: ListedUser }): ReactElement {
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const [unblockUser] = useUnblockUserMutation();
+
+  async function handleUnblock(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Unblock ${user.displayName}?`,
+      message: "You'll be able to find each other again. Earlier follows don't come back.",
+      confirmLabel: 'Unblock',
+    });
+    if (isConfirmed) {
+      await unblockUser({ id: user.id }).unwrap().catch(showError);
+    }
+  }
+
+  // A blocked user's profile is hidden, so the row itself offers to unblock too.
+  return (
+    <UserRow
+      user={user}
+      onPress={handleUnblock}
+      trailing={
+        <PillButton
+          label="Unblock"
+          aria-label={`Unblock ${user.displayName}`}
+          onPress={handleUnblock}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PillButton } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { UserList } from '../../components/social/UserList';
+import { StackHeader } from '../../components/StackHeader';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useCurrentUser } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ListedUser } from '../../services/api/generated';
+import {
+  useListFolloweePagesInfiniteQuery,
+  useListFollowerPagesInfiniteQuery,
+  useRemoveFollowerMutation,
+} from '../../services/api/usersApi';
+
+export function FollowListScreen({ route }: ScreenProps<'FollowList'>): ReactElement {
+  const { userId, kind } = route.params;
+  const isOwn = useCurrentUser().id === userId;
+  const List = kind === 'followers' ? FollowerList : FolloweeList;
+  return (
+    <Screen>
+      <StackHeader title={kind === 'followers' ? 'Followers' : 'Following'} />
+      <OfflineBanner />
+      <List userId={userId} isOwn={isOwn} />
+    </Screen>
+  );
+}
+
+interface ListProps {
+  userId: string;
+  isOwn: boolean;
+}
+
+function FollowerList({ userId, isOwn }: ListProps): ReactElement {
+  const followersQuery = useListFollowerPagesInfiniteQuery(userId);
+  return (
+    <UserList
+      query={followersQuery}
+      renderTrailing={isOwn ? user => <RemoveButton follower={user} /> : undefined}
+      emptyState={{
+        icon: 'account-multiple-outline',
+        title: 'No followers yet',
+        message: `People who follow ${isOwn ? 'you' : 'them'} will show up here.`,
+      }}
+    />
+  );
+}
+
+function FolloweeList({ userId, isOwn }: ListProps): ReactElement {
+  const { navigate } = useNavigation();
+  const followeesQuery = useListFolloweePagesInfiniteQuery(userId);
+  return (
+    <UserList
+      query={followeesQuery}
+      emptyState={{
+        icon: 'account-heart-outline',
+        title: 'Not following anyone yet',
+        message: `People ${isOwn ? 'you' : 'they'} follow will show up here.`,
+        action: isOwn
+          ? { label: 'Find people', icon: 'magnify', onPress: () => navigate('Search') }
+          : undefined,
+      }}
+    />
+  );
+}
+
+function RemoveButton({ follower }: { follower: ListedUser }): ReactElement {
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const [removeFollower] = useRemoveFollowerMutation();
+
+  async function handlePress(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Remove ${follower.displayName}?`,
+      message: "They'll stop seeing what you share with followers. We won't tell them.",
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await removeFollower({ userId: follower.id }).unwrap().catch(showError);
+    }
+  }
+
+  return (
+    <PillButton
+      label="Remove"
+      aria-label={`Remove ${follower.displayName}`}
+      tone="neutral"
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { UserList } from '../../components/social/UserList';
+import { StackHeader } from '../../components/StackHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { useListLikerPagesInfiniteQuery } from '../../services/api/usersApi';
+
+export function LikersScreen({ route }: ScreenProps<'Likers'>): ReactElement {
+  const likersQuery = useListLikerPagesInfiniteQuery(route.params.entryId);
+  return (
+    <Screen>
+      <StackHeader title="Likes" />
+      <OfflineBanner />
+      <UserList
+        query={likersQuery}
+        emptyState={{
+          icon: 'heart-outline',
+          title: 'No likes yet',
+          message: 'People who like this post will show up here.',
+        }}
+      />
+    </Screen>
+  );
+}

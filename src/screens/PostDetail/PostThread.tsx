@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { SectionLabel } from '../../components/SectionLabel';
+import { RowsSkeleton } from '../../components/Skeleton';
+import { PostCard } from '../../components/social/PostCard';
+import { TextButton } from '../../components/TextButton';
+import { commentsApi, useListCommentPagesInfiniteQuery } from '../../services/api/commentsApi';
+import { flattenPages } from '../../services/api/cursorPaging';
+import type { Comment, Entry } from '../../services/api/generated';
+import { useAppDispatch } from '../../store/hooks';
+import { createStyles } from '../../theme/createStyles';
+import { formatCount } from '../../utils/formatCount';
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+
+interface PostThreadProps {
+  entry: Entry;
+  onRefresh(): unknown;
+}
+
+/** A sent comment is appended to the loaded pages, and arrives again with a later page. */
+function sortUniqueComments(comments: Comment[]): Comment[] {
+  const commentsById = new Map(comments.map(comment => [comment.id, comment]));
+  return Array.from(commentsById.values()).sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
+}
+
+export function PostThread({ entry, onRefresh }: PostThreadProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const inputRef = useRef<TextInput>(null);
+  const [sentCommentId, setSentCommentId] = useState<string>();
+  const thread = { entryId: entry.id, entryAuthorId: entry.authorId };
+  const commentsQuery = useListCommentPagesInfiniteQuery(thread);
+  const { currentData } = commentsQuery;
+  const comments = useMemo(() => sortUniqueComments(flattenPages(currentData)), [currentData]);
+
+  useEffect(() => {
+    if (sentCommentId !== undefined) {
+      listRef.current?.scrollToEnd({ animated: true });
+    }
+  }, [sentCommentId]);
+
+  function handleSent(comment: Comment): void {
+    dispatch(
+      currentData && !commentsQuery.isFetching
+        ? commentsApi.util.updateQueryData('listCommentPages', thread, ({ pages }) => {
+            pages.at(-1)?.results.push(comment);
+          })
+        : commentsApi.util.invalidateTags(['comments']),
+    );
+    setSentCommentId(comment.id);
+  }
+
+  const header = (
+    <>
+      <PostCard entry={entry} variant="full" onCommentPress={() => inputRef.current?.focus()} />
+      <View style={styles.counts}>
+        <SectionLabel
+          title={entry.commentCount > 0 ? formatCount(entry.commentCount, 'comment') : 'Comments'}
+          style={styles.commentCount}
+        />
+        {entry.likeCount > 0 && (
+          <TextButton
+            hasChevron
+            label="See who liked"
+            onPress={() => navigation.navigate('Likers', { entryId: entry.id })}
+          />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        ref={listRef}
+        variant="group"
+        query={commentsQuery}
+        items={comments}
+        keyboardDismissMode="on-drag"
+        keyExtractor={comment => comment.id}
+        renderItem={({ item }) => <CommentRow comment={item} entryAuthorId={entry.authorId} />}
+        onRefresh={onRefresh}
+        ListHeaderComponent={header}
+        skeleton={<RowsSkeleton count={2} />}
+        emptyState={
+          <Card>
+            <EmptyState
+              icon="chat-outline"
+              title="No comments yet"
+              message="A few kind words go a long way."
+            />
+          </Card>
+        }
+      />
+      <CommentComposer ref={inputRef} entryId={entry.id} onSent={handleSent} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ minTouchSize, spacing }) => ({
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: minTouchSize,
+    marginTop: spacing.xs,
+  },
+  commentCount: { paddingTop: 0, paddingBottom: 0 },
+}));

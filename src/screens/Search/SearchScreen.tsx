@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { UserList } from '../../components/social/UserList';
+import { StackHeader } from '../../components/StackHeader';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { ScreenProps } from '../../navigation/routes';
+import { limits } from '../../services/api/limits.generated';
+import { useSearchUserPagesInfiniteQuery } from '../../services/api/usersApi';
+import { createStyles } from '../../theme/createStyles';
+import { countCodePoints } from '../../utils/text';
+import { CommunityResults } from './CommunityResults';
+
+const SCOPE_OPTIONS = [
+  { value: 'users', label: 'People' },
+  { value: 'communities', label: 'Communities' },
+] as const;
+
+type SearchScope = (typeof SCOPE_OPTIONS)[number]['value'];
+
+const INITIAL_STATES: Record<SearchScope, EmptyStateProps> = {
+  users: {
+    icon: 'account-search-outline',
+    title: 'Find your people',
+    message: 'Look for a friend by their name or their @handle.',
+  },
+  communities: {
+    icon: 'account-group-outline',
+    title: 'Find a community',
+    message: 'Look for your church, your team or your club by its name.',
+  },
+};
+
+export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
+  const styles = useStyles();
+  const [scope, setScope] = useState<SearchScope>(route.params?.scope ?? 'users');
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+  const isValidQuery = query !== '' && countCodePoints(query) <= limits.searchQuery.maxLength;
+  const Results = scope === 'users' ? UserResults : CommunityResults;
+
+  return (
+    <Screen>
+      <StackHeader title="Search" />
+      <OfflineBanner message="Offline. Search needs a connection." />
+      <View style={styles.controls}>
+        <SearchField
+          autoFocus
+          label="Search"
+          placeholder={scope === 'users' ? 'Name or @handle' : 'Community name'}
+          value={text}
+          onChangeText={setText}
+        />
+        <SegmentedControl<SearchScope>
+          label="Search for"
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setScope}
+        />
+      </View>
+      {isValidQuery ? (
+        // A new search starts at the top of the list.
+        <Results key={query} query={query} />
+      ) : (
+        <ScreenScrollView>
+          <View style={styles.initialState}>
+            <EmptyState {...INITIAL_STATES[scope]} />
+          </View>
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+function UserResults({ query }: { query: string }): ReactElement {
+  const usersQuery = useSearchUserPagesInfiniteQuery({ query });
+  return (
+    <UserList
+      query={usersQuery}
+      emptyState={{
+        icon: 'magnify',
+        title: 'No one by that name',
+        message: 'Check the spelling, or ask them for their handle.',
+      }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  // Near the top, where the keyboard does not cover it.
+  initialState: { paddingTop: spacing.xxl },
+}));

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PrivateAccountRow } from './PrivateAccountRow';
+
+export function PrivacySection(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <ListGroup title="Privacy">
+      <PrivateAccountRow />
+      <ListRow
+        icon="account-cancel-outline"
+        title="Blocked users"
+        onPress={() => navigate('BlockedUsers')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { SwitchRow } from '../../components/SwitchRow';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useCurrentUser } from '../../hooks/useSession';
+import { generatedApi, useUpdateMeMutation } from '../../services/api/generated';
+import { useAppDispatch } from '../../store/hooks';
+
+const GO_PUBLIC_DIALOG = {
+  title: 'Make your account public?',
+  message:
+    'Anyone can then see your public entries, and follow you to see those for followers. Waiting requests are approved. Private entries stay private.',
+  confirmLabel: 'Go public',
+};
+
+export function PrivateAccountRow(): ReactElement {
+  const user = useCurrentUser();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const isOffline = useIsOffline();
+  const [updateMe, { isLoading }] = useUpdateMeMutation();
+
+  async function handleChange(isPrivate: boolean): Promise<void> {
+    if (isPrivate || (await confirm(GO_PUBLIC_DIALOG))) {
+      await updateMe({ updateMeRequest: { isPrivate } }).unwrap().catch(showError);
+      // Going public turns requests into followers.
+      dispatch(generatedApi.util.invalidateTags(['badges', 'follows', 'notifications', 'users']));
+    }
+  }
+
+  // Not optimistic: the switch must never show a privacy that the server does not enforce.
+  return (
+    <SwitchRow
+      icon="lock-outline"
+      title="Private account"
+      subtitle={user.isPrivate ? 'You approve each follower.' : 'Anyone can follow you.'}
+      value={user.isPrivate}
+      disabled={isOffline || isLoading}
+      onChange={handleChange}
+    />
+  );
+}

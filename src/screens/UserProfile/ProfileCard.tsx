@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { FollowButton } from '../../components/social/FollowButton';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useOpenConversationMutation, type Profile } from '../../services/api/generated';
+import { createStyles } from '../../theme/createStyles';
+
+export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const isOwn = useCurrentUser().id === profile.id;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.avatarRing}>
+        <Avatar user={profile} size={84} />
+      </View>
+      <AppText variant="sectionTitle" align="center" style={styles.text}>
+        {profile.displayName}
+      </AppText>
+      {profile.isFollower && <Pill label="Follows you" tone="neutral" size="small" />}
+      {profile.bio !== '' && (
+        <AppText color="textMuted" align="center" style={styles.text}>
+          {profile.bio}
+        </AppText>
+      )}
+      <View style={styles.buttons}>
+        <FollowButton user={profile} variant="button" style={styles.button} />
+        {isOwn ? (
+          <Button
+            label="Edit profile"
+            variant="tonal"
+            style={styles.button}
+            onPress={() => navigate('EditProfile')}
+          />
+        ) : (
+          <MessageButton profile={profile} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function MessageButton({ profile }: { profile: Profile }): ReactElement {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const isOffline = useIsOffline();
+  const showError = useErrorToast();
+  const [openConversation, { isLoading }] = useOpenConversationMutation();
+
+  function openChat(): void {
+    openConversation({ openConversationRequest: { userId: profile.id } })
+      .unwrap()
+      .then(({ chatId }) => navigate('Chat', { chatId }), showError);
+  }
+
+  return (
+    <Button
+      label="Message"
+      variant="secondary"
+      isPending={isLoading}
+      disabled={!profile.canMessage || isOffline}
+      style={styles.button}
+      onPress={openChat}
+    />
+  );
+}
+
+export function ProfileCardSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <Card style={styles.card}>
+        <SkeletonBlock width={96} height={96} borderRadius={48} />
+        <SkeletonBlock width="45%" height={24} />
+        <SkeletonBlock width="70%" height={18} />
+        <View style={styles.buttons}>
+          <SkeletonBlock height={52} borderRadius={26} />
+        </View>
+      </Card>
+      <SkeletonBlock height={74} borderRadius={22} />
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  card: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+  avatarRing: {
+    marginBottom: spacing.xs,
+    padding: 3,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    borderRadius: radius.pill,
+  },
+  text: { alignSelf: 'stretch' },
+  buttons: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  button: { flexGrow: 1, minWidth: '42%', paddingHorizontal: spacing.md },
+}));

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { MenuButton } from '../../components/MenuButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { EntryGrid } from '../../components/social/EntryGrid';
+import { ProfileCounts } from '../../components/social/ProfileCounts';
+import { StackHeader } from '../../components/StackHeader';
+import { useSafetyActions } from '../../hooks/useSafetyActions';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGetProfileQuery, type Profile } from '../../services/api/generated';
+import { ProfileCard, ProfileCardSkeleton } from './ProfileCard';
+
+export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>): ReactElement {
+  const profileQuery = useGetProfileQuery({ id: route.params.userId });
+  const { currentData, refetch } = profileQuery;
+  return (
+    <Screen>
+      <StackHeader
+        title={currentData ? `@${currentData.handle}` : 'Profile'}
+        actions={currentData && <ProfileMenu profile={currentData} />}
+      />
+      <OfflineBanner />
+      <QueryView query={profileQuery} skeleton={<ProfileCardSkeleton />}>
+        {profile =>
+          profile.isLocked ? (
+            <ScreenScrollView onRefresh={refetch}>
+              <ProfileCard profile={profile} />
+              <LockedCard profile={profile} />
+            </ScreenScrollView>
+          ) : (
+            <EntryGrid
+              userId={profile.id}
+              onRefresh={refetch}
+              emptyState={{
+                icon: 'book-heart-outline',
+                title: 'Nothing shared yet',
+                message: `Entries that ${profile.displayName} shares with you will show up here.`,
+              }}
+            >
+              <ProfileCard profile={profile} />
+              <ProfileCounts userId={profile.id} profile={profile} />
+            </EntryGrid>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ProfileMenu({ profile }: { profile: Profile }): ReactElement | null {
+  const navigation = useNavigation();
+  const actions = useSafetyActions(
+    { targetType: 'user', targetId: profile.id, user: profile },
+    navigation.goBack,
+  );
+  return actions.length > 0 ? (
+    <MenuButton label="Profile options" variant="outlined" actions={actions} />
+  ) : null;
+}
+
+function LockedCard({ profile }: { profile: Profile }): ReactElement {
+  const { displayName, followStatus } = profile;
+  return (
+    <Card>
+      <EmptyState
+        icon="lock-outline"
+        title="This account is private"
+        message={
+          followStatus === 'pending'
+            ? `Once ${displayName} approves your request, you can see their entries.`
+            : `Ask to follow ${displayName} to see what they're grateful for.`
+        }
+      />
+    </Card>
+  );
+}
