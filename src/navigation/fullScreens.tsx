@@ -4,6 +4,7 @@ import { EntryConflictScreen } from '../screens/EntryConflict/EntryConflictScree
 import { EntryEditorScreen } from '../screens/EntryEditor/EntryEditorScreen';
 import { ExportJournalScreen } from '../screens/ExportJournal/ExportJournalScreen';
 import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
+import { PostDetailScreen } from '../screens/PostDetail/PostDetailScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
 import { Stack } from './Stack';
 
@@ -24,5 +25,6 @@ export const fullScreens = (
     <Stack.Screen name="Report" component={ReportScreen} options={SLIDE_UP} />
     <Stack.Screen name="ExportJournal" component={ExportJournalScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="PostDetail" component={PostDetailScreen} />
   </>
 );

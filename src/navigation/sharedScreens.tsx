@@ -1,9 +1,17 @@
+import { AnnouncementScreen } from '../screens/Announcement/AnnouncementScreen';
+import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { FollowListScreen } from '../screens/FollowList/FollowListScreen';
+import { FollowRequestsScreen } from '../screens/FollowRequests/FollowRequestsScreen';
 import { JournalSearchScreen } from '../screens/JournalSearch/JournalSearchScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
+import { LikersScreen } from '../screens/Likers/LikersScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { SupportScreen } from '../screens/Support/SupportScreen';
+import { UserProfileScreen } from '../screens/UserProfile/UserProfileScreen';
 import { Stack } from './Stack';
 
 /**
@@ -18,5 +26,13 @@ export const sharedScreens = (
     <Stack.Screen name="Support" component={SupportScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="Licenses" component={LicensesScreen} />
+    <Stack.Screen name="Likers" component={LikersScreen} />
+    <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+    <Stack.Screen name="FollowList" component={FollowListScreen} />
+    <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="Announcement" component={AnnouncementScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
   </>
 );

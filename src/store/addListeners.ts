@@ -5,12 +5,14 @@ import { addPageCacheListeners } from './persistence/pageCacheListeners';
 import { addSocketListener } from './realtime/socketThunks';
 import { addSessionListener } from './sessionThunks';
 import { addHiddenContentListeners } from './social/hiddenContent';
+import { addNotificationListeners } from './social/notificationCache';
 import type { StartAppListening } from './types';
 
 /** Registers every effect that reacts to actions. They are cancelled when the store stops. */
 export function addListeners(startListening: StartAppListening): void {
   addChatListeners(startListening);
   addDraftListeners(startListening);
+  addNotificationListeners(startListening);
   addPageCacheListeners(startListening);
   addHiddenContentListeners(startListening);
   addReachabilityProbe(startListening);

@@ -8,6 +8,8 @@ import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { JournalSection } from './JournalSection';
+import { NotificationsSection } from './NotificationsSection';
+import { PrivacySection } from './PrivacySection';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -15,6 +17,8 @@ export function SettingsScreen(): ReactElement {
       <StackHeader title="Settings" />
       <OfflineBanner message="Offline. Some settings need a connection." />
       <ScreenScrollView>
+        <NotificationsSection />
+        <PrivacySection />
         <JournalSection />
         <AppearanceSection />
         <AccountSection />
