@@ -1,3 +1,4 @@
+import { ChatScreen } from '../screens/Chat/ChatScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EntryConflictScreen } from '../screens/EntryConflict/EntryConflictScreen';
@@ -5,7 +6,9 @@ import { EntryEditorScreen } from '../screens/EntryEditor/EntryEditorScreen';
 import { ExportJournalScreen } from '../screens/ExportJournal/ExportJournalScreen';
 import { MediaViewerScreen } from '../screens/MediaViewer/MediaViewerScreen';
 import { PostDetailScreen } from '../screens/PostDetail/PostDetailScreen';
+import { NewMessageScreen } from '../screens/NewMessage/NewMessageScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
+import { SendThanksScreen } from '../screens/SendThanks/SendThanksScreen';
 import { Stack } from './Stack';
 
 // Not `presentation: 'modal'`: on iOS a native modal covers the sheet, dialog and toast.
@@ -22,6 +25,9 @@ export const fullScreens = (
       component={MediaViewerScreen}
       options={{ animation: 'fade' }}
     />
+    <Stack.Screen name="Chat" component={ChatScreen} />
+    <Stack.Screen name="NewMessage" component={NewMessageScreen} options={SLIDE_UP} />
+    <Stack.Screen name="SendThanks" component={SendThanksScreen} options={SLIDE_UP} />
     <Stack.Screen name="Report" component={ReportScreen} options={SLIDE_UP} />
     <Stack.Screen name="ExportJournal" component={ExportJournalScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
