@@ -1,3 +1,6 @@
+-- The users who fail visibility.IsActive.
+CREATE INDEX users_inactive ON users (id) WHERE handle IS NULL OR suspended_at IS NOT NULL OR deleted_at IS NOT NULL;
+
 CREATE TABLE follows (
     follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -55,7 +58,10 @@ CREATE TABLE name_suffixes (
     suffix     text COLLATE "C" NOT NULL,
     PRIMARY KEY (row_id, position)
 );
-CREATE INDEX name_suffixes_by_rank ON name_suffixes (table_name, rank, suffix, row_id) INCLUDE (position);
+CREATE INDEX name_suffixes_of_users ON name_suffixes (rank, suffix, row_id) INCLUDE (position)
+    WHERE table_name = 'users';
+CREATE INDEX name_suffixes_of_communities ON name_suffixes (rank, suffix, row_id) INCLUDE (position)
+    WHERE table_name = 'communities';
 
 CREATE FUNCTION index_name_suffixes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

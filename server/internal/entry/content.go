@@ -1,8 +1,7 @@
 package entry
 
 import (
-	"encoding/json"
-	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -12,15 +11,20 @@ import (
 	"threefold/server/internal/model"
 )
 
+// The plaintext is the emotion and the items, separated by NUL, which the contract refuses in an
+// item. Search decodes a whole journal per request, which is too slow with JSON.
+const fieldSeparator = "\x00"
+
 // Content is the encrypted part of an entry.
 type Content struct {
-	Items   []string     `json:"items"`
-	Emotion *api.Emotion `json:"emotion,omitempty"`
+	Items   []string
+	Emotion *api.Emotion
 }
 
 // EncryptContent returns the content_ciphertext of the entry with the given id.
 func EncryptContent(keyring *encryption.Keyring, entryID uuid.UUID, content Content) []byte {
-	return keyring.Encrypt(model.EntryContentColumn, entryID, lo.Must(json.Marshal(content)))
+	fields := append([]string{string(lo.FromPtr(content.Emotion))}, content.Items...)
+	return keyring.Encrypt(model.EntryContentColumn, entryID, []byte(strings.Join(fields, fieldSeparator)))
 }
 
 // DecryptContent reverses EncryptContent.
@@ -29,9 +33,6 @@ func DecryptContent(keyring *encryption.Keyring, entryID uuid.UUID, ciphertext [
 	if err != nil {
 		return Content{}, err
 	}
-	var content Content
-	if err := json.Unmarshal(plaintext, &content); err != nil {
-		return Content{}, fmt.Errorf("decode content of entry id=%s: %w", entryID, err)
-	}
-	return content, nil
+	fields := strings.Split(string(plaintext), fieldSeparator)
+	return Content{Emotion: lo.EmptyableToPtr(api.Emotion(fields[0])), Items: fields[1:]}, nil
 }

@@ -43,7 +43,7 @@ func NewQuery(selection string, order Order) Query {
 		SELECT entry.id, entry.date, entry.content_ciphertext, entry.visibility, entry.community_id,
 			entry.revision, entry.shared_at, entry.created_at, entry.updated_at,
 			` + usersummary.SelectColumns("author") + `,
-			(SELECT name FROM communities WHERE id = entry.community_id) AS community_name,
+			CASE WHEN entry.visibility = 'community' THEN (SELECT name FROM communities WHERE id = entry.community_id) END AS community_name,
 			(` + selectMediaJSON + `) AS media,
 			` + visibility.SelectLikeCount("@viewerID", "entry.id") + ` AS like_count,
 			` + visibility.SelectCommentCount("@viewerID", "entry") + ` AS comment_count,

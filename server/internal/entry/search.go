@@ -2,6 +2,7 @@ package entry
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"strings"
 
@@ -30,6 +31,9 @@ type contentFilter struct {
 func (f contentFilter) matchesContent(content Content) bool {
 	if f.emotion != nil && *f.emotion != lo.FromPtr(content.Emotion) {
 		return false
+	}
+	if len(f.foldedWords) == 0 {
+		return true
 	}
 	foldedText := usertext.Fold(strings.Join(content.Items, "\n"))
 	return lo.EveryBy(f.foldedWords, func(word string) bool { return strings.Contains(foldedText, word) })
@@ -76,7 +80,7 @@ func (s *Service) findMatchingIDs(
 	var matchingIDs []uuid.UUID
 	for len(matchingIDs) < page.RowLimit() && rows.Next() {
 		var entryID uuid.UUID
-		var ciphertext []byte
+		var ciphertext sql.RawBytes
 		if err := rows.Scan(&entryID, &ciphertext); err != nil {
 			return nil, err
 		}

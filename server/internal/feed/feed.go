@@ -15,13 +15,15 @@ import (
 
 // Each followee whose last_shared_at is before the cursor has an entry at exactly that time. The
 // newest @rowLimit of them would fill the page, so nothing older than the last of those can be on it,
-// and the entries of all other such followees are never read.
+// and the entries of all other such followees are never read. The first LIMIT 1 keeps the planner
+// from scanning every user to find the followees.
 var followeeEntriesQuery = entry.NewQuery(`
 	WITH followees AS (
-		SELECT followee.id, followee.last_shared_at
-		FROM follows JOIN users followee ON followee.id = follows.followee_id
+		SELECT followee.* FROM follows, LATERAL (
+			SELECT id, last_shared_at FROM users
+			WHERE id = follows.followee_id AND `+visibility.CanSeeUser("@viewerID", "users")+` LIMIT 1
+		) followee
 		WHERE follows.follower_id = @viewerID AND follows.status = 'accepted'
-			AND `+visibility.CanSeeUser("@viewerID", "followee")+`
 	), lower_bound AS MATERIALIZED (
 		SELECT COALESCE((
 			SELECT last_shared_at FROM followees WHERE last_shared_at < @cursorTime

@@ -40,7 +40,7 @@ func NewQuery[Row any](table, alias, columns, condition string) Query[Row] {
 	return Query[Row]{statement: fmt.Sprintf(`
 		SELECT candidate.rank, candidate.suffix, candidate.row_id, result.*
 		FROM (
-			SELECT * FROM name_suffixes
+			SELECT rank, suffix, row_id, position FROM name_suffixes
 			WHERE table_name = '%[1]s' AND rank IN (0, 1, 2) AND suffix >= @firstSuffix AND suffix <= @lastSuffix
 				AND (rank, suffix, row_id) > (@cursorRank, @cursorSuffix, @cursorID)
 			ORDER BY rank, suffix, row_id

@@ -21,9 +21,9 @@ func CanSeeCommunityContent(viewerID, community string) string {
 // CanSeeMembership holds when a membership counts for the viewer. The leader and coleaders also see
 // requests, and the users with whom they have a block.
 func CanSeeMembership(viewerID, member string) string {
-	return fmt.Sprintf(`(SELECT %[1]s AND (%[2]s.status = 'active' AND %[3]s OR %[4]s)
-		FROM users member_user WHERE member_user.id = %[2]s.user_id)`,
-		IsActive("member_user"), member, HasNoBlock(viewerID, "member_user.id"), CanModerate(viewerID, member+".community_id"))
+	memberID := member + ".user_id"
+	return fmt.Sprintf("(%s AND (%s.status = 'active' AND %s OR %s))",
+		isActiveID(memberID), member, HasNoBlock(viewerID, memberID), CanModerate(viewerID, member+".community_id"))
 }
 
 func hasMembership(userID, communityID, condition string) string {

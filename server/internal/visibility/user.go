@@ -13,11 +13,19 @@ func IsActive(user string) string {
 	return fmt.Sprintf("(%[1]s.handle IS NOT NULL AND %[1]s.suspended_at IS NULL AND %[1]s.deleted_at IS NULL)", user)
 }
 
+// isActiveID is IsActive for a foreign key to users. It reads only the small index of inactive users.
+func isActiveID(userID string) string {
+	// Unlike NOT EXISTS, this form cannot become a join that reads a whole list before its LIMIT.
+	return fmt.Sprintf("(EXISTS (SELECT FROM users inactive_user WHERE inactive_user.id = %s AND NOT %s) IS FALSE)",
+		userID, IsActive("inactive_user"))
+}
+
 // HasNoBlock holds when neither user has blocked the other.
 func HasNoBlock(userID, otherUserID string) string {
-	return fmt.Sprintf(`(
-		NOT EXISTS (SELECT FROM blocks block WHERE block.blocker_id = %[1]s AND block.blocked_id = %[2]s)
-		AND NOT EXISTS (SELECT FROM blocks block WHERE block.blocker_id = %[2]s AND block.blocked_id = %[1]s))`,
+	// When userID is a parameter, NOT IN reads its blocks once per statement instead of once per row.
+	return fmt.Sprintf(`(%[2]s NOT IN (
+		SELECT block.blocked_id FROM blocks block WHERE block.blocker_id = %[1]s
+		UNION ALL SELECT block.blocker_id FROM blocks block WHERE block.blocked_id = %[1]s))`,
 		userID, otherUserID)
 }
 
@@ -26,10 +34,9 @@ func CanSeeUser(viewerID, user string) string {
 	return fmt.Sprintf("(%s AND %s)", IsActive(user), HasNoBlock(viewerID, user+".id"))
 }
 
-// CanSeeUserID is CanSeeUser for a statement that does not join the user's row.
+// CanSeeUserID is CanSeeUser for a foreign key to users, so that a count need not read each user's row.
 func CanSeeUserID(viewerID, userID string) string {
-	// A scalar subquery, unlike EXISTS, cannot become a join that reads every user.
-	return fmt.Sprintf("(SELECT %s FROM users seen_user WHERE seen_user.id = %s)", CanSeeUser(viewerID, "seen_user"), userID)
+	return fmt.Sprintf("(%s AND %s)", isActiveID(userID), HasNoBlock(viewerID, userID))
 }
 
 // CanSeeProfileLists holds when the viewer may list the user's entries, followers and followees.
