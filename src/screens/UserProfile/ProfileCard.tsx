@@ -9,10 +9,9 @@ import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { FollowButton } from '../../components/social/FollowButton';
-import { useErrorToast } from '../../hooks/useErrorToast';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useOpenConversationMutation, type Profile } from '../../services/api/generated';
+import { useStartConversation } from '../../hooks/useStartConversation';
+import type { Profile } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
@@ -53,22 +52,21 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
 function MessageButton({ profile }: { profile: Profile }): ReactElement {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const isOffline = useIsOffline();
-  const showError = useErrorToast();
-  const [openConversation, { isLoading }] = useOpenConversationMutation();
+  const { startConversation, pendingUserId } = useStartConversation();
 
-  function openChat(): void {
-    openConversation({ openConversationRequest: { userId: profile.id } })
-      .unwrap()
-      .then(({ chatId }) => navigate('Chat', { chatId }), showError);
+  async function openChat(): Promise<void> {
+    const chatId = await startConversation(profile);
+    if (chatId !== undefined) {
+      navigate('Chat', { chatId });
+    }
   }
 
   return (
     <Button
       label="Message"
       variant="secondary"
-      isPending={isLoading}
-      disabled={!profile.canMessage || isOffline}
+      isPending={pendingUserId !== undefined}
+      disabled={!profile.canMessage}
       style={styles.button}
       onPress={openChat}
     />
