@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import type { Services } from '../platform/services';
 import { ApiClient } from '../services/api/apiClient';
 import { generatedApi } from '../services/api/generated';
+import { SocketClient } from '../services/realtime/socketClient';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { addListeners } from './addListeners';
 import { watchConnectivity } from './connectivityListeners';
@@ -27,17 +28,19 @@ export interface RunningStore {
 export async function startStore(services: Services): Promise<RunningStore> {
   const reportError = (error: unknown): void => services.crashReporter.reportError(error);
   const storage = await EncryptedStorage.open(services);
+  const apiClient = new ApiClient({
+    apiUrl: services.config.apiUrl,
+    keystore: services.keystore,
+    onSessionExpired: () => store.dispatch(endSession()).catch(reportError),
+    onReachabilityChange: isReachable => store.dispatch(reachabilityChanged(isReachable)),
+  });
   const extra: ThunkExtra = {
     services,
     pageCache: new PageCache(storage),
     persistor: new SlicePersistor(storage, () => store.getState()),
     enqueueEntryWrite: createSerialQueue(),
-    apiClient: new ApiClient({
-      apiUrl: services.config.apiUrl,
-      keystore: services.keystore,
-      onSessionExpired: () => store.dispatch(endSession()).catch(reportError),
-      onReachabilityChange: isReachable => store.dispatch(reachabilityChanged(isReachable)),
-    }),
+    apiClient,
+    socketClient: new SocketClient(services.config.socketUrl, apiClient),
   };
   const { middleware, startListening, clearListeners } = createListenerMiddleware<
     RootState,

@@ -7,6 +7,7 @@ import type {
 
 import type { Services } from '../platform/services';
 import type { ApiClient } from '../services/api/apiClient';
+import type { SocketClient } from '../services/realtime/socketClient';
 import type { Enqueue } from '../utils/createSerialQueue';
 import type { PageCache } from './persistence/pageCache';
 import type { SlicePersistor } from './persistence/slicePersistor';
@@ -17,6 +18,7 @@ export type { RootState };
 export interface ThunkExtra {
   services: Services;
   apiClient: ApiClient;
+  socketClient: SocketClient;
   pageCache: PageCache;
   persistor: SlicePersistor;
   /** Orders entry saves and deletions, so that a slow save cannot recreate a deleted entry. */
