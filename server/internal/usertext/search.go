@@ -2,6 +2,7 @@ package usertext
 
 import (
 	"strings"
+	"sync/atomic"
 	"unicode"
 
 	"golang.org/x/text/cases"
@@ -14,10 +15,75 @@ var plainEquivalents = map[rune]rune{
 	'‘': '\'', '’': '\'', '“': '"', '”': '"',
 }
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+// foldedCharacter is the result of folding one character.
+type foldedCharacter struct {
+	text string
+	// canCompose is set if text can join the character before it, as a Korean jamo does.
+	canCompose bool
+	// combiningClass is the canonical order of the marks on one letter, and 0 for a letter.
+	combiningClass uint8
+}
+
+const blockSize = 256
+
+// foldedBlocks caches the first two Unicode planes, one block at a time. Journal search folds years
+// of text per request, and normalizing all of it would take up to a second.
+var foldedBlocks [0x20000 / blockSize]atomic.Pointer[[blockSize]foldedCharacter]
 
 // Fold removes case and accents, so that "Café" and "cafe" compare equal.
 func Fold(text string) string {
+	result := make([]byte, 0, len(text))
+	isNormalized := true
+	var previousClass uint8
+	for _, character := range text {
+		if character <= unicode.MaxASCII {
+			result, previousClass = append(result, byte(unicode.ToLower(character))), 0
+			continue
+		}
+		folded := lookUpCharacter(character)
+		if folded.text == "" {
+			continue
+		}
+		if folded.canCompose || (0 < folded.combiningClass && folded.combiningClass < previousClass) {
+			isNormalized = false
+		}
+		result, previousClass = append(result, folded.text...), folded.combiningClass
+	}
+	if !isNormalized {
+		result = norm.NFC.Bytes(result)
+	}
+	return string(result)
+}
+
+func lookUpCharacter(character rune) foldedCharacter {
+	blockIndex := int(character / blockSize)
+	if blockIndex >= len(foldedBlocks) {
+		return foldCharacter(character)
+	}
+	block := foldedBlocks[blockIndex].Load()
+	if block == nil {
+		block = new([blockSize]foldedCharacter)
+		for offset := range block {
+			block[offset] = foldCharacter(rune(blockIndex*blockSize + offset))
+		}
+		foldedBlocks[blockIndex].Store(block)
+	}
+	return block[character%blockSize]
+}
+
+func foldCharacter(character rune) foldedCharacter {
+	text := foldUncached(string(character))
+	if text == "" {
+		return foldedCharacter{}
+	}
+	return foldedCharacter{
+		text:           text,
+		canCompose:     norm.NFC.QuickSpanString(text) < len(text),
+		combiningClass: norm.NFC.PropertiesString(text).CCC(),
+	}
+}
+
+func foldUncached(text string) string {
 	decomposed := norm.NFKD.String(text)
 	return norm.NFC.String(strings.Map(removeAccent, cases.Fold().String(decomposed)))
 }
@@ -46,9 +112,4 @@ func isAccent(character rune) bool {
 func isOptionalVowelMark(character rune) bool {
 	isHebrewOrArabic := '\u0590' <= character && character <= '\u06ff'
 	return isHebrewOrArabic && unicode.Is(unicode.Mn, character)
-}
-
-// EscapeLike makes text match literally inside a LIKE pattern.
-func EscapeLike(text string) string {
-	return likeEscaper.Replace(text)
 }

@@ -34,6 +34,8 @@ func TestRequireTextRefusesInvisibleText(t *testing.T) {
 	require.ErrorContains(t, err, "text: must not be blank")
 }
 
-func TestEscapeLikeEscapesWildcards(t *testing.T) {
-	require.Equal(t, `100\%\_\\`, usertext.EscapeLike(`100%_\`))
+func TestFoldComposesSeparatelyEncodedLetters(t *testing.T) {
+	for text, expected := range map[string]string{"\u1100\u1161\u11b7": "감", "か\u3099": "が", "ｶﾞ": "ガ"} {
+		require.Equal(t, expected, usertext.Fold(text))
+	}
 }
