@@ -1,6 +1,7 @@
 import { isMissingContentError } from '../../services/api/apiError';
 import { baseApi } from '../../services/api/baseApi';
 import { generatedApi } from '../../services/api/generated';
+import { keepNewestMessages, type ChatHistory } from '../../services/realtime/chatHistory';
 import { selectCurrentUser } from '../sessionSlice';
 import type { AppThunk, RootState, StartAppListening } from '../types';
 import type { PageId } from './pageCache';
@@ -20,8 +21,11 @@ function isCacheable({ endpointName = '', originalArgs }: QueryState): boolean {
   return !isSearch && !UNCACHED_ENDPOINT_NAMES.includes(endpointName);
 }
 
-/** Reduces the result of an infinite query to its first page. */
-function keepFirstPage(data: unknown): unknown {
+/** Reduces a chat's history, or the result of an infinite query, to its first page. */
+function keepFirstPage({ endpointName, data }: QueryState): unknown {
+  if (endpointName === 'getChatHistory' && data !== undefined) {
+    return keepNewestMessages(data as ChatHistory);
+  }
   const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
   return pages && pageParams
     ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
@@ -59,7 +63,7 @@ function handleQueryChange(
       dispatch(setQueryData(query, undefined));
       await pageCache.writePage(pageId, undefined);
     } else if (isCacheable(query) && query.data !== previousQuery?.data) {
-      await pageCache.writePage(pageId, keepFirstPage(query.data));
+      await pageCache.writePage(pageId, keepFirstPage(query));
     } else if (isCacheable(query) && previousQuery === undefined) {
       await dispatch(restorePage(pageId));
     }
