@@ -12,6 +12,7 @@ import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Card, CardHeader } from '../Card';
+import { SendThanksButton } from '../chat/SendThanksButton';
 import { EmotionChip } from '../EmotionChip';
 import { ItemList } from '../ItemList';
 import { MediaCarousel } from '../MediaCarousel';
@@ -34,6 +35,7 @@ export function OwnEntryCard({
   leading,
 }: OwnEntryCardProps): ReactElement {
   const { date, draft, entry } = ownEntry;
+  const styles = useStyles();
   const navigation = useNavigation();
   const hasAutosave = useAppSelector(state => selectHasAutosave(state, date));
   const openEditor = (): void => navigation.navigate('EntryEditor', { date });
@@ -59,6 +61,9 @@ export function OwnEntryCard({
       )}
       {draft && <DraftFooter draft={draft}>{editButton}</DraftFooter>}
       {!draft && entry && <EntryFooter entry={entry}>{editButton}</EntryFooter>}
+      <View style={styles.sharing}>
+        <SendThanksButton items={content.items} />
+      </View>
     </Card>
   );
 }
@@ -122,8 +127,16 @@ function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode })
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  sharing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   message: { flex: 1 },
   details: {
     flex: 1,
