@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { LocalMedia } from '../../platform/mediaPicker';
 import { getMediaKey, isLocalMedia, type EntryMedia } from '../../services/sync/draft';

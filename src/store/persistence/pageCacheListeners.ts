@@ -1,6 +1,5 @@
 import { isMissingContentError } from '../../services/api/apiError';
 import { baseApi } from '../../services/api/baseApi';
-import { generatedApi } from '../../services/api/generated';
 import { keepNewestMessages, type ChatHistory } from '../../services/realtime/chatHistory';
 import { selectCurrentUser } from '../sessionSlice';
 import type { AppThunk, RootState, StartAppListening } from '../types';
@@ -87,12 +86,5 @@ export function addPageCacheListeners(startListening: StartAppListening): void {
       });
       await Promise.all(updates);
     },
-  });
-
-  // Any stored page may show the blocked user.
-  startListening({
-    matcher: generatedApi.endpoints.blockUser.matchFulfilled,
-    effect: (action, { extra }) =>
-      extra.pageCache.removePagesContaining(action.meta.arg.originalArgs.id),
   });
 }
