@@ -25,7 +25,8 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const loadError = historyQuery.isFetching ? undefined : historyQuery.error;
   const history = accessError ? undefined : historyQuery.currentData;
   const role = chat.community?.membership?.role;
-  useMarkRead(chatId, history);
+  // After a failed fetch, the history may lack messages that the user has not seen.
+  useMarkRead(chatId, historyQuery.error ? undefined : history);
 
   function refetchChat(): void {
     chat.refetch();

@@ -11,7 +11,7 @@ import {
   type HistoryChange,
 } from '../../services/realtime/chatHistory';
 import { subscribeToAction } from '../realtime/subscribeToAction';
-import type { AppThunk, RootState } from '../types';
+import type { AppDispatch, AppThunk, RootState } from '../types';
 
 const historyChanged = createAction<{ chatId: string; change: HistoryChange }>(
   'chatHistory/historyChanged',
@@ -20,11 +20,12 @@ const historyChanged = createAction<{ chatId: string; change: HistoryChange }>(
 const chatHistoryApi = chatApi.injectEndpoints({
   endpoints: build => ({
     getChatHistory: build.query<ChatHistory, string>({
-      queryFn: (chatId, { dispatch }) => dispatch(refreshHistory(chatId)),
+      queryFn: (chatId, { dispatch }) => (dispatch as AppDispatch)(refreshHistory(chatId)),
       providesTags: ['messages'],
     }),
     loadOlderMessages: build.mutation<MessagePage, { chatId: string; before: number }>({
-      queryFn: ({ chatId, before }, { dispatch }) => dispatch(extendHistory(chatId, before)),
+      queryFn: ({ chatId, before }, { dispatch }) =>
+        (dispatch as AppDispatch)(extendHistory(chatId, before)),
     }),
   }),
 });

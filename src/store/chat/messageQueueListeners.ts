@@ -64,7 +64,7 @@ function addFailureListener(startListening: StartAppListening): void {
 /** Deletes a message's photo once the stored queue no longer refers to it. */
 function addPhotoCleanupListener(startListening: StartAppListening): void {
   startListening({
-    predicate: isAnyOf(messageAcknowledged, messageDiscarded),
+    matcher: isAnyOf(messageAcknowledged, messageDiscarded),
     effect: async ({ payload }, { dispatch, extra, getOriginalState }) => {
       const media = selectQueuedMessage(getOriginalState(), payload.clientId)?.media;
       if (media) {

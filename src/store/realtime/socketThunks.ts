@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../../platform/subscription';
 import { generatedApi } from '../../services/api/generated';
 import { appForegrounded } from '../connectivitySlice';
+import { signedOut } from '../sessionSlice';
 import type { AppThunk, StartAppListening } from '../types';
 import { socketConnected, socketStatusChanged } from './socketSlice';
 
@@ -42,5 +43,9 @@ export function addSocketListener(startListening: StartAppListening): void {
   startListening({
     actionCreator: appForegrounded,
     effect: (_action, { extra }) => extra.socketClient.skipBackoff(),
+  });
+  startListening({
+    actionCreator: signedOut,
+    effect: (_action, { extra }) => extra.socketClient.close(),
   });
 }
