@@ -2,6 +2,8 @@ import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-librar
 
 import { renderWithProviders } from '../../../test/render';
 import type { EntryVersion } from '../../services/sync/draft';
+import { queueMessage } from '../../store/chat/chatThunks';
+import { composerTextChanged } from '../../store/chat/composerTextsSlice';
 import { autosaveUpdated } from '../../store/journal/autosavesSlice';
 import { draftSaved } from '../../store/journal/draftsSlice';
 import { SignOutRow } from './SignOutRow';
@@ -40,4 +42,17 @@ test('the warning counts each date with a draft or autosaved text once', async (
   expect(
     screen.getByText('2 drafts are only on this phone. Signing out deletes them.'),
   ).toBeOnTheScreen();
+});
+
+test('the warning counts queued and half-written messages', async () => {
+  const { store } = await renderWithProviders(<SignOutRow />);
+  await act(async () => {
+    store.dispatch(autosaveUpdated({ date: '2026-01-14', version: VERSION }));
+    store.dispatch(queueMessage('chat-1', { text: 'On my way' }));
+    store.dispatch(composerTextChanged({ chatId: 'chat-2', text: 'Thank you for' }));
+  });
+
+  fireEvent.press(screen.getByText('Sign out'));
+
+  expect(screen.getByText(/^1 draft and 2 messages are only on this phone/)).toBeOnTheScreen();
 });

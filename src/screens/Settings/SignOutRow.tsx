@@ -6,6 +6,7 @@ import { useConfirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
 import type { RootState } from '../../store/types';
+import { formatCount } from '../../utils/formatCount';
 
 /** Counts the dates with a draft or autosaved text, both of which sign-out erases. */
 function selectUnsentEntryCount({ autosaves, drafts }: RootState): number {
@@ -13,20 +14,29 @@ function selectUnsentEntryCount({ autosaves, drafts }: RootState): number {
   return new Set(entries.filter(([, version]) => version !== undefined).map(([date]) => date)).size;
 }
 
-function getConfirmOptions(unsentEntryCount: number): ConfirmOptions {
-  if (unsentEntryCount === 0) {
+function selectUnsentMessageCount({ composerTexts, messageQueue }: RootState): number {
+  return messageQueue.length + Object.values(composerTexts).filter(text => text?.trim()).length;
+}
+
+function getConfirmOptions(entryCount: number, messageCount: number): ConfirmOptions {
+  const unsentKinds = [
+    { noun: 'draft', count: entryCount },
+    { noun: 'message', count: messageCount },
+  ].filter(({ count }) => count > 0);
+  if (unsentKinds.length === 0) {
     return {
       title: 'Sign out?',
       message: 'Your journal will be here when you come back.',
       confirmLabel: 'Sign out',
     };
   }
+  const subject = unsentKinds.map(({ count, noun }) => formatCount(count, noun)).join(' and ');
   return {
-    title: 'You have unsent drafts',
+    title: entryCount > 0 ? 'You have unsent drafts' : 'You have unsent messages',
     message:
-      unsentEntryCount === 1
-        ? '1 draft is only on this phone. Signing out deletes it.'
-        : `${unsentEntryCount} drafts are only on this phone. Signing out deletes them.`,
+      entryCount + messageCount === 1
+        ? `${subject} is only on this phone. Signing out deletes it.`
+        : `${subject} are only on this phone. Signing out deletes them.`,
     confirmLabel: 'Sign out anyway',
     isDestructive: true,
   };
@@ -36,10 +46,11 @@ export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const unsentEntryCount = useAppSelector(selectUnsentEntryCount);
+  const unsentMessageCount = useAppSelector(selectUnsentMessageCount);
   const [isPending, setIsPending] = useState(false);
 
   async function handlePress(): Promise<void> {
-    if (await confirm(getConfirmOptions(unsentEntryCount))) {
+    if (await confirm(getConfirmOptions(unsentEntryCount, unsentMessageCount))) {
       setIsPending(true);
       await dispatch(signOut());
     }
