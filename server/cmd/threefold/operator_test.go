@@ -75,6 +75,16 @@ func TestSuspensionClosesASocketOnARunningServer(t *testing.T) {
 	socket.WaitUntilClosed()
 }
 
+func TestSuspensionClosesASocketEvenIfTheCommandsEventIsLost(t *testing.T) {
+	server := startConfiguredServer(t)
+	socket := server.CreateUser("maya").OpenSocket()
+	t.Setenv("REDIS_PREFIX", server.Config.RedisPrefix+"_unsubscribed")
+
+	runOperatorCommand(t, "users", "suspend", "maya")
+
+	socket.WaitUntilClosed()
+}
+
 func TestARunningServerErasesAnAccountThatTheOperatorDeletes(t *testing.T) {
 	maya := startConfiguredServer(t).CreateUser("maya")
 
