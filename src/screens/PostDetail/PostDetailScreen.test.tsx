@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildEntry } from '../../../test/builders';
+import { pressButton } from '../../../test/pressButton';
+import { renderScreen } from '../../../test/render';
+import { buildComment, buildPost } from '../../../test/socialBuilders';
+import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
+import type { Comment } from '../../services/api/generated';
+import { PostDetailScreen } from './PostDetailScreen';
+
+const CREATE_COMMENT = 'POST /entries/:id/comments';
+
+async function renderPost(entry = buildPost('Soup'), comments: Comment[] = []) {
+  stubApi({ 'GET /entries/:id': entry, 'GET /entries/:id/comments': { results: comments } });
+  const view = await renderScreen('PostDetail', PostDetailScreen, {
+    params: { entryId: entry.id },
+  });
+  await screen.findByText(comments[0]?.text ?? 'No comments yet');
+  return view;
+}
+
+async function sendComment(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Comment'), text);
+  await pressButton('Send');
+}
+
+async function renderFailedComment() {
+  stubApi({ [CREATE_COMMENT]: buildProblem(503, 'unavailable') });
+  await renderPost();
+  await sendComment('Recipe, please');
+  await screen.findByText(/Threefold is busy/);
+  stubApi({ [CREATE_COMMENT]: buildComment({ text: 'Stored comment' }) });
+}
+
+test('a sent comment appears and clears the composer', async () => {
+  stubApi({ [CREATE_COMMENT]: buildComment({ text: 'Recipe, please' }) });
+  await renderPost();
+
+  await sendComment(' Recipe, please\n');
+
+  expect(await screen.findByText('Recipe, please')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
+});
+
+test('a failed comment keeps its text and is retried with the same clientId', async () => {
+  await renderFailedComment();
+
+  await pressButton('Send');
+
+  await screen.findByText('Stored comment');
+  const [firstRequest, secondRequest] = listRequests(CREATE_COMMENT);
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+test('a comment that is edited after a failure gets a new clientId', async () => {
+  await renderFailedComment();
+
+  await sendComment('Recipe, please!');
+
+  await screen.findByText('Stored comment');
+  const [firstRequest, secondRequest] = listRequests(CREATE_COMMENT);
+  expect(secondRequest.body.clientId).not.toBe(firstRequest.body.clientId);
+});
+
+test('leaving with an unsent comment asks first', async () => {
+  await renderPost();
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Recipe');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test("only the comment of the post's author has the Author pill", async () => {
+  const post = buildPost('Soup');
+
+  await renderPost(post, [buildComment(), buildComment({ author: post.author, text: 'Thanks' })]);
+
+  expect(screen.getAllByText('Author')).toHaveLength(1);
+});
+
+test("the post's author deletes another user's comment", async () => {
+  const comment = buildComment();
+  stubApi({ 'DELETE /comments/:id': null });
+  await renderPost(buildEntry(), [comment]);
+
+  await pressButton("Options for Sam Lee's comment");
+  await pressButton('Delete comment');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+  expect(listRequests('DELETE /comments/:id')).toMatchObject([{ params: { id: comment.id } }]);
+});
+
+test("a reader can report another user's comment but not delete it", async () => {
+  const comment = buildComment();
+  const { onNavigate } = await renderPost(buildPost('Soup'), [comment]);
+
+  await pressButton("Options for Sam Lee's comment");
+  await screen.findByText('Report');
+  expect(screen.queryByText('Delete comment')).toBeNull();
+  await pressButton('Report');
+
+  const expectedParams = { targetType: 'comment', targetId: comment.id, user: comment.author };
+  expect(onNavigate).toHaveBeenCalledWith('Report', expectedParams);
+});
+
+test("the menu of one's own post opens the editor", async () => {
+  const { onNavigate } = await renderPost(buildEntry({ date: '2026-01-10' }));
+
+  await pressButton('Post options');
+  await pressButton('Edit entry');
+
+  expect(onNavigate).toHaveBeenCalledWith('EntryEditor', { date: '2026-01-10' });
+});
+
+test('a post whose like is refused becomes not available', async () => {
+  await renderPost();
+  stubApi({ '(GET|PUT) /entries/.*': buildProblem(403, 'forbidden') });
+
+  await pressButton('Like, 0 likes');
+
+  expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
+});
