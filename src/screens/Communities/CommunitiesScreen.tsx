@@ -2,14 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { CommunityCardsSkeleton } from '../../components/communities/CommunityCard';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TabHeader } from '../../components/TabHeader';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useListMyCommunityPagesInfiniteQuery } from '../../services/api/communitiesApi';
+import { createStyles } from '../../theme/createStyles';
+import { CommunityListItem } from './CommunityListItem';
 
 export function CommunitiesScreen(): ReactElement {
   const navigation = useNavigation();
+  const communitiesQuery = useListMyCommunityPagesInfiniteQuery();
   const openSearch = (): void => navigation.navigate('Search', { scope: 'communities' });
   return (
     <Screen>
@@ -18,23 +25,38 @@ export function CommunitiesScreen(): ReactElement {
         actions={
           <>
             <IconButton icon="magnify" label="Search" onPress={openSearch} />
-            <Button
-              label="Create"
-              icon="plus"
-              size="small"
-              onPress={() => navigation.navigate('CreateCommunity')}
-            />
+            <CreateButton onPress={() => navigation.navigate('CreateCommunity')} />
           </>
         }
       />
-      <ScreenScrollView>
-        <EmptyState
-          icon="account-group-outline"
-          title="Give thanks together"
-          message="Join a community, or start one for your church, team or friends."
-          action={{ label: 'Find a community', icon: 'magnify', onPress: openSearch }}
-        />
-      </ScreenScrollView>
+      <OfflineBanner />
+      <PagedList
+        query={communitiesQuery}
+        keyExtractor={community => community.id}
+        renderItem={({ item }) => <CommunityListItem community={item} />}
+        skeleton={<CommunityCardsSkeleton variant="summary" />}
+        emptyState={
+          <EmptyState
+            icon="account-group-outline"
+            title="Give thanks together"
+            message="Join a community, or start one for your church, team or friends."
+            action={{ label: 'Find a community', icon: 'magnify', onPress: openSearch }}
+          />
+        }
+      />
     </Screen>
   );
 }
+
+function CreateButton({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
+  const buttonProps = { label: 'Create', icon: 'plus', onPress } as const;
+  return isNarrow ? (
+    <IconButton {...buttonProps} variant="plain" color="onPrimary" style={styles.filled} />
+  ) : (
+    <Button {...buttonProps} size="small" />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({ filled: { backgroundColor: colors.primary } }));

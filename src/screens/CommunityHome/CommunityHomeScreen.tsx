@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+
+import { CommunityCardsSkeleton } from '../../components/communities/CommunityCard';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useCommunity } from '../../hooks/useCommunity';
+import type { ScreenProps } from '../../navigation/routes';
+import { isMissingContentError } from '../../services/api/apiError';
+import { isMember } from '../../utils/membership';
+import { CommunityMenu } from './CommunityMenu';
+import { MemberView } from './MemberView';
+import { NonMemberView } from './NonMemberView';
+import { PromptSheet } from './PromptSheet';
+
+export function CommunityHomeScreen({ route }: ScreenProps<'CommunityHome'>): ReactElement {
+  const query = useCommunity(route.params.communityId);
+  const [isPromptSheetOpen, setIsPromptSheetOpen] = useState(false);
+  const openPromptSheet = (): void => setIsPromptSheetOpen(true);
+  const menu = query.currentData && !isMissingContentError(query.error) && (
+    <CommunityMenu community={query.currentData} onEditPrompt={openPromptSheet} />
+  );
+
+  return (
+    <Screen>
+      <StackHeader title="Community" actions={menu} />
+      <OfflineBanner />
+      <QueryView query={query} skeleton={<CommunityCardsSkeleton variant="full" />}>
+        {community =>
+          isMember(community) ? (
+            <>
+              <MemberView
+                community={community}
+                onEditPrompt={openPromptSheet}
+                onRefresh={query.refetch}
+              />
+              <PromptSheet
+                key={community.id}
+                community={community}
+                isOpen={isPromptSheetOpen}
+                onClose={() => setIsPromptSheetOpen(false)}
+              />
+            </>
+          ) : (
+            <NonMemberView community={community} onRefresh={query.refetch} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { RoleRequiredState } from '../../components/communities/RoleRequiredState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { TextSkeleton } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { useCommunity } from '../../hooks/useCommunity';
+import type { ScreenProps } from '../../navigation/routes';
+import { isMissingContentError } from '../../services/api/apiError';
+import { isLeader } from '../../utils/membership';
+import { SettingsForm } from './SettingsForm';
+
+export function CommunitySettingsScreen({ route }: ScreenProps<'CommunitySettings'>): ReactElement {
+  const query = useCommunity(route.params.communityId);
+  const community = query.currentData;
+  if (community && isLeader(community) && !isMissingContentError(query.error)) {
+    return <SettingsForm community={community} />;
+  }
+  return (
+    <Screen>
+      <StackHeader title="Settings" />
+      <QueryView query={query} skeleton={<TextSkeleton count={2} />}>
+        {() => (
+          <RoleRequiredState
+            title="For the Leader"
+            message="Only the Leader can change this community's settings."
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { CommunityFields } from '../../components/communities/CommunityFields';
+import { useCommunityForm } from '../../components/communities/useCommunityForm';
+import { FormScrollView } from '../../components/FormScrollView';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { RequestBanner } from '../../components/RequestBanner';
+import { Screen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
+import { StackHeader } from '../../components/StackHeader';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
+import { useToast } from '../../hooks/useToast';
+import {
+  useDeleteCommunityMutation,
+  useUpdateCommunityMutation,
+  type Community,
+} from '../../services/api/generated';
+
+export function SettingsForm({ community }: { community: Community }): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const sendConfirmedRequest = useConfirmedRequest();
+  const [updateCommunity] = useUpdateCommunityMutation();
+  const [deleteCommunity, { isLoading: isDeleting }] = useDeleteCommunityMutation();
+  const { id, name } = community;
+  const form = useCommunityForm({
+    community,
+    saveSettings: settings => updateCommunity({ id, updateCommunityRequest: settings }).unwrap(),
+    onSaved: () => {
+      navigation.goBack();
+      showToast('Community saved');
+    },
+  });
+
+  function handleDelete(): Promise<void> {
+    return sendConfirmedRequest({
+      title: `Delete ${name}?`,
+      message:
+        "The community and its group chat are deleted for everyone. Your posts and theirs become private and stay in each person's journal. This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+      sendRequest: () => deleteCommunity({ id }),
+      successMessage: 'Community deleted',
+      onSuccess: () => {
+        form.allowLeaving();
+        navigation.dispatch(StackActions.popToTop());
+      },
+    });
+  }
+
+  const saveButton = (
+    <Button
+      label="Save"
+      size="small"
+      disabled={!form.isDirty || form.cover.isPicking}
+      isPending={form.isSubmitting}
+      onPress={form.submitForm}
+    />
+  );
+  return (
+    <Screen>
+      <StackHeader title="Settings" subtitle={name} actions={saveButton} />
+      <RequestBanner error={form.error} offlineMessage="Offline. Reconnect to save your changes." />
+      <FormScrollView>
+        <CommunityFields form={form} communityId={id} />
+        <ListGroup title="Step down or close">
+          <ListRow
+            icon="crown-outline"
+            title="Transfer leadership"
+            subtitle={form.isDirty ? 'Save your changes first.' : 'You stay on as a Co-Leader.'}
+            disabled={form.isDirty}
+            onPress={() => navigation.navigate('TransferLeadership', { communityId: id })}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            title="Delete community"
+            isDestructive
+            disabled={isDeleting}
+            trailing={isDeleting ? <Spinner /> : null}
+            onPress={handleDelete}
+          />
+        </ListGroup>
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { CommunityFields } from '../../components/communities/CommunityFields';
+import {
+  useCommunityForm,
+  type CommunitySettings,
+} from '../../components/communities/useCommunityForm';
+import { FormScrollView } from '../../components/FormScrollView';
+import { RequestBanner } from '../../components/RequestBanner';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../platform/ServicesProvider';
+import {
+  useCreateCommunityMutation,
+  useUpdateCommunityMutation,
+  type Community,
+} from '../../services/api/generated';
+import { createUuid } from '../../utils/createUuid';
+
+export function CreateCommunityScreen({
+  navigation,
+}: ScreenProps<'CreateCommunity'>): ReactElement {
+  const { random } = useServices();
+  const [clientId] = useState(() => createUuid(random));
+  const [createCommunity, { isUninitialized: isFirstAttempt }] = useCreateCommunityMutation();
+  const [updateCommunity] = useUpdateCommunityMutation();
+
+  async function saveSettings({ coverMediaId, ...values }: CommunitySettings): Promise<Community> {
+    const community = await createCommunity({
+      createCommunityRequest: { ...values, clientId, coverMediaId: coverMediaId ?? undefined },
+    }).unwrap();
+    if (isFirstAttempt) {
+      return community;
+    }
+    // If only the response to an earlier attempt was lost, the server has kept that attempt's values.
+    return updateCommunity({
+      id: community.id,
+      updateCommunityRequest: { ...values, coverMediaId: coverMediaId ?? null },
+    }).unwrap();
+  }
+
+  const form = useCommunityForm({
+    saveSettings,
+    onSaved: ({ id }) => navigation.replace('CommunityHome', { communityId: id }),
+  });
+
+  return (
+    <Screen avoidsKeyboard>
+      <StackHeader title="New community" backVariant="close" />
+      <RequestBanner
+        error={form.error}
+        offlineMessage="Offline. Reconnect to create a community."
+      />
+      <FormScrollView>
+        <CommunityFields form={form} />
+      </FormScrollView>
+      <BottomBar>
+        <Button
+          label="Create community"
+          disabled={form.cover.isPicking}
+          isPending={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedList } from '../../components/PagedList';
+import { Pill } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { UserRow } from '../../components/social/UserRow';
+import { StackHeader } from '../../components/StackHeader';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  useListMemberPagesInfiniteQuery,
+  useUpdateMemberMutation,
+} from '../../services/api/communitiesApi';
+import { flattenPages } from '../../services/api/cursorPaging';
+import type { Member } from '../../services/api/generated';
+import { createStyles } from '../../theme/createStyles';
+import { ROLE_LABELS } from '../../utils/membership';
+
+export function TransferLeadershipScreen({
+  navigation,
+  route,
+}: ScreenProps<'TransferLeadership'>): ReactElement {
+  const { communityId } = route.params;
+  const styles = useStyles();
+  const sendConfirmedRequest = useConfirmedRequest();
+  const [updateMember] = useUpdateMemberMutation();
+  const membersQuery = useListMemberPagesInfiniteQuery({ id: communityId, status: 'active' });
+  const candidates = flattenPages(membersQuery.currentData).filter(({ role }) => role !== 'leader');
+
+  function transferLeadership({ userId, user }: Member): Promise<void> {
+    return sendConfirmedRequest({
+      title: `Make ${user.displayName} the Leader?`,
+      message: 'You become a Co-Leader. Only the new Leader can give the role back.',
+      confirmLabel: 'Make Leader',
+      sendRequest: () =>
+        updateMember({ id: communityId, userId, updateMemberRequest: { role: 'leader' } }),
+      successMessage: `${user.displayName} is now the Leader`,
+      onSuccess: () => navigation.popTo('CommunityHome', { communityId }),
+    });
+  }
+
+  const explanation = (
+    <AppText color="textMuted" style={styles.explanation}>
+      The Leader assigns roles, changes settings and can delete the community.
+    </AppText>
+  );
+  return (
+    <Screen>
+      <StackHeader title="Choose a new Leader" />
+      <OfflineBanner />
+      <PagedList
+        variant="group"
+        query={membersQuery}
+        items={candidates}
+        keyExtractor={member => member.userId}
+        renderItem={({ item }) => (
+          <UserRow
+            user={item.user}
+            trailing={
+              item.role === 'coleader' && <Pill size="small" label={ROLE_LABELS.coleader} />
+            }
+            onPress={() => transferLeadership(item)}
+          />
+        )}
+        ListHeaderComponent={candidates.length > 0 ? explanation : null}
+        emptyState={
+          <EmptyState
+            icon="crown-outline"
+            title="It's just you so far"
+            message="Once someone joins, you can make them the Leader."
+            action={{ label: 'Go back', variant: 'tonal', onPress: navigation.goBack }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  explanation: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+}));
