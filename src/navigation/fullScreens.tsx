@@ -1,4 +1,5 @@
 import { ChatScreen } from '../screens/Chat/ChatScreen';
+import { CreateCommunityScreen } from '../screens/CreateCommunity/CreateCommunityScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EntryConflictScreen } from '../screens/EntryConflict/EntryConflictScreen';
@@ -32,5 +33,6 @@ export const fullScreens = (
     <Stack.Screen name="ExportJournal" component={ExportJournalScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+    <Stack.Screen name="CreateCommunity" component={CreateCommunityScreen} options={SLIDE_UP} />
   </>
 );

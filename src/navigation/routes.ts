@@ -56,6 +56,7 @@ export type RouteParamList = {
   CommunityHome: { communityId: string };
   Members: { communityId: string };
   CommunitySettings: { communityId: string };
+  TransferLeadership: { communityId: string };
   CreateCommunity: undefined;
 
   EditProfile: undefined;

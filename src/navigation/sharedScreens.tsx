@@ -1,16 +1,20 @@
 import { AnnouncementScreen } from '../screens/Announcement/AnnouncementScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { CommunityHomeScreen } from '../screens/CommunityHome/CommunityHomeScreen';
+import { CommunitySettingsScreen } from '../screens/CommunitySettings/CommunitySettingsScreen';
 import { FollowListScreen } from '../screens/FollowList/FollowListScreen';
 import { FollowRequestsScreen } from '../screens/FollowRequests/FollowRequestsScreen';
 import { JournalSearchScreen } from '../screens/JournalSearch/JournalSearchScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { LikersScreen } from '../screens/Likers/LikersScreen';
+import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { SupportScreen } from '../screens/Support/SupportScreen';
+import { TransferLeadershipScreen } from '../screens/TransferLeadership/TransferLeadershipScreen';
 import { UserProfileScreen } from '../screens/UserProfile/UserProfileScreen';
 import { Stack } from './Stack';
 
@@ -34,5 +38,9 @@ export const sharedScreens = (
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="Announcement" component={AnnouncementScreen} />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="CommunityHome" component={CommunityHomeScreen} />
+    <Stack.Screen name="Members" component={MembersScreen} />
+    <Stack.Screen name="CommunitySettings" component={CommunitySettingsScreen} />
+    <Stack.Screen name="TransferLeadership" component={TransferLeadershipScreen} />
   </>
 );

@@ -1,4 +1,5 @@
 import { addChatListeners } from './chat/chatListeners';
+import { addCommunityListeners } from './communities/communityListeners';
 import { addReachabilityProbe } from './connectivityListeners';
 import { addDraftListeners } from './journal/draftListeners';
 import { addPageCacheListeners } from './persistence/pageCacheListeners';
@@ -11,6 +12,7 @@ import type { StartAppListening } from './types';
 /** Registers every effect that reacts to actions. They are cancelled when the store stops. */
 export function addListeners(startListening: StartAppListening): void {
   addChatListeners(startListening);
+  addCommunityListeners(startListening);
   addDraftListeners(startListening);
   addNotificationListeners(startListening);
   addPageCacheListeners(startListening);

@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { generatedApi } from '../services/api/generated';
 import { composerTextsSlice } from './chat/composerTextsSlice';
 import { messageQueueSlice } from './chat/messageQueueSlice';
+import { joinedCommunitiesSlice } from './communities/joinedCommunitiesSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { autosavesSlice } from './journal/autosavesSlice';
 import { draftsSlice } from './journal/draftsSlice';
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   composerTextsSlice,
   connectivitySlice,
   draftsSlice,
+  joinedCommunitiesSlice,
   messageQueueSlice,
   ratingSlice,
   sessionSlice,
@@ -40,6 +42,7 @@ export const ACCOUNT_SLICE_NAMES: SliceName[] = [
   'autosaves',
   'composerTexts',
   'drafts',
+  'joinedCommunities',
   'messageQueue',
   'uploads',
 ];
