@@ -1,0 +1,86 @@
+import type { PushBackend, PushMessage } from '../../platform/pushGateway';
+import type { Unsubscribe } from '../../platform/subscription';
+import { generatedApi, type PushMessageList } from '../../services/api/generated';
+import { createUuid } from '../../utils/createUuid';
+import { selectIsLocked } from '../appLockSlice';
+import { serverEvents, socketConnected } from '../realtime/socketSlice';
+import { subscribeToAction } from '../realtime/subscribeToAction';
+import { selectCurrentUser } from '../sessionSlice';
+import type { AppDispatch, AppThunk } from '../types';
+import { pushHandled, pushTokenCreated, selectIsPushHandled, selectPushToken } from './pushSlice';
+
+type IsChatOpen = (chatId: string) => boolean;
+
+const CHAT_ACTIONS = ['messaged', 'group_messaged'];
+
+const { registerPushToken, unregisterPushToken } = generatedApi.endpoints;
+
+function createPushBackend(dispatch: AppDispatch): PushBackend {
+  return {
+    async storeToken(token) {
+      await dispatch(registerPushToken.initiate({ pushTokenRequest: { token } })).unwrap();
+    },
+    async deleteToken() {
+      await dispatch(unregisterPushToken.initiate()).unwrap();
+    },
+    subscribeToMessages: listener =>
+      dispatch(subscribeToAction(serverEvents['push:message'], listener)),
+  };
+}
+
+function displayPushOnce(message: PushMessage, isChatOpen: IsChatOpen): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    if (selectIsPushHandled(getState(), message)) {
+      return;
+    }
+    dispatch(pushHandled(message));
+
+    const { notificationId: id, action, targetId, title, body } = message;
+    const isChatPush = CHAT_ACTIONS.includes(action);
+    if (isChatPush && isChatOpen(targetId) && !selectIsLocked(getState())) {
+      return;
+    }
+    const channel = isChatPush ? 'messages' : 'activity';
+    await services.notifications.display({ id, channel, title, body, data: { action, targetId } });
+  };
+}
+
+/** Registers this installation and displays its pushes, until the returned function is called. */
+export function receivePushes(isChatOpen: IsChatOpen): AppThunk<Unsubscribe> {
+  return (dispatch, getState, { services }) => {
+    const gateway = services.createPushGateway(createPushBackend(dispatch));
+    const token = selectPushToken(getState()) ?? createUuid(services.random);
+    dispatch(pushTokenCreated(token));
+
+    function registerToken(): void {
+      gateway.register(token).then(stopRetrying, () => {
+        // The next socket connection tries again.
+      });
+    }
+    const stopRetrying = dispatch(subscribeToAction(socketConnected, registerToken));
+    const stopDisplaying = gateway.onMessage(message => {
+      dispatch(displayPushOnce(message, isChatOpen)).catch(services.crashReporter.reportError);
+    });
+    registerToken();
+
+    // The gateway stays registered for the background task. Signing out deletes the token.
+    return () => {
+      stopRetrying();
+      stopDisplaying();
+    };
+  };
+}
+
+/** Displays the pushes that were sent while the device had no socket, oldest first. */
+export function displayMissedPushes(isChatOpen: IsChatOpen): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { apiClient, persistor }) => {
+    const userId = selectCurrentUser(getState())?.id;
+    const { data } = await apiClient.sendRequest<PushMessageList>({ url: '/me/push-messages' });
+    for (const message of data?.results.reverse() ?? []) {
+      if (selectCurrentUser(getState())?.id === userId) {
+        await dispatch(displayPushOnce(message, isChatOpen));
+      }
+    }
+    await persistor.flush();
+  };
+}
