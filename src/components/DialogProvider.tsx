@@ -8,7 +8,13 @@ interface ConfirmRequest {
   resolve: (isConfirmed: boolean) => void;
 }
 
-export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+interface DialogProviderProps {
+  /** Keeps an open dialog unanswered and off the screen. */
+  isHidden?: boolean;
+  children: ReactNode;
+}
+
+export function DialogProvider({ isHidden, children }: DialogProviderProps): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest>();
 
   const confirm = useCallback<Confirm>(
@@ -30,7 +36,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && <Dialog {...request.options} onAnswer={handleAnswer} />}
+      {request && !isHidden && <Dialog {...request.options} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );
 }

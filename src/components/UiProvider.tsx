@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,24 +11,44 @@ import { ToastProvider } from './ToastProvider';
 
 interface UiProviderProps {
   themePreference: ThemePreference;
+  /** Replaces `children` and their sheets, dialogs and toasts, all of which keep their state. */
+  cover?: ReactElement;
   children: ReactNode;
 }
 
 /** Everything that the shared components need above them. */
-export function UiProvider({ themePreference, children }: UiProviderProps): ReactElement {
+export function UiProvider({ themePreference, cover, children }: UiProviderProps): ReactElement {
+  const isCovered = cover !== undefined;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider preference={themePreference}>
-            <ToastProvider>
-              <DialogProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-              </DialogProvider>
-            </ToastProvider>
+            <View
+              collapsable={false}
+              aria-hidden={isCovered}
+              style={[styles.content, isCovered && styles.covered]}
+            >
+              <ToastProvider>
+                <DialogProvider isHidden={isCovered}>
+                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                </DialogProvider>
+              </ToastProvider>
+            </View>
+            {isCovered && (
+              <View style={StyleSheet.absoluteFill}>
+                <DialogProvider>{cover}</DialogProvider>
+              </View>
+            )}
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // `display: 'none'` would destroy the native views, and with them each scroll position.
+  covered: { opacity: 0, pointerEvents: 'none' },
+});

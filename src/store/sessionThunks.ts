@@ -83,13 +83,19 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Signs out, also offline or after account deletion, and erases the account from the device. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { apiClient, persistor }) => {
-    const user = selectCurrentUser(getState());
-    // This also deletes the device's push token.
+/** Ends the session on the server too, which deletes the device's push token. Drafts stay. */
+export function revokeSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
     await apiClient.sendRequest({ url: '/auth/sign-out', method: 'POST' });
     await dispatch(endSession());
+  };
+}
+
+/** Signs out, also offline or after account deletion, and erases the account from the device. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { persistor }) => {
+    const user = selectCurrentUser(getState());
+    await dispatch(revokeSession());
     if (user !== null) {
       await persistor.removeAccountSlices(user.id);
     }

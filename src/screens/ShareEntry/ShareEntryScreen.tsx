@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { NotAvailableState } from '../../components/NotAvailableState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useOwnEntry } from '../../hooks/useOwnEntry';
+import type { ScreenProps } from '../../navigation/routes';
+import { ShareForm } from './ShareForm';
+
+export function ShareEntryScreen({ route }: ScreenProps<'ShareEntry'>): ReactElement {
+  const query = useOwnEntry(route.params.date);
+  return (
+    <Screen>
+      <StackHeader title="Share as image" backVariant="close" />
+      <QueryView query={query}>
+        {({ date, savedVersion }) =>
+          savedVersion ? (
+            <ShareForm date={date} content={savedVersion.content} />
+          ) : (
+            <NotAvailableState />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
