@@ -39,7 +39,7 @@ export function cacheOwnEntry(date: LocalDate, entry: Entry | undefined): AppThu
       ),
     );
     dispatch(
-      journalApi.util.invalidateTags(['journal', 'stats', 'entries', 'users', 'communities']),
+      journalApi.util.invalidateTags(['journal', 'stats', 'entries', 'users', 'communityFeed']),
     );
   };
 }
