@@ -37,7 +37,7 @@ const MESSAGES_BY_CODE: Record<ApiErrorCode, string> = {
   not_a_member: "You're not a member of that community anymore.",
   role_required: "Your role in this community doesn't allow that.",
   leadership_transfer_required: 'Choose a new Leader before you leave.',
-  limit_reached: "You've reached the limit for this. Remove one to add another.",
+  limit_reached: 'Threefold is open on too many devices. Close it on one and try again.',
 };
 
 function describeLength(label: string, limit: { minLength: number; maxLength: number }): string {

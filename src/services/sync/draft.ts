@@ -73,6 +73,18 @@ export function buildSaveRequest(draft: Draft, mediaIds: string[]): SaveEntryReq
   return { idempotencyKey, baseRevision, items, emotion, visibility, communityId, mediaIds };
 }
 
+/**
+ * Returns the replay of a save that the user has since withdrawn from its audience. The server
+ * recognizes it by its key; if the save never arrived, the replay must not be what publishes it.
+ */
+export function toPrivateReplay(request: SaveEntryRequest): SaveEntryRequest {
+  return { ...request, visibility: 'private', communityId: undefined };
+}
+
+export function hasSameAudience(request: SaveEntryRequest, content: EntryContent): boolean {
+  return request.visibility === content.visibility && request.communityId === content.communityId;
+}
+
 export function listWrittenItems(items: string[]): string[] {
   return items.map(item => item.trim()).filter(item => item !== '');
 }

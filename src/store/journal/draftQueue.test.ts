@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { buildEntry } from '../../../test/builders';
 import { emitAppState } from '../../../test/emitAppState';
 import { startTestStore } from '../../../test/startTestStore';
-import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
+import { buildProblem, listRequests, setServerReachable, stubApi } from '../../../test/stubApi';
 import { buildVersion, SAVE_ROUTE, stubJournal } from '../../../test/stubJournal';
 import type { AppStore } from '../startStore';
 import { autosaveUpdated } from './autosavesSlice';
@@ -33,6 +33,16 @@ async function killAppAfterUnansweredSave(...laterItems: string[]) {
   stop();
   journal.answerSaves();
   return { journal, services };
+}
+
+async function startStoreWithUndeliveredPublicSave() {
+  stubJournal();
+  const { store } = await startTestStore();
+  setServerReachable(false);
+  await store.dispatch(saveDraft(DATE, buildVersion({ visibility: 'public' })));
+  await waitUntilFailed(store, 'network_error');
+  setServerReachable(true);
+  return store;
 }
 
 test('a save is trimmed and its blank items are dropped', async () => {
@@ -107,6 +117,25 @@ test('a save after an unanswered one is based on the revision that the replay re
   expect(replay).toEqual(first);
   expect(second).toMatchObject({ items: ['Tea with honey'], baseRevision: firstRevision });
   expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
+});
+
+test('an undelivered save is not published after the user narrows its audience', async () => {
+  const store = await startStoreWithUndeliveredPublicSave();
+
+  await store.dispatch(saveDraft(DATE, buildVersion({ visibility: 'followers' })));
+  emitAppState('active');
+
+  await waitUntilSynced(store);
+  const [replay, save] = listRequests(SAVE_ROUTE).slice(-2);
+  expect([replay.body.visibility, save.body.visibility]).toEqual(['private', 'followers']);
+});
+
+test('an undelivered save is not published by deleting it', async () => {
+  const store = await startStoreWithUndeliveredPublicSave();
+
+  await store.dispatch(deleteEntry(DATE, undefined));
+
+  expect(listRequests(SAVE_ROUTE).at(-1)?.body.visibility).toBe('private');
 });
 
 test('an edit in progress moves onto the revision of the draft that syncs under it', async () => {

@@ -2,7 +2,12 @@ import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@redux
 
 import { isTransientError, type ApiError } from '../../services/api/apiError';
 import type { SaveEntryRequest } from '../../services/api/generated';
-import type { Draft, EntryVersion } from '../../services/sync/draft';
+import {
+  hasSameAudience,
+  toPrivateReplay,
+  type Draft,
+  type EntryVersion,
+} from '../../services/sync/draft';
 import type { LocalDate } from '../../utils/dates';
 import { appForegrounded, connectionRestored } from '../connectivitySlice';
 
@@ -22,7 +27,9 @@ export const draftsSlice = createSlice({
   initialState: {} as DraftsState,
   reducers: {
     draftSaved(state, { payload }: DateAction<EntryVersion & { idempotencyKey: string }>) {
-      const unansweredRequest = state[payload.date]?.unansweredRequest;
+      const request = state[payload.date]?.unansweredRequest;
+      const isWithdrawn = request !== undefined && !hasSameAudience(request, payload.content);
+      const unansweredRequest = isWithdrawn ? toPrivateReplay(request) : request;
       state[payload.date] = { ...payload, unansweredRequest };
     },
     /** Undoes a `draftSaved` that could not be written to disk. */

@@ -1,5 +1,5 @@
 import { isTransientError, STORAGE_ERROR, type ApiError } from '../../services/api/apiError';
-import { listWrittenItems, type EntryVersion } from '../../services/sync/draft';
+import { listWrittenItems, toPrivateReplay, type EntryVersion } from '../../services/sync/draft';
 import { createUuid } from '../../utils/createUuid';
 import type { LocalDate } from '../../utils/dates';
 import type { AppThunk } from '../types';
@@ -54,7 +54,7 @@ export function deleteEntry(date: LocalDate, seenRevision: number | undefined): 
     const request = selectDraft(getState(), date)?.unansweredRequest;
     return enqueueEntryWrite(async () => {
       // An unanswered save may have created a revision. Only its replay tells which.
-      const replay = request && (await dispatch(sendSaveRequest(date, request)));
+      const replay = request && (await dispatch(sendSaveRequest(date, toPrivateReplay(request))));
       if (replay?.error && isTransientError(replay.error)) {
         return replay.error;
       }
