@@ -30,7 +30,7 @@ func (s *Service) CreateSignIn(ctx context.Context, email string) (api.Tokens, e
 	if err := db.Create(&signIn).Error; err != nil {
 		return api.Tokens{}, fmt.Errorf("create sign-in for user id=%s: %w", user.ID, err)
 	}
-	return s.issueTokens(signIn)
+	return s.IssueTokens(signIn)
 }
 
 func (s *Service) findOrCreateUser(db *gorm.DB, email string) (model.User, error) {
@@ -78,5 +78,5 @@ func (s *Service) RefreshTokens(ctx context.Context, refreshToken string) (api.T
 	if err != nil {
 		return api.Tokens{}, fmt.Errorf("load sign-in id=%s: %w", claims.SignInID, err)
 	}
-	return s.issueTokens(signIn)
+	return s.IssueTokens(signIn)
 }

@@ -25,8 +25,8 @@ type tokenClaims struct {
 	Generation int       `json:"gen"`
 }
 
-// issueTokens derives the refresh token from signIn alone, so the same row gives the same token.
-func (s *Service) issueTokens(signIn model.SignIn) (api.Tokens, error) {
+// IssueTokens derives the refresh token from signIn alone, so the same row gives the same token.
+func (s *Service) IssueTokens(signIn model.SignIn) (api.Tokens, error) {
 	accessToken, err := s.signToken(signIn, accessAudience, s.Now().Add(accessTokenLifetime))
 	if err != nil {
 		return api.Tokens{}, err
