@@ -3,16 +3,20 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashFallback } from './components/CrashFallback';
 import { UiProvider } from './components/UiProvider';
+import { useAppLock } from './hooks/useAppLock';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './platform/services';
 import { ServicesProvider } from './platform/ServicesProvider';
+import { LockScreen } from './screens/Lock/LockScreen';
 import { useAppSelector } from './store/hooks';
 import { selectThemePreference } from './store/settingsSlice';
 import { StoreProvider } from './store/StoreProvider';
 
 function ThemedApp(): ReactElement {
+  const themePreference = useAppSelector(selectThemePreference);
+  const isLocked = useAppLock();
   return (
-    <UiProvider themePreference={useAppSelector(selectThemePreference)}>
+    <UiProvider themePreference={themePreference} cover={isLocked ? <LockScreen /> : undefined}>
       <RootNavigator />
     </UiProvider>
   );

@@ -10,6 +10,7 @@ import { PostDetailScreen } from '../screens/PostDetail/PostDetailScreen';
 import { NewMessageScreen } from '../screens/NewMessage/NewMessageScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
 import { SendThanksScreen } from '../screens/SendThanks/SendThanksScreen';
+import { ShareEntryScreen } from '../screens/ShareEntry/ShareEntryScreen';
 import { Stack } from './Stack';
 
 // Not `presentation: 'modal'`: on iOS a native modal covers the sheet, dialog and toast.
@@ -29,6 +30,7 @@ export const fullScreens = (
     <Stack.Screen name="Chat" component={ChatScreen} />
     <Stack.Screen name="NewMessage" component={NewMessageScreen} options={SLIDE_UP} />
     <Stack.Screen name="SendThanks" component={SendThanksScreen} options={SLIDE_UP} />
+    <Stack.Screen name="ShareEntry" component={ShareEntryScreen} options={SLIDE_UP} />
     <Stack.Screen name="Report" component={ReportScreen} options={SLIDE_UP} />
     <Stack.Screen name="ExportJournal" component={ExportJournalScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -3,7 +3,9 @@ import { addCommunityListeners } from './communities/communityListeners';
 import { addReachabilityProbe } from './connectivityListeners';
 import { addDraftListeners } from './journal/draftListeners';
 import { addPageCacheListeners } from './persistence/pageCacheListeners';
+import { addPermissionListeners } from './push/notificationPermission';
 import { addSocketListener } from './realtime/socketThunks';
+import { addReminderListener } from './reminder/reminderThunks';
 import { addSessionListener } from './sessionThunks';
 import { addHiddenContentListeners } from './social/hiddenContent';
 import { addNotificationListeners } from './social/notificationCache';
@@ -17,7 +19,9 @@ export function addListeners(startListening: StartAppListening): void {
   addNotificationListeners(startListening);
   addPageCacheListeners(startListening);
   addHiddenContentListeners(startListening);
+  addPermissionListeners(startListening);
   addReachabilityProbe(startListening);
+  addReminderListener(startListening);
   addSessionListener(startListening);
   addSocketListener(startListening);
 }

@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { generatedApi } from '../services/api/generated';
+import { appLockSlice, unlockSlice } from './appLockSlice';
 import { composerTextsSlice } from './chat/composerTextsSlice';
 import { messageQueueSlice } from './chat/messageQueueSlice';
 import { joinedCommunitiesSlice } from './communities/joinedCommunitiesSlice';
@@ -8,7 +9,9 @@ import { connectivitySlice } from './connectivitySlice';
 import { autosavesSlice } from './journal/autosavesSlice';
 import { draftsSlice } from './journal/draftsSlice';
 import { ratingSlice } from './journal/ratingSlice';
+import { pushSlice } from './push/pushSlice';
 import { socketSlice } from './realtime/socketSlice';
+import { reminderSlice } from './reminder/reminderSlice';
 import { accountOpened, deviceStateRestored, sessionSlice, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { togglesSlice } from './social/togglesSlice';
@@ -16,17 +19,21 @@ import { uploadProgressSlice, uploadsSlice } from './uploads/uploadsSlice';
 
 const combinedReducer = combineSlices(
   generatedApi,
+  appLockSlice,
   autosavesSlice,
   composerTextsSlice,
   connectivitySlice,
   draftsSlice,
   joinedCommunitiesSlice,
   messageQueueSlice,
+  pushSlice,
   ratingSlice,
+  reminderSlice,
   sessionSlice,
   settingsSlice,
   socketSlice,
   togglesSlice,
+  unlockSlice,
   uploadProgressSlice,
   uploadsSlice,
 );
@@ -35,15 +42,17 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export type SliceName = keyof RootState;
 
 /** Stored once per device. They outlive a sign-out, which resets every other slice. */
-export const DEVICE_SLICE_NAMES: SliceName[] = ['rating', 'session', 'settings'];
+export const DEVICE_SLICE_NAMES: SliceName[] = ['push', 'rating', 'session', 'settings'];
 
 /** Stored per account. A forced sign-out keeps them on disk for that account's next sign-in. */
 export const ACCOUNT_SLICE_NAMES: SliceName[] = [
+  'appLock',
   'autosaves',
   'composerTexts',
   'drafts',
   'joinedCommunities',
   'messageQueue',
+  'reminder',
   'uploads',
 ];
 
