@@ -63,19 +63,25 @@ func runServer(ctx context.Context) (err error) {
 		return err
 	}
 	control := &controlServer{address: variables["CONTROL_ADDRESS"], mailer: &standin.FakeMailer{Output: os.Stdout}}
-	application, err := app.New(settings, app.Dependencies{
+	dependencies := app.Dependencies{
 		Mailer: control.mailer,
 		Store:  store,
 		Model:  &control.model,
 		Now:    time.Now,
 		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-	})
+	}
+	application, err := app.New(settings, dependencies)
 	if err != nil {
 		return err
 	}
 	defer application.Close()
 	if err := prepareStorage(ctx, application); err != nil {
 		return err
+	}
+	if *shouldSeed {
+		if err := demo.SeedDatabase(ctx, settings, dependencies); err != nil {
+			return err
+		}
 	}
 	listeners, err := application.Listen()
 	if err != nil {
@@ -94,11 +100,5 @@ func prepareStorage(ctx context.Context, application *app.App) error {
 	if err := redisClient.Ping(ctx).Err(); err != nil {
 		return fmt.Errorf("cannot connect to Redis at %s; start it or set REDIS_URL: %w", redisClient.Options().Addr, err)
 	}
-	if err := database.Migrate(ctx, application.DB); err != nil {
-		return err
-	}
-	if !*shouldSeed {
-		return nil
-	}
-	return demo.Seed(ctx, application)
+	return database.Migrate(ctx, application.DB)
 }
