@@ -21,7 +21,7 @@ function formatDay(instant: Date, today: LocalDate): string {
   return format(instant, today.startsWith(format(instant, 'yyyy')) ? 'MMM d' : 'MMM d, yyyy');
 }
 
-function formatTime(instant: Date, { uses24HourClock }: ClockContext): string {
+export function formatTime(instant: Date, { uses24HourClock }: ClockContext): string {
   return format(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
