@@ -9,6 +9,7 @@ const untranspiledPackages = [
   '@reduxjs',
   '@sentry',
   '@shopify',
+  'get-port',
   'immer',
   'react-error-boundary',
   'react-redux',
