@@ -1,0 +1,85 @@
+import { openPostReport, openSettingsRow } from '../support/accountNavigation';
+import { captureScreen } from '../support/captureScreen';
+import { saveEntry } from '../support/entries';
+import { expect, test } from '../support/fixtures';
+import { failRoute, holdRoute } from '../support/routes';
+import { createUser, readSignInCode } from '../support/users';
+
+test('export', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await openSettingsRow(page, 'Export my journal');
+  await captureScreen(page, 'export');
+
+  const restoreRoute = await failRoute(page, 'GET /me/export');
+  const releaseRequests = await holdRoute(page, 'GET /me/export');
+  await page.getByRole('button', { name: 'Start export' }).click();
+  await captureScreen(page, 'export-downloading');
+  releaseRequests();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'export-failed');
+
+  restoreRoute();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Your export is ready')).toBeVisible();
+  await captureScreen(page, 'export-ready');
+});
+
+test('delete account', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await openSettingsRow(page, 'Delete account');
+  await captureScreen(page, 'delete-account');
+
+  await failRoute(page, 'DELETE /me');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText(/Something went wrong/)).toBeVisible();
+  await captureScreen(page, 'delete-account-failed');
+});
+
+test('licenses', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await openSettingsRow(page, 'Licenses');
+  await captureScreen(page, 'licenses');
+
+  await page.getByRole('button', { name: 'Pretendard' }).click();
+  await captureScreen(page, 'licenses-text');
+});
+
+test('report', async ({ openApp }) => {
+  const author = await createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondeley' });
+  const reporter = await createUser();
+  await reporter.api.put(`/users/${author.id}/follow`);
+  await saveEntry(author);
+  const page = await openApp(reporter);
+  await openPostReport(page);
+  await captureScreen(page, 'report');
+
+  const restoreRoute = await failRoute(page, 'POST /reports');
+  await page.getByRole('radio', { name: 'Violence or threats' }).click();
+  await page.getByLabel('Details (optional)').fill('This is the third post like it this week.');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText(/Something went wrong/)).toBeVisible();
+  await captureScreen(page, 'report-failed');
+
+  restoreRoute();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Thanks for telling us')).toBeVisible();
+  await captureScreen(page, 'report-sent');
+});
+
+test('web pages', async ({ page }) => {
+  const { email } = await createUser();
+  await page.goto(`http://${process.env.HTTP_ADDRESS}/privacy`);
+  await captureScreen(page, 'web-privacy');
+
+  await page.getByRole('link', { name: 'Delete your account' }).click();
+  await page.getByLabel('Email address').fill(email);
+  await captureScreen(page, 'web-deletion');
+
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('6-digit code').fill(await readSignInCode(email));
+  await page.getByLabel('Type DELETE to confirm').fill('DELET');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'web-deletion-code');
+});
