@@ -13,18 +13,19 @@ import { PhotoMenu } from './PhotoMenu';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-const AVATAR_SIZE = 88;
-
 interface AvatarPickerProps {
   field: PhotoField;
   /** Supplies the initial that shows without a photo. Absent during profile setup. */
   user?: UserSummary;
+  /** `row` is the smaller one, with its label beside it. */
+  layout?: 'column' | 'row';
 }
 
-export function AvatarPicker({ field, user }: AvatarPickerProps): ReactElement {
+export function AvatarPicker({ field, user, layout = 'column' }: AvatarPickerProps): ReactElement {
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isPending = field.isPicking || field.isUploading;
+  const size = layout === 'row' ? 64 : 88;
   const label = field.localPhoto || field.url ? 'Change photo' : 'Add a photo';
 
   return (
@@ -33,15 +34,15 @@ export function AvatarPicker({ field, user }: AvatarPickerProps): ReactElement {
         aria-label={label}
         aria-busy={isPending}
         disabled={isPending}
-        style={styles.button}
+        style={styles[layout]}
         onPress={() => setIsMenuOpen(true)}
       >
         <View>
           <View style={styles.circle}>
             {user ? (
-              <Avatar user={{ ...user, avatarUrl: field.url }} size={AVATAR_SIZE} />
+              <Avatar user={{ ...user, avatarUrl: field.url }} size={size} />
             ) : (
-              <IconCircle icon="account-outline" size={AVATAR_SIZE} />
+              <IconCircle icon="account-outline" size={size} />
             )}
             {field.localPhoto && <MediaPreview media={field.localPhoto} />}
           </View>
@@ -69,17 +70,18 @@ export function AvatarPicker({ field, user }: AvatarPickerProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  row: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  column: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
   circle: { overflow: 'hidden', borderRadius: radius.pill },
   badge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -2,
+    right: -spacing.sm,
+    bottom: -spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    width: 34,
-    height: 34,
-    borderWidth: 3,
+    width: 30,
+    height: 30,
+    borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radius.pill,
     backgroundColor: colors.primary,

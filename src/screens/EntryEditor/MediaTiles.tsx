@@ -37,7 +37,7 @@ export function AttachmentTile({ media, index, onRemove }: AttachmentTileProps):
         aria-label={`View ${label.toLowerCase()}`}
         onPress={() => navigation.navigate('MediaViewer', { media, initialIndex: index })}
       >
-        <MediaThumbnail media={media[index]} style={styles.tile} />
+        <MediaThumbnail media={media[index]} playIconSize={26} style={styles.tile} />
       </Touchable>
       <Touchable
         aria-label={`Remove ${label.toLowerCase()}`}
@@ -93,11 +93,12 @@ const useStyles = createStyles(({ colors, minTouchSize, radius, spacing }) => ({
   },
   source: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.primary },
   pending: { backgroundColor: colors.primaryContainer },
+  // It extends upward, so that a tap on the middle of a small tile still opens the viewer.
   removeTarget: {
     position: 'absolute',
-    top: -spacing.md,
+    top: -spacing.xl,
     right: -spacing.xs,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
     width: minTouchSize,
     height: minTouchSize,

@@ -63,7 +63,7 @@ export function ProfileSetupScreen(): ReactElement {
       description="You can change all of this later."
       onBack={handleBack}
     >
-      <AvatarPicker field={avatar} />
+      <AvatarPicker field={avatar} layout="row" />
       <FormProvider {...form}>
         <ProfileNameFields />
       </FormProvider>

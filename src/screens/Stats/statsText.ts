@@ -11,11 +11,14 @@ export function describeTrend(
   range: StatsRange,
 ): string {
   const previousPeriod = `the ${RANGE_LABELS[range]} before`;
+  if (previousEntryCount === 0) {
+    return `A fresh start, up from none in ${previousPeriod}.`;
+  }
   if (entryCount > previousEntryCount) {
     return `That's ${entryCount - previousEntryCount} more than in ${previousPeriod}.`;
   }
   if (entryCount === previousEntryCount) {
     return `Just as steady as ${previousPeriod}.`;
   }
-  return `It was ${previousEntryCount} in ${previousPeriod}. Every one counts.`;
+  return `It was ${previousEntryCount} in ${previousPeriod}.`;
 }
