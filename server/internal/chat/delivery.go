@@ -53,10 +53,9 @@ func (s *Service) publishToMembers(ctx context.Context, chatID uuid.UUID, events
 	}
 
 	audiencesBySender := lo.KeyBy(audiences, func(audience audienceRow) uuid.UUID { return audience.SenderID })
-	for _, published := range events {
-		recipientIDs := audiencesBySender[published.senderID].RecipientIDs
-		s.Bus.Publish(ctx, event.Event{Name: published.name, UserIDs: recipientIDs, Payload: published.payload})
-	}
+	s.Bus.Publish(ctx, lo.Map(events, func(published messageEvent, _ int) event.Event {
+		return event.Event{Name: published.name, UserIDs: audiencesBySender[published.senderID].RecipientIDs, Payload: published.payload}
+	})...)
 	for _, audience := range audiences {
 		if slices.Contains(audience.RecipientIDs, audience.PeerID) {
 			s.publishUnreadCount(ctx, audience.PeerID, api.ChatUnreadEvent{ChatID: chatID, UnreadCount: audience.PeerUnreadCount})

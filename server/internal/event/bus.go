@@ -58,16 +58,17 @@ func NewBus(client *redis.Client, keyPrefix string, keyring *encryption.Keyring,
 	return bus
 }
 
-// Publish sends event to its recipients' sockets. It never waits for Redis or for a client.
-func (b *Bus) Publish(ctx context.Context, event Event) {
-	payload, err := json.Marshal(event.Payload)
+// Publish sends events to their recipients' sockets, in order. It never waits for Redis or a client.
+func (b *Bus) Publish(ctx context.Context, events ...Event) {
+	encodedEvents, err := lo.MapErr(events, func(event Event, _ int) (Encoded, error) {
+		payload, err := json.Marshal(event.Payload)
+		return Encoded{Name: event.Name, UserIDs: event.UserIDs, SignInIDs: event.SignInIDs, Payload: payload}, err
+	})
 	if err != nil {
-		b.logger.ErrorContext(ctx, "event not encoded", "event", event.Name, "error", err)
+		b.logger.ErrorContext(ctx, "events not encoded", "error", err)
 		return
 	}
-	b.broadcast(envelope{Event: &Encoded{
-		Name: event.Name, UserIDs: event.UserIDs, SignInIDs: event.SignInIDs, Payload: payload,
-	}})
+	b.broadcast(envelope{Events: encodedEvents})
 }
 
 // CloseSockets closes the sockets of the given sign-ins in every process.

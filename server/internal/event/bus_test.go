@@ -30,7 +30,12 @@ type fakeSockets struct {
 	closeAllCalls   chan struct{}
 }
 
-func (s *fakeSockets) Emit(encoded event.Encoded)         { s.events <- encoded }
+func (s *fakeSockets) Emit(events ...event.Encoded) {
+	for _, encoded := range events {
+		s.events <- encoded
+	}
+}
+
 func (s *fakeSockets) CloseSignIns(signInIDs []uuid.UUID) { s.closedSignInIDs <- signInIDs }
 func (s *fakeSockets) CloseAll()                          { s.closeAllCalls <- struct{}{} }
 

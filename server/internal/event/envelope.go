@@ -5,7 +5,7 @@ import "github.com/google/uuid"
 // envelope is one Pub/Sub message. With only ProcessID set it is a heartbeat.
 type envelope struct {
 	ProcessID        uuid.UUID   `json:"processId"`
-	Event            *Encoded    `json:"event,omitempty"`
+	Events           []Encoded   `json:"events,omitempty"`
 	RevokedSignInIDs []uuid.UUID `json:"revokedSignInIds,omitempty"`
 	// FollowsLoss reports that an earlier envelope of this process did not reach Redis.
 	FollowsLoss bool `json:"followsLoss,omitempty"`
@@ -14,15 +14,15 @@ type envelope struct {
 }
 
 func (e envelope) affectsSockets() bool {
-	return e.Event != nil || len(e.RevokedSignInIDs) > 0 || e.FollowsLoss
+	return len(e.Events) > 0 || len(e.RevokedSignInIDs) > 0 || e.FollowsLoss
 }
 
 func (e envelope) applyTo(sockets Sockets) {
 	if e.FollowsLoss {
 		sockets.CloseAll()
 	}
-	if e.Event != nil {
-		sockets.Emit(*e.Event)
+	if len(e.Events) > 0 {
+		sockets.Emit(e.Events...)
 	}
 	if len(e.RevokedSignInIDs) > 0 {
 		sockets.CloseSignIns(e.RevokedSignInIDs)

@@ -38,7 +38,7 @@ type Encoded struct {
 
 // Sockets are the open sockets of one process. No method may block on a client.
 type Sockets interface {
-	Emit(event Encoded)
+	Emit(events ...Encoded)
 	CloseSignIns(signInIDs []uuid.UUID)
 	// CloseAll makes every client reconnect, authenticate again and fetch what it missed.
 	CloseAll()

@@ -24,6 +24,7 @@ import (
 	"threefold/server/internal/auth"
 	"threefold/server/internal/problem"
 	"threefold/server/internal/ratelimit"
+	"threefold/server/internal/redisclient"
 )
 
 const (
@@ -59,7 +60,7 @@ func startTransport(t testing.TB, overrides ...func(*Dependencies)) *transportFi
 	dependencies := Dependencies{
 		Authenticate: authenticateUserID,
 		Handlers:     map[string]Handler{echoEvent: newHandler("ChatReadRequest", highRateLimit, echoRequest)},
-		Limiter:      &ratelimit.Limiter{Redis: redisClient, KeyPrefix: uuid.NewString(), Logger: logger},
+		Limiter:      &ratelimit.Limiter{Redis: redisclient.Wrap(redisClient), KeyPrefix: uuid.NewString(), Logger: logger},
 		Now:          time.Now,
 		Logger:       logger,
 	}

@@ -15,6 +15,7 @@ const (
 )
 
 func guardConnection(server engine.BaseServer, connection engine.Socket) {
+	coalesceWrites(connection)
 	limitSendQueue(connection)
 	limitPacketRate(connection)
 	runOnClose(connection, func() {

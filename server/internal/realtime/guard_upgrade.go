@@ -33,7 +33,7 @@ type gatedWriter struct {
 
 func (w *gatedWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 	connection, buffers, err := http.NewResponseController(w.ResponseWriter).Hijack()
-	return gatedConnection{Conn: connection, readable: w.readable}, buffers, err
+	return &coalescingConnection{Conn: gatedConnection{Conn: connection, readable: w.readable}}, buffers, err
 }
 
 type gatedConnection struct {

@@ -49,16 +49,21 @@ func newRegistry() *registry {
 	return &registry{byUser: sessionIndex{}, bySignIn: sessionIndex{}}
 }
 
-// Emit queues an event on its recipients' sockets, which share one encoded packet.
-func (r *registry) Emit(encoded event.Encoded) {
-	recipients := r.findSessions(encoded.UserIDs, encoded.SignInIDs)
-	if len(recipients) == 0 {
-		return
+// Emit encodes each event once and queues it on its recipients' sockets. It proceeds socket by
+// socket, so that a socket's packets leave in one write.
+func (r *registry) Emit(events ...event.Encoded) {
+	packetsByRecipient := map[*session][][]byte{}
+	for _, encoded := range events {
+		packet := &parser.Packet{Type: parser.EVENT, Data: []any{encoded.Name, encoded.Payload}}
+		packetBytes := parser.NewEncoder().Encode(packet)[0].Bytes()
+		for _, recipient := range r.findSessions(encoded.UserIDs, encoded.SignInIDs) {
+			packetsByRecipient[recipient] = append(packetsByRecipient[recipient], packetBytes)
+		}
 	}
-	packet := &parser.Packet{Type: parser.EVENT, Data: []any{encoded.Name, encoded.Payload}}
-	packetBytes := parser.NewEncoder().Encode(packet)[0].Bytes()
-	for _, recipient := range recipients {
-		recipient.connection.Write(types.NewStringBuffer(packetBytes), nil, nil)
+	for recipient, packets := range packetsByRecipient {
+		for _, packetBytes := range packets {
+			recipient.connection.Write(types.NewStringBuffer(packetBytes), nil, nil)
+		}
 	}
 }
 
