@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 const listeners = new Set<(appState: AppStateStatus) => void>();
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation((_eventName, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -10,5 +11,6 @@ beforeEach(() => {
 });
 
 export function emitAppState(appState: AppStateStatus) {
+  AppState.currentState = appState;
   listeners.forEach(listener => listener(appState));
 }

@@ -1,7 +1,8 @@
 import { cleanup } from '@testing-library/react-native';
 
 import type { User } from '../src/services/api/generated';
-import { startStore, type RunningStore } from '../src/store/startStore';
+import { openStore } from '../src/store/openStore';
+import { startStore } from '../src/store/startStore';
 import { buildUser } from './builders';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { stubApiDefaults } from './stubApi';
@@ -15,11 +16,11 @@ export interface DeviceOptions {
   user?: User | null;
 }
 
-const runningStores: RunningStore[] = [];
+const stopCallbacks: (() => unknown)[] = [];
 
-afterEach(() => {
+afterEach(async () => {
   cleanup();
-  runningStores.splice(0).forEach(({ stop }) => stop());
+  await Promise.all(stopCallbacks.splice(0).map(stop => stop()));
 });
 
 /** Returns a device that holds `user`'s tokens, and stubs `GET /me` to return that user. */
@@ -38,6 +39,14 @@ export async function prepareDevice({
 export async function startTestStore(options: DeviceOptions = {}) {
   const services = await prepareDevice(options);
   const runningStore = await startStore(services);
-  runningStores.push(runningStore);
+  stopCallbacks.push(runningStore.stop);
   return { ...runningStore, services };
+}
+
+/** For code that calls `openStore`, which keeps one store per services object. */
+export async function startTestProcess(options: DeviceOptions = {}) {
+  const services = { ...(await prepareDevice(options)) };
+  const killProcess = () => openStore(services).then(({ stop }) => stop());
+  stopCallbacks.push(killProcess);
+  return { services, killProcess };
 }

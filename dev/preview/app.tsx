@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 
 import { App } from '../../src/App';
+import { runBackgroundTask } from '../../src/runBackgroundTask';
 import { createPreviewServices } from '../standIns/createPreviewServices';
 
 // The bottom sheet's input calls this on blur, and react-native-web has only its older name.
@@ -14,6 +15,7 @@ const services = createPreviewServices({
   apiUrl: `${location.origin}/api`,
   socketUrl: location.origin,
 });
+services.backgroundFetch.registerTask(() => runBackgroundTask(services));
 
 // As on a phone, fonts are present before the first layout.
 await Promise.all(Array.from(document.fonts, font => font.load()));

@@ -5,8 +5,9 @@ import { Provider } from 'react-redux';
 import { useServices } from '../platform/ServicesProvider';
 import { useGetMeQuery } from '../services/api/generated';
 import { useAppSelector } from './hooks';
+import { openStore } from './openStore';
 import { selectSessionStatus } from './sessionSlice';
-import { startStore, type AppStore } from './startStore';
+import type { AppStore } from './startStore';
 
 /** Subscribes to the account, so that it is refetched at start, on reconnect and on foreground. */
 function AccountSubscription(): null {
@@ -24,13 +25,7 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    const startup = startStore(services).then(runningStore => {
-      setStore(runningStore.store);
-      return runningStore;
-    }, showBoundary);
-    return () => {
-      void startup.then(runningStore => runningStore?.stop());
-    };
+    openStore(services).then(runningStore => setStore(runningStore.store), showBoundary);
   }, [services, showBoundary]);
 
   if (store === null) {

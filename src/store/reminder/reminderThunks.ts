@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import type { Reminder } from '../../platform/localNotifications';
 import { generatedApi } from '../../services/api/generated';
 import { createSerialQueue } from '../../utils/createSerialQueue';
@@ -38,6 +40,11 @@ function selectReminders(state: RootState, now: Date): Reminder[] {
     : [];
 }
 
+function selectIsReminderDue(state: RootState, now: Date): boolean {
+  const earliestDueTime = new Date(now.getTime() - MAX_ALARM_DELAY_MS);
+  return selectReminders(state, earliestDueTime).some(reminder => reminder.fireAt <= now);
+}
+
 function storeRecentEntryDates(): AppThunk {
   return (dispatch, getState) => {
     const entryDates = selectEntryDatesQuery(getState()).data?.results;
@@ -53,6 +60,10 @@ function rescheduleReminders(): AppThunk<Promise<void>> {
   return (dispatch, getState, { services: { notifications } }) => {
     dispatch(storeRecentEntryDates());
     return enqueueScheduleUpdate(async () => {
+      // A due reminder may not have fired yet, and a user who is elsewhere still needs it.
+      if (AppState.currentState !== 'active' && selectIsReminderDue(getState(), new Date())) {
+        return;
+      }
       await notifications.cancelReminders();
       const reminders = selectReminders(getState(), new Date());
       await Promise.all(reminders.map(reminder => notifications.scheduleReminder(reminder)));
@@ -70,13 +81,10 @@ export function enableReminder(): AppThunk<Promise<void>> {
 /** For the background task: follows entries from other devices and changes of time zone. */
 export function refreshReminders(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const [firstReminder] = selectReminders(getState(), new Date(Date.now() - MAX_ALARM_DELAY_MS));
-    // Rescheduling would cancel a reminder that is due but has not fired yet.
-    if (firstReminder === undefined || firstReminder.fireAt <= new Date()) {
-      return;
+    if (selectReminderStatus(getState()) === 'on') {
+      await dispatch(listEntryDates.initiate(undefined, { forceRefetch: true, subscribe: false }));
+      await dispatch(rescheduleReminders());
     }
-    await dispatch(listEntryDates.initiate(undefined, { forceRefetch: true, subscribe: false }));
-    await dispatch(rescheduleReminders());
   };
 }
 
