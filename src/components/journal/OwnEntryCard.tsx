@@ -63,6 +63,13 @@ export function OwnEntryCard({
       {!draft && entry && <EntryFooter entry={entry}>{editButton}</EntryFooter>}
       <View style={styles.sharing}>
         <SendThanksButton items={content.items} />
+        <PillButton
+          label="Share"
+          aria-label="Share as image"
+          icon="export-variant"
+          tone="neutral"
+          onPress={() => navigation.navigate('ShareEntry', { date })}
+        />
       </View>
     </Card>
   );

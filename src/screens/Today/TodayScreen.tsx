@@ -18,6 +18,8 @@ import { useCurrentHour, useToday } from '../../hooks/useToday';
 import { formatDayTitle } from '../../utils/dates';
 import { formatGreeting } from './formatGreeting';
 import { MemoryCard } from './MemoryCard';
+import { MilestoneCard } from './MilestoneCard';
+import { ReminderOffer } from './ReminderOffer';
 import { StreakCard } from './StreakCard';
 import { UnfinishedEntriesCard } from './UnfinishedEntriesCard';
 import { useCelebratedValue } from './useCelebratedValue';
@@ -56,11 +58,13 @@ export function TodayScreen(): ReactElement {
         }
       />
       <ScreenScrollView ref={scrollViewRef} onRefresh={query.refetch}>
+        <MilestoneCard today={today} />
         <QueryView query={query} skeleton={<CardsSkeleton count={1} />} isInline>
           {ownEntry => <TodayEntry ownEntry={ownEntry} />}
         </QueryView>
         <UnfinishedEntriesCard today={today} />
         <StreakCard today={today} />
+        <ReminderOffer />
         <MemoryCard today={today} />
       </ScreenScrollView>
     </Screen>
