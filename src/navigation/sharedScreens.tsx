@@ -10,6 +10,7 @@ import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { LikersScreen } from '../screens/Likers/LikersScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { ReminderScreen } from '../screens/Reminder/ReminderScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
@@ -29,6 +30,7 @@ export const sharedScreens = (
     <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
     <Stack.Screen name="Support" component={SupportScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Reminder" component={ReminderScreen} />
     <Stack.Screen name="Licenses" component={LicensesScreen} />
     <Stack.Screen name="Likers" component={LikersScreen} />
     <Stack.Screen name="UserProfile" component={UserProfileScreen} />

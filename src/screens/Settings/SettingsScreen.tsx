@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       <OfflineBanner message="Offline. Some settings need a connection." />
       <ScreenScrollView>
         <NotificationsSection />
+        <NotificationPermissionBanner consequence="These only show up inside the app for now." />
         <PrivacySection />
         <JournalSection />
         <AppearanceSection />
