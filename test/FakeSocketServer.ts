@@ -67,6 +67,10 @@ export class FakeSocketServer {
     this.server.sockets.sockets.forEach(socket => socket.conn.close());
   }
 
+  closeDuringHandshakes() {
+    this.server.use(socket => socket.conn.close());
+  }
+
   /** Appends a message to the history, and emits nothing. */
   storeMessage(fields: Partial<Message> = {}) {
     this.lastSequenceNumber += 1;

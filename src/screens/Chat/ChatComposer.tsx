@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Composer } from '../../components/Composer';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +10,12 @@ import { queueMessage } from '../../store/chat/chatThunks';
 import { composerTextChanged, selectComposerText } from '../../store/chat/composerTextsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
+interface ChatComposerProps {
+  chatId: string;
+  isChatAvailable: boolean;
+}
+
+export function ChatComposer({ chatId, isChatAvailable }: ChatComposerProps): ReactElement {
   const dispatch = useAppDispatch();
   const composerText = useAppSelector(state => selectComposerText(state, chatId));
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
@@ -26,6 +32,10 @@ export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
     setText('');
   }
 
+  // Typed text outlasts a block or a removal, until the user clears it.
+  if (!isChatAvailable && composerText === '') {
+    return <SafeAreaView edges={['bottom']} />;
+  }
   return (
     <>
       <Composer

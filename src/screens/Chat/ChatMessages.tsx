@@ -54,7 +54,7 @@ export function ChatMessages({
       <EmptyState
         icon="hand-wave-outline"
         title="Say hello"
-        message="No messages yet. A kind word is a good way to start."
+        message="A kind word is a good way to start."
       />
     );
   }

@@ -135,6 +135,17 @@ test('after a block, the chat hides its history and keeps the unsent text', asyn
   expect(screen.getByText('See you Sunday')).toBeOnTheScreen();
 });
 
+test('a removal keeps the text in the composer', async () => {
+  const { server } = await renderChat();
+  await fireEventAsync.changeText(screen.getByLabelText('Message'), 'Thank you for');
+  stubApi({ 'GET /chats/:id': buildProblem(403, 'forbidden') });
+
+  server.closeSockets();
+
+  await expectText("This isn't available");
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Thank you for');
+});
+
 test('Copy puts the text on the clipboard', async () => {
   const { services } = await renderChat([{ text: 'Good morning' }]);
 

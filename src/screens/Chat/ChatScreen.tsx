@@ -54,7 +54,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
         canModerate={role === 'leader' || role === 'coleader'}
         onRetry={refetchChat}
       />
-      {!accessError && <ChatComposer chatId={chatId} />}
+      <ChatComposer chatId={chatId} isChatAvailable={!accessError} />
     </Screen>
   );
 }

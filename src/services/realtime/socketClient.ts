@@ -99,18 +99,20 @@ export class SocketClient {
       forceNew: true,
       reconnection: false,
     });
-    let hasConnected = false;
     socket.on('connect', () => {
-      hasConnected = true;
       this.failureCount = 0;
       this.listener?.onStatusChange('connected');
     });
     socket.on('connect_error', (error: Error & { data?: Problem }) =>
       this.handleFailedAttempt(token, error.data),
     );
-    socket.on('disconnect', () =>
-      hasConnected ? this.scheduleRetry('connecting') : this.handleFailedAttempt(token),
-    );
+    // The library emits no `connect_error` for a connection that closes during the handshake.
+    socket.io.engine.once('close', () => {
+      if (socket.active && !socket.connected) {
+        void this.handleFailedAttempt(token);
+      }
+    });
+    socket.on('disconnect', () => this.scheduleRetry('connecting'));
     socket.onAny((name, payload) => this.listener?.onEvent(name, payload));
     this.socket = socket;
   }

@@ -66,6 +66,15 @@ test('a refused handshake is retried until the server accepts it', async () => {
   await waitUntil(() => expect(selectSocketStatus(store.getState())).toBe('connected'));
 });
 
+test('a connection that closes during the handshake counts as an interruption', async () => {
+  const { store, server } = await startConnectedStore();
+
+  server.closeDuringHandshakes();
+  server.closeSockets();
+
+  await waitUntil(() => expect(selectSocketStatus(store.getState())).toBe('interrupted'));
+});
+
 test('a revoked sign-in ends the session', async () => {
   stubApi({ 'POST /auth/refresh': buildProblem(401, 'unauthenticated') });
   const { store, server } = await startConnectedStore();
