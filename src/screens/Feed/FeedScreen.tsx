@@ -81,6 +81,7 @@ export function FeedScreen(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { flex: 1 },
-  newPosts: { position: 'absolute', top: spacing.xs, alignSelf: 'center' },
+  // The area overlaps the header, so that the indicator clears the first post's author.
+  content: { flex: 1, marginTop: -spacing.xl, paddingTop: spacing.xl, pointerEvents: 'box-none' },
+  newPosts: { position: 'absolute', top: 0, alignSelf: 'center' },
 }));

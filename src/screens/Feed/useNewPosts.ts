@@ -38,8 +38,9 @@ export function useNewPosts(loadedEntries: Entry[]): NewPosts {
     }, [dispatch, isOffline]),
   );
 
+  const isNewEntryLoaded = loadedEntries.some(({ id }) => id === newEntryId);
   return {
-    hasNewPosts: newEntryId !== undefined && loadedEntries.every(({ id }) => id !== newEntryId),
+    hasNewPosts: newEntryId !== undefined && !isNewEntryLoaded && !isOffline,
     dismissNewPosts: () => setNewEntryId(undefined),
   };
 }

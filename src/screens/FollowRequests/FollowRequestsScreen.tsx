@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PillButton } from '../../components/Pill';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { UserList } from '../../components/social/UserList';
+import { UserRow } from '../../components/social/UserRow';
 import { StackHeader } from '../../components/StackHeader';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToast } from '../../hooks/useToast';
@@ -15,6 +16,7 @@ import {
   useDeclineFollowRequestMutation,
   useListFollowRequestPagesInfiniteQuery,
 } from '../../services/api/usersApi';
+import { createStyles } from '../../theme/createStyles';
 
 export function FollowRequestsScreen(): ReactElement {
   const requestsQuery = useListFollowRequestPagesInfiniteQuery();
@@ -22,26 +24,31 @@ export function FollowRequestsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Follow requests" />
       <OfflineBanner />
-      <UserList
+      <PagedList
+        variant="group"
         query={requestsQuery}
-        renderTrailing={user => <RequestButtons key={user.id} requester={user} />}
-        emptyState={{
-          icon: 'account-check-outline',
-          title: 'No requests waiting',
-          message: 'When your account is private, people who ask to follow you show up here.',
-        }}
+        keyExtractor={requester => requester.id}
+        // The key resets the pending state of a recycled cell.
+        renderItem={({ item }) => <RequestRow key={item.id} requester={item} />}
+        emptyState={
+          <EmptyState
+            icon="account-check-outline"
+            title="No requests waiting"
+            message="When your account is private, people who ask to follow you show up here."
+          />
+        }
       />
     </Screen>
   );
 }
 
-function RequestButtons({ requester }: { requester: ListedUser }): ReactElement {
+function RequestRow({ requester }: { requester: ListedUser }): ReactElement {
   const { id: userId, displayName } = requester;
+  const styles = useStyles();
   const showToast = useToast();
   const showError = useErrorToast();
-  const [approveRequest, approval] = useApproveFollowRequestMutation();
-  const [declineRequest, refusal] = useDeclineFollowRequestMutation();
-  const isPending = approval.isLoading || refusal.isLoading;
+  const [approveRequest, { isLoading: isApproving }] = useApproveFollowRequestMutation();
+  const [declineRequest, { isLoading: isDeclining }] = useDeclineFollowRequestMutation();
 
   function handleApprove(): void {
     approveRequest({ userId })
@@ -50,24 +57,34 @@ function RequestButtons({ requester }: { requester: ListedUser }): ReactElement 
   }
 
   return (
-    <View style={styles.buttons}>
-      <PillButton
-        label="Approve"
-        aria-label={`Approve ${displayName}`}
-        tone="primary"
-        disabled={isPending}
-        onPress={handleApprove}
-      />
-      <IconButton
-        icon="close"
-        label={`Decline ${displayName}`}
-        variant="plain"
-        color="textSubtle"
-        disabled={isPending}
-        onPress={() => declineRequest({ userId }).unwrap().catch(showError)}
-      />
-    </View>
+    <>
+      <UserRow user={requester} />
+      <View style={styles.buttons}>
+        <Button
+          label="Decline"
+          aria-label={`Decline ${displayName}`}
+          variant="secondary"
+          size="small"
+          isPending={isDeclining}
+          disabled={isApproving}
+          style={styles.button}
+          onPress={() => declineRequest({ userId }).unwrap().catch(showError)}
+        />
+        <Button
+          label="Approve"
+          aria-label={`Approve ${displayName}`}
+          size="small"
+          isPending={isApproving}
+          disabled={isDeclining}
+          style={styles.button}
+          onPress={handleApprove}
+        />
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', marginRight: -12 } });
+const useStyles = createStyles(({ spacing }) => ({
+  buttons: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.lg },
+  button: { flex: 1 },
+}));

@@ -17,7 +17,7 @@ const AVATAR_SIZE = 44;
 
 const TYPE_ICONS: Record<NotificationType, IconName> = {
   follow: 'plus-thick',
-  request: 'account-clock',
+  request: 'account',
   like: 'heart',
   comment: 'comment',
   message: 'chat',

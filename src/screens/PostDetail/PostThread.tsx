@@ -112,6 +112,7 @@ const useStyles = createStyles(({ minTouchSize, spacing }) => ({
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: minTouchSize,

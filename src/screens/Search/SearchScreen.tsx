@@ -46,7 +46,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const Results = scope === 'users' ? UserResults : CommunityResults;
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <StackHeader title="Search" />
       <OfflineBanner message="Offline. Search needs a connection." />
       <View style={styles.controls}>
@@ -69,9 +69,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         <Results key={query} query={query} />
       ) : (
         <ScreenScrollView>
-          <View style={styles.initialState}>
-            <EmptyState {...INITIAL_STATES[scope]} />
-          </View>
+          <EmptyState {...INITIAL_STATES[scope]} />
         </ScreenScrollView>
       )}
     </Screen>
@@ -94,6 +92,4 @@ function UserResults({ query }: { query: string }): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  // Near the top, where the keyboard does not cover it.
-  initialState: { paddingTop: spacing.xxl },
 }));

@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../store/hooks';
 const GO_PUBLIC_DIALOG = {
   title: 'Make your account public?',
   message:
-    'Anyone can then see your public entries, and follow you to see those for followers. Waiting requests are approved. Private entries stay private.',
+    'Anyone will be able to see your public entries and follow you without asking. Waiting requests will be approved. Private entries stay private.',
   confirmLabel: 'Go public',
 };
 

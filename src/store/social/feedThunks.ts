@@ -36,7 +36,10 @@ function mergeNewestPage(pages: EntryPage[], newestPage: EntryPage): EntryPage[]
 export function checkFeed(): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
     const { data: initialFeed, isLoading } = selectFeedQuery(getState());
-    if (isLoading || flattenPages(initialFeed).length === 0) {
+    if (isLoading) {
+      return undefined;
+    }
+    if (flattenPages(initialFeed).length === 0) {
       await dispatch(listFeedPages.initiate(undefined, REFETCH_OPTIONS));
       return undefined;
     }
