@@ -14,9 +14,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/useTheme';
 
@@ -50,16 +51,7 @@ function PresentedSheet({ onClose, children }: Omit<SheetProps, 'isOpen'>): Reac
 
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   function handleDismiss(): void {
     // The closing animation outlives this component; its end must not close a reopened sheet.

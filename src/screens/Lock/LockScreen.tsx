@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -8,6 +8,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { LogoMark } from '../../components/LogoMark';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { AuthenticationResult } from '../../platform/deviceAuthentication';
 import { createStyles } from '../../theme/createStyles';
 import { EmailSignInButton } from './EmailSignInButton';
@@ -25,17 +26,8 @@ export function LockScreen(): ReactElement {
   const failureMessage = lastResult && FAILURE_MESSAGES[lastResult];
 
   // Neither typing nor Android Back may reach the screens underneath.
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBack(BackHandler.exitApp);
 
   return (
     <Screen>
