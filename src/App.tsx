@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { CrashFallback } from './components/CrashFallback';
 import { UiProvider } from './components/UiProvider';
 import { useAppLock } from './hooks/useAppLock';
+import { useUiKey } from './hooks/useUiKey';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './platform/services';
 import { ServicesProvider } from './platform/ServicesProvider';
@@ -16,7 +17,11 @@ function ThemedApp(): ReactElement {
   const themePreference = useAppSelector(selectThemePreference);
   const isLocked = useAppLock();
   return (
-    <UiProvider themePreference={themePreference} cover={isLocked ? <LockScreen /> : undefined}>
+    <UiProvider
+      key={useUiKey(isLocked)}
+      themePreference={themePreference}
+      cover={isLocked ? <LockScreen /> : undefined}
+    >
       <RootNavigator />
     </UiProvider>
   );
