@@ -7,27 +7,37 @@ import (
 	"fmt"
 	"io"
 	"net"
-	"sync"
+	"path/filepath"
+	"sync/atomic"
+
+	"github.com/samber/lo"
 )
 
 // Proxy forwards each connection to one target address.
 type Proxy struct {
 	listener      net.Listener
 	targetAddress string
-
-	mutex sync.Mutex
-	// uptime is cancelled for the duration of an outage.
-	uptime    context.Context
-	endUptime context.CancelFunc
+	lifetime      context.Context
+	endLifetime   context.CancelFunc
+	generation    atomic.Pointer[generation]
+	trigger       atomic.Pointer[trigger]
 }
 
-// Start listens on a free loopback port.
+// generation is the state of the connections that were accepted since one call of Enable.
+type generation struct {
+	ctx              context.Context
+	closeConnections context.CancelFunc
+	isStalled        atomic.Bool
+}
+
+// Start listens on a free loopback port. targetAddress is host:port or the path of a Unix socket.
 func Start(targetAddress string) (*Proxy, error) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	if err != nil {
 		return nil, fmt.Errorf("listen for targetAddress=%s: %w", targetAddress, err)
 	}
 	proxy := &Proxy{listener: listener, targetAddress: targetAddress}
+	proxy.lifetime, proxy.endLifetime = context.WithCancel(context.Background())
 	proxy.Enable()
 	go proxy.acceptConnections()
 	return proxy, nil
@@ -40,22 +50,26 @@ func (p *Proxy) Address() string {
 
 // Disable closes every connection, and each new one until Enable.
 func (p *Proxy) Disable() {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	p.endUptime()
+	p.generation.Load().closeConnections()
 }
 
-// Enable ends the outage that Disable began.
+// Stall discards the data of every connection, and of each new one until Enable. As in a network
+// partition, neither side is told, and those connections never recover.
+func (p *Proxy) Stall() {
+	p.generation.Load().isStalled.Store(true)
+}
+
+// Enable ends the outage that Disable or Stall began.
 func (p *Proxy) Enable() {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	p.uptime, p.endUptime = context.WithCancel(context.Background())
+	next := &generation{}
+	next.ctx, next.closeConnections = context.WithCancel(p.lifetime)
+	p.generation.Store(next)
 }
 
 // Close stops the proxy.
 func (p *Proxy) Close() {
 	_ = p.listener.Close()
-	p.Disable()
+	p.endLifetime()
 }
 
 func (p *Proxy) acceptConnections() {
@@ -64,39 +78,47 @@ func (p *Proxy) acceptConnections() {
 		if err != nil {
 			return
 		}
-		p.mutex.Lock()
-		go p.forwardConnection(p.uptime, client)
-		p.mutex.Unlock()
+		go p.forwardConnection(p.generation.Load(), client)
 	}
 }
 
-func (p *Proxy) forwardConnection(uptime context.Context, client net.Conn) {
+func (p *Proxy) forwardConnection(current *generation, client net.Conn) {
 	defer func() { _ = client.Close() }()
-	target, err := new(net.Dialer).DialContext(uptime, "tcp", p.targetAddress)
+	network := lo.Ternary(filepath.IsAbs(p.targetAddress), "unix", "tcp")
+	target, err := new(net.Dialer).DialContext(current.ctx, network, p.targetAddress)
 	if err != nil {
 		return
 	}
 	defer func() { _ = target.Close() }()
 
-	ctx, cancel := context.WithCancel(uptime)
-	copyStream := func(destination io.Writer, source io.Reader) {
-		defer cancel()
-		_, _ = io.Copy(cancelableWriter{ctx, destination}, source)
+	ctx, cancel := context.WithCancel(current.ctx)
+	defer cancel()
+	copyStream := func(destination io.Writer, source io.Reader, inspectData func([]byte)) {
+		_, _ = io.Copy(forwarder{current, destination, inspectData}, source)
+		if !current.isStalled.Load() {
+			cancel()
+		}
 	}
-	go copyStream(client, target)
-	go copyStream(target, client)
+	inspector := &inspector{proxy: p}
+	go copyStream(target, client, inspector.inspectRequest)
+	go copyStream(client, target, inspector.inspectReply)
 	<-ctx.Done()
 }
 
-// cancelableWriter forwards no byte once Disable has returned.
-type cancelableWriter struct {
-	ctx    context.Context
-	writer io.Writer
+// forwarder forwards no byte once Disable or Stall has returned.
+type forwarder struct {
+	generation  *generation
+	destination io.Writer
+	inspectData func([]byte)
 }
 
-func (w cancelableWriter) Write(data []byte) (int, error) {
-	if err := w.ctx.Err(); err != nil {
+func (f forwarder) Write(data []byte) (int, error) {
+	f.inspectData(data)
+	if err := f.generation.ctx.Err(); err != nil {
 		return 0, err
 	}
-	return w.writer.Write(data)
+	if f.generation.isStalled.Load() {
+		return len(data), nil
+	}
+	return f.destination.Write(data)
 }
