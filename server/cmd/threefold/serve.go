@@ -16,6 +16,9 @@ func newServeCommand() *cobra.Command {
 			if err := database.Migrate(command.Context(), application.DB); err != nil {
 				return err
 			}
+			if err := startProfileServer(command.Context(), application.Config.PprofAddress); err != nil {
+				return err
+			}
 			listeners, err := application.Listen()
 			if err != nil {
 				return err

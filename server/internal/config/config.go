@@ -26,6 +26,7 @@ type Config struct {
 	TLSCertFile    string   `env:"TLS_CERT_FILE"`
 	TLSKeyFile     string   `env:"TLS_KEY_FILE"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	PprofAddress   string   `env:"PPROF_ADDRESS"`
 
 	JWTSecret      string `env:"JWT_SECRET,notEmpty"`
 	EncryptionKeys string `env:"ENCRYPTION_KEYS,notEmpty"`
@@ -64,6 +65,7 @@ func Parse(variables map[string]string) (Config, error) {
 		validateSecret("EMAIL_HASH_KEY", settings.EmailHashKey),
 		settings.validateListenAddress("HTTP_ADDRESS", settings.HTTPAddress),
 		settings.validateListenAddress("SOCKET_ADDRESS", settings.SocketAddress),
+		validatePprofAddress(settings.PprofAddress),
 	)
 }
 
@@ -91,6 +93,13 @@ func (c Config) validateListenAddress(name, address string) error {
 	}
 	if !IsLoopback(host) && !c.HasTLS() && len(c.TrustedProxies) == 0 {
 		return fmt.Errorf("%s=%s is not loopback: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXIES", name, address)
+	}
+	return nil
+}
+
+func validatePprofAddress(address string) error {
+	if host, _, _ := net.SplitHostPort(address); address != "" && !IsLoopback(host) {
+		return fmt.Errorf("PPROF_ADDRESS=%s must be a loopback host:port, because profiles need no token", address)
 	}
 	return nil
 }

@@ -46,3 +46,9 @@ func TestAPublicAddressWithoutTLSIsRefused(t *testing.T) {
 func TestAPublicAddressIsAllowedBehindATrustedProxy(t *testing.T) {
 	require.NoError(t, parseWithOverrides(map[string]string{"HTTP_ADDRESS": ":4000", "TRUSTED_PROXIES": "192.0.2.1"}))
 }
+
+func TestAPublicPprofAddressIsRefusedEvenBehindAProxy(t *testing.T) {
+	err := parseWithOverrides(map[string]string{"PPROF_ADDRESS": ":6060", "TRUSTED_PROXIES": "192.0.2.1"})
+
+	require.ErrorContains(t, err, "PPROF_ADDRESS=:6060 must be a loopback host:port")
+}

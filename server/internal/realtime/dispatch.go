@@ -105,7 +105,7 @@ func (s *Server) runOperation(name string, operation func(ctx context.Context) e
 	}
 	refusal := problem.FromError(err)
 	if refusal.Status >= http.StatusInternalServerError {
-		s.dependencies.Logger.Error("socket operation failed", "operation", name, "error", err)
+		s.dependencies.Logger.Error("socket operation failed", "operation", name, "status", refusal.Status, "error", err)
 	}
 	return &refusal
 }
