@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ChatHistory } from '../../services/realtime/chatHistory';
+import { selectIsLocked } from '../../store/appLockSlice';
 import { markChatRead } from '../../store/chat/chatThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsSocketConnected } from '../../store/realtime/socketSlice';
@@ -15,7 +16,8 @@ export function useMarkRead(chatId: string, history: ChatHistory | undefined): v
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isConnected = useAppSelector(selectIsSocketConnected);
-  const canMark = isFocused && isAppActive && isConnected;
+  const isLocked = useAppSelector(selectIsLocked);
+  const canMark = isFocused && isAppActive && !isLocked && isConnected;
   const sequenceNumber = history?.results.find(
     ({ senderId }) => senderId !== currentUserId,
   )?.sequenceNumber;
