@@ -3,7 +3,8 @@ CREATE VIEW media_references (media_id) AS
     SELECT media_id FROM entry_media
     UNION ALL SELECT media_id FROM messages
     UNION ALL SELECT avatar_media_id FROM users
-    UNION ALL SELECT cover_media_id FROM communities;
+    UNION ALL SELECT cover_media_id FROM communities
+    UNION ALL SELECT media_id FROM report_media;
 
 -- Queues the job that deletes media unless something else refers to it. A trigger also sees
 -- cascaded deletions, which the server's own code would miss. Its argument is the column's name.
@@ -25,3 +26,6 @@ CREATE TRIGGER release_media AFTER DELETE OR UPDATE OF avatar_media_id ON users
 
 CREATE TRIGGER release_media AFTER DELETE OR UPDATE OF cover_media_id ON communities
     FOR EACH ROW WHEN (OLD.cover_media_id IS NOT NULL) EXECUTE FUNCTION release_media('cover_media_id');
+
+CREATE TRIGGER release_media AFTER DELETE ON report_media
+    FOR EACH ROW EXECUTE FUNCTION release_media('media_id');

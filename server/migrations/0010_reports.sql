@@ -25,13 +25,3 @@ CREATE TABLE report_media (
     PRIMARY KEY (report_id, media_id)
 );
 CREATE INDEX report_media_by_media ON report_media (media_id);
-
-CREATE OR REPLACE VIEW media_references (media_id) AS
-    SELECT media_id FROM entry_media
-    UNION ALL SELECT media_id FROM messages
-    UNION ALL SELECT avatar_media_id FROM users
-    UNION ALL SELECT cover_media_id FROM communities
-    UNION ALL SELECT media_id FROM report_media;
-
-CREATE TRIGGER release_media AFTER DELETE ON report_media
-    FOR EACH ROW EXECUTE FUNCTION release_media('media_id');
