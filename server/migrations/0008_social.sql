@@ -46,6 +46,13 @@ CREATE TABLE comments (
 );
 CREATE INDEX comments_by_entry ON comments (entry_id, created_at, id);
 
+-- Keeps a replayed request from restoring a deleted comment.
+CREATE TABLE deleted_comments (
+    author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    client_id uuid NOT NULL,
+    PRIMARY KEY (author_id, client_id)
+);
+
 -- Every suffix of each user's and community's search_text, so that a substring search is a range
 -- scan. Unlike a trigram index, it serves one or two characters and returns matches in order.
 CREATE TABLE name_suffixes (

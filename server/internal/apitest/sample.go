@@ -93,6 +93,7 @@ func (s *Sample) addSocialActivity() {
 	s.FriendEntry = s.Friend.CreateEntry(Today, api.VisibilityPublic, "Rain")
 	s.Owner.Like(s.FriendEntry)
 	s.Comment = s.Owner.Comment(s.FriendEntry, Marker)
+	s.Owner.Delete("/comments/" + s.Owner.Comment(s.FriendEntry, Marker).ID.String()).RequireStatus(http.StatusNoContent)
 }
 
 func (s *Sample) addCommunity() {

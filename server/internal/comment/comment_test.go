@@ -83,6 +83,18 @@ func TestARepeatedClientIDStoresOneComment(t *testing.T) {
 	f.requireComments(t, f.author, apitest.Decode[api.Comment](f.follower.Post(f.path, request)))
 }
 
+func TestAReplayDoesNotRestoreADeletedComment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.VisibilityPublic)
+	request := api.CreateCommentRequest{ClientID: uuid.New(), Text: "Lovely"}
+	created := apitest.Decode[api.Comment](f.follower.Post(f.path, request))
+	f.author.Delete("/comments/" + created.ID.String()).RequireStatus(http.StatusNoContent)
+
+	f.follower.Post(f.path, request).RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
+
+	f.requireComments(t, f.author)
+}
+
 func TestAClientIDOfAnotherEntrysCommentIsRefused(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, api.VisibilityPublic)

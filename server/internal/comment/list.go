@@ -18,7 +18,9 @@ import (
 )
 
 var (
-	commentByClientIDStatement = buildStatement("SELECT * FROM comments WHERE author_id = ? AND client_id = ?")
+	commentByClientIDStatement = buildStatement(`
+		SELECT * FROM comments WHERE author_id = ? AND client_id = ? AND NOT EXISTS (
+			SELECT FROM deleted_comments WHERE author_id = comments.author_id AND client_id = comments.client_id)`)
 
 	commentPageStatement = buildStatement(`
 		SELECT candidate.* FROM (

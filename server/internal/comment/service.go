@@ -29,14 +29,20 @@ type Service struct {
 	Now           func() time.Time
 }
 
-// CreateComment adds a comment to an entry. A repeated client id returns the stored comment.
+// CreateComment adds a comment to an entry. A repeated client id returns the stored comment, or
+// 404 once that is deleted.
 func (s *Service) CreateComment(ctx context.Context, userID, entryID uuid.UUID, request api.CreateCommentRequest) (api.Comment, error) {
 	var stored commentRow
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		if err := s.insertComment(tx, userID, entryID, request); err != nil {
 			return err
 		}
-		return tx.Raw(commentByClientIDStatement, userID, request.ClientID).Take(&stored).Error
+		// The insert waits for a concurrent deletion, so only a later read is sure to see its tombstone.
+		found := tx.Raw(commentByClientIDStatement, userID, request.ClientID).Scan(&stored)
+		if found.Error == nil && found.RowsAffected == 0 {
+			return problem.NewNotFound("comment clientId=%s is deleted", request.ClientID)
+		}
+		return found.Error
 	})
 	if err != nil {
 		return api.Comment{}, fmt.Errorf("comment on entry id=%s: %w", entryID, err)
@@ -53,7 +59,15 @@ func (s *Service) DeleteComment(ctx context.Context, userID, commentID uuid.UUID
 	if err := visibility.Require(db, userID, visibility.CanDeleteComment, "comments", commentID); err != nil {
 		return err
 	}
-	if err := db.Delete(&model.Comment{}, "id = ?", commentID).Error; err != nil {
+	return RemoveComment(db, commentID)
+}
+
+// RemoveComment replaces a comment, if it exists, with a tombstone, without checking who asks.
+func RemoveComment(db *gorm.DB, commentID uuid.UUID) error {
+	err := db.Exec(`
+		WITH deleted AS (DELETE FROM comments WHERE id = ? RETURNING author_id, client_id)
+		INSERT INTO deleted_comments (author_id, client_id) SELECT author_id, client_id FROM deleted`, commentID).Error
+	if err != nil {
 		return fmt.Errorf("delete comment id=%s: %w", commentID, err)
 	}
 	return nil

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"threefold/server/api"
+	"threefold/server/internal/comment"
 	"threefold/server/internal/community"
 	"threefold/server/internal/database"
 	"threefold/server/internal/entry"
@@ -48,7 +49,7 @@ func (s *Service) removeContent(tx *gorm.DB, targetType api.ReportTargetType, ta
 		// Nobody loses a journal entry through another person's action.
 		return entry.MakePrivate(tx, "id = ?", targetID)
 	case api.ReportTargetTypeComment:
-		return tx.Exec("DELETE FROM comments WHERE id = ?", targetID).Error
+		return comment.RemoveComment(tx, targetID)
 	case api.ReportTargetTypeMessage:
 		return s.Chats.RemoveMessage(tx, targetID)
 	case api.ReportTargetTypeUser:
