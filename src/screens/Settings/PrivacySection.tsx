@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { AppLockRow } from './AppLockRow';
 import { PrivateAccountRow } from './PrivateAccountRow';
 
 export function PrivacySection(): ReactElement {
@@ -10,6 +11,7 @@ export function PrivacySection(): ReactElement {
   return (
     <ListGroup title="Privacy">
       <PrivateAccountRow />
+      <AppLockRow />
       <ListRow
         icon="account-cancel-outline"
         title="Blocked users"
