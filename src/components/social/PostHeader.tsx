@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { EmotionChip } from '../EmotionChip';
 import { Touchable } from '../Touchable';
+import { UserIdentity } from './UserIdentity';
 
 export function PostHeader({ entry }: { entry: Entry }): ReactElement {
   const styles = useStyles();
@@ -24,19 +25,11 @@ export function PostHeader({ entry }: { entry: Entry }): ReactElement {
         onPress={() => navigation.navigate('UserProfile', { userId: author.id })}
       >
         <Avatar user={author} />
-        <View style={styles.names}>
-          <AppText weight="bold" numberOfLines={1}>
-            {author.displayName}
+        <UserIdentity user={author}>
+          <AppText variant="metadata" color="textSubtle" style={styles.age}>
+            · {age}
           </AppText>
-          <View style={styles.details}>
-            <AppText variant="metadata" color="textSubtle" numberOfLines={1} style={styles.handle}>
-              @{author.handle}
-            </AppText>
-            <AppText variant="metadata" color="textSubtle" style={styles.age}>
-              · {age}
-            </AppText>
-          </View>
-        </View>
+        </UserIdentity>
       </Touchable>
       {emotion && <EmotionChip emotion={emotion} />}
     </View>
@@ -46,8 +39,5 @@ export function PostHeader({ entry }: { entry: Entry }): ReactElement {
 const useStyles = createStyles(({ minTouchSize, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -2 },
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: minTouchSize },
-  names: { flex: 1 },
-  details: { flexDirection: 'row', gap: spacing.xs },
-  handle: { flexShrink: 1 },
   age: { flexShrink: 0, maxWidth: '100%' },
 }));

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import type { UserSummary } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
-import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { UserIdentity } from './UserIdentity';
 
 interface UserRowProps {
   user: UserSummary & { isPrivate?: boolean };
@@ -30,17 +30,9 @@ export function UserRow({ user, trailing, onPress }: UserRowProps): ReactElement
         onPress={onPress ?? openProfile}
       >
         <Avatar user={user} size={44} />
-        <View style={styles.names}>
-          <AppText weight="bold" numberOfLines={1}>
-            {user.displayName}
-          </AppText>
-          <View style={styles.details}>
-            <AppText variant="metadata" color="textSubtle" numberOfLines={1} style={styles.handle}>
-              @{user.handle}
-            </AppText>
-            {user.isPrivate && <Icon name="lock-outline" size={13} color="textSubtle" />}
-          </View>
-        </View>
+        <UserIdentity user={user}>
+          {user.isPrivate && <Icon name="lock-outline" size={13} color="textSubtle" />}
+        </UserIdentity>
       </Touchable>
       {trailing}
     </View>
@@ -56,7 +48,4 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  names: { flex: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  handle: { flexShrink: 1 },
 }));

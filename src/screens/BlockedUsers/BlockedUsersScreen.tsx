@@ -7,8 +7,7 @@ import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { UserRow } from '../../components/social/UserRow';
 import { StackHeader } from '../../components/StackHeader';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import type { ListedUser } from '../../services/api/generated';
 import {
   useListBlockedUserPagesInfiniteQuery,
@@ -39,19 +38,17 @@ export function BlockedUsersScreen(): ReactElement {
 }
 
 function BlockedUserRow({ user }: { user: ListedUser }): ReactElement {
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+  const sendConfirmedRequest = useConfirmedRequest();
   const [unblockUser] = useUnblockUserMutation();
 
-  async function handleUnblock(): Promise<void> {
-    const isConfirmed = await confirm({
+  function handleUnblock(): void {
+    sendConfirmedRequest({
       title: `Unblock ${user.displayName}?`,
       message: "You'll be able to find each other again. Earlier follows don't come back.",
       confirmLabel: 'Unblock',
+      sendRequest: () => unblockUser({ id: user.id }),
+      successMessage: `${user.displayName} is unblocked`,
     });
-    if (isConfirmed) {
-      await unblockUser({ id: user.id }).unwrap().catch(showError);
-    }
   }
 
   // A blocked user's profile is hidden, so the row itself offers to unblock too.

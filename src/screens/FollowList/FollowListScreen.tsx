@@ -6,8 +6,7 @@ import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ListedUser } from '../../services/api/generated';
@@ -69,20 +68,18 @@ function FolloweeList({ userId, isOwn }: ListProps): ReactElement {
 }
 
 function RemoveButton({ follower }: { follower: ListedUser }): ReactElement {
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+  const sendConfirmedRequest = useConfirmedRequest();
   const [removeFollower] = useRemoveFollowerMutation();
 
-  async function handlePress(): Promise<void> {
-    const isConfirmed = await confirm({
+  function handlePress(): void {
+    sendConfirmedRequest({
       title: `Remove ${follower.displayName}?`,
       message: "They'll stop seeing what you share with followers. We won't tell them.",
       confirmLabel: 'Remove',
       isDestructive: true,
+      sendRequest: () => removeFollower({ userId: follower.id }),
+      successMessage: 'Follower removed',
     });
-    if (isConfirmed) {
-      await removeFollower({ userId: follower.id }).unwrap().catch(showError);
-    }
   }
 
   return (

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { ApprovalButtons } from '../../components/ApprovalButtons';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { UserRow } from '../../components/social/UserRow';
+import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToast } from '../../hooks/useToast';
@@ -16,7 +13,6 @@ import {
   useDeclineFollowRequestMutation,
   useListFollowRequestPagesInfiniteQuery,
 } from '../../services/api/usersApi';
-import { createStyles } from '../../theme/createStyles';
 
 export function FollowRequestsScreen(): ReactElement {
   const requestsQuery = useListFollowRequestPagesInfiniteQuery();
@@ -24,31 +20,25 @@ export function FollowRequestsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Follow requests" />
       <OfflineBanner />
-      <PagedList
-        variant="group"
+      <UserList
         query={requestsQuery}
-        keyExtractor={requester => requester.id}
-        // The key resets the pending state of a recycled cell.
-        renderItem={({ item }) => <RequestRow key={item.id} requester={item} />}
-        emptyState={
-          <EmptyState
-            icon="account-check-outline"
-            title="No requests waiting"
-            message="When your account is private, people who ask to follow you show up here."
-          />
-        }
+        renderTrailing={user => <RequestButtons key={user.id} requester={user} />}
+        emptyState={{
+          icon: 'account-check-outline',
+          title: 'No requests waiting',
+          message: 'When your account is private, people who ask to follow you show up here.',
+        }}
       />
     </Screen>
   );
 }
 
-function RequestRow({ requester }: { requester: ListedUser }): ReactElement {
+function RequestButtons({ requester }: { requester: ListedUser }): ReactElement {
   const { id: userId, displayName } = requester;
-  const styles = useStyles();
   const showToast = useToast();
   const showError = useErrorToast();
-  const [approveRequest, { isLoading: isApproving }] = useApproveFollowRequestMutation();
-  const [declineRequest, { isLoading: isDeclining }] = useDeclineFollowRequestMutation();
+  const [approveRequest, approval] = useApproveFollowRequestMutation();
+  const [declineRequest, refusal] = useDeclineFollowRequestMutation();
 
   function handleApprove(): void {
     approveRequest({ userId })
@@ -57,34 +47,11 @@ function RequestRow({ requester }: { requester: ListedUser }): ReactElement {
   }
 
   return (
-    <>
-      <UserRow user={requester} />
-      <View style={styles.buttons}>
-        <Button
-          label="Decline"
-          aria-label={`Decline ${displayName}`}
-          variant="secondary"
-          size="small"
-          isPending={isDeclining}
-          disabled={isApproving}
-          style={styles.button}
-          onPress={() => declineRequest({ userId }).unwrap().catch(showError)}
-        />
-        <Button
-          label="Approve"
-          aria-label={`Approve ${displayName}`}
-          size="small"
-          isPending={isApproving}
-          disabled={isDeclining}
-          style={styles.button}
-          onPress={handleApprove}
-        />
-      </View>
-    </>
+    <ApprovalButtons
+      requesterName={displayName}
+      isPending={approval.isLoading || refusal.isLoading}
+      onApprove={handleApprove}
+      onDecline={() => declineRequest({ userId }).unwrap().catch(showError)}
+    />
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  buttons: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.lg },
-  button: { flex: 1 },
-}));

@@ -7,8 +7,7 @@ import { Avatar } from '../../components/Avatar';
 import { MenuButton } from '../../components/MenuButton';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -25,23 +24,21 @@ export function CommentRow({ comment, entryAuthorId }: CommentRowProps): ReactEl
   const { id, author, text } = comment;
   const styles = useStyles();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+  const sendConfirmedRequest = useConfirmedRequest();
   const age = useRelativeTime(comment.createdAt);
   const canDelete = [author.id, entryAuthorId].includes(useCurrentUser().id);
   const safetyActions = useSafetyActions({ targetType: 'comment', targetId: id, user: author });
   const [deleteComment] = useDeleteCommentMutation();
 
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+  function handleDelete(): void {
+    sendConfirmedRequest({
       title: 'Delete this comment?',
       message: 'It will be removed for everyone.',
       confirmLabel: 'Delete',
       isDestructive: true,
+      sendRequest: () => deleteComment({ id }),
+      successMessage: 'Comment deleted',
     });
-    if (isConfirmed) {
-      await deleteComment({ id }).unwrap().catch(showError);
-    }
   }
 
   return (

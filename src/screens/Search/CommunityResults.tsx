@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { CommunityCover } from '../../components/communities/CommunityCover';
 import { EmptyState } from '../../components/EmptyState';
-import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { MediaImage } from '../../components/MediaImage';
 import { PagedList } from '../../components/PagedList';
 import { useSearchCommunityPagesInfiniteQuery } from '../../services/api/communitySearchApi';
 import type { Community } from '../../services/api/generated';
+import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
-
-const COVER_SIZE = 48;
 
 const ACCESS_LABELS = {
   active: 'Joined',
@@ -41,25 +38,20 @@ export function CommunityResults({ query }: { query: string }): ReactElement {
 }
 
 function CommunityRow({ community }: { community: Community }): ReactElement {
+  const styles = useStyles();
   const { navigate } = useNavigation();
-  const { id, name, coverUrl, joinMode, memberCount, membership } = community;
+  const { id, name, joinMode, memberCount, membership } = community;
   const accessLabel = ACCESS_LABELS[membership?.status ?? joinMode];
   return (
     <ListRow
       title={name}
       subtitle={`${formatCount(memberCount, 'member')} · ${accessLabel}`}
-      leading={
-        coverUrl === undefined ? (
-          <IconCircle icon="account-group" size={COVER_SIZE} />
-        ) : (
-          <MediaImage isThumbnail url={coverUrl} style={styles.cover} />
-        )
-      }
+      leading={<CommunityCover community={community} style={styles.cover} />}
       onPress={() => navigate('CommunityHome', { communityId: id })}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: COVER_SIZE / 2 },
-});
+const useStyles = createStyles(({ radius }) => ({
+  cover: { width: 48, height: 48, borderRadius: radius.image },
+}));
