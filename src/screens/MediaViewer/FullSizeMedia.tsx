@@ -10,6 +10,8 @@ import { useMediaSource, type MediaSource } from '../../hooks/useMediaSource';
 import type { CachedImageProps } from '../../platform/cachedImage';
 import { useServices } from '../../platform/ServicesProvider';
 import { isLocalMedia, type EntryMedia } from '../../services/sync/draft';
+import { selectIsLocked } from '../../store/appLockSlice';
+import { useAppSelector } from '../../store/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { ZoomView, type ZoomProps } from './ZoomView';
 
@@ -73,6 +75,7 @@ function MediaContent({
   const styles = useStyles();
   const { CachedImage, VideoPlayer } = useServices();
   const isFocused = useIsFocused();
+  const isLocked = useAppSelector(selectIsLocked);
   const hasFailed = status === 'failed';
   const contentProps = {
     ...sourceProps,
@@ -93,7 +96,9 @@ function MediaContent({
         </ZoomView>
       ) : (
         <>
-          {!hasFailed && <VideoPlayer key={attemptKey} isPaused={!isFocused} {...contentProps} />}
+          {!hasFailed && (
+            <VideoPlayer key={attemptKey} isPaused={!isFocused || isLocked} {...contentProps} />
+          )}
           {preview}
         </>
       )}
