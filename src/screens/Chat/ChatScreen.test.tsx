@@ -12,6 +12,7 @@ import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../../test/render';
 import { buildProblem, listRequests, stubApi, stubApiDefaults } from '../../../test/stubApi';
 import { waitUntil } from '../../../test/waitUntil';
 import type { Message, Role } from '../../services/api/generated';
+import { appLockToggled } from '../../store/appLockSlice';
 import { queueMessage } from '../../store/chat/chatThunks';
 import { ChatScreen } from './ChatScreen';
 
@@ -106,6 +107,15 @@ test('nothing is marked read in the background', async () => {
 test('nothing is marked read under another screen', async () => {
   const view = await renderChat();
   await act(async () => view.navigationRef.navigate(PREVIOUS_ROUTE_NAME as never));
+
+  await deliverMessage(view);
+
+  expect(view.server.readRequests).toEqual([]);
+});
+
+test('nothing is marked read behind the app lock', async () => {
+  const view = await renderChat();
+  await act(async () => view.store.dispatch(appLockToggled(true)));
 
   await deliverMessage(view);
 

@@ -21,6 +21,8 @@ import {
 
 const DEFAULT_RETRY_DELAY_SEC = 10;
 
+const isQueueRemoval = isAnyOf(messageAcknowledged, messageDiscarded);
+
 function selectNextMessage(state: RootState): OutgoingMessage | undefined {
   return selectIsSocketConnected(state) ? findNextMessage(state.messageQueue) : undefined;
 }
@@ -50,7 +52,7 @@ function addFailureListener(startListening: StartAppListening): void {
     actionCreator: sendFailed,
     effect: async ({ payload: { error } }, { cancelActiveListeners, delay, dispatch }) => {
       if (isMissingContentError(error)) {
-        // No event announces a block or a removal, so an open chat learns of it here.
+        // The chat may have become unavailable.
         dispatch(chatApi.util.invalidateTags(['chats', 'conversations', 'messages']));
       } else if (isTransientError(error)) {
         cancelActiveListeners();
@@ -64,7 +66,7 @@ function addFailureListener(startListening: StartAppListening): void {
 /** Deletes a message's photo once the stored queue no longer refers to it. */
 function addPhotoCleanupListener(startListening: StartAppListening): void {
   startListening({
-    matcher: isAnyOf(messageAcknowledged, messageDiscarded),
+    predicate: isQueueRemoval,
     effect: async ({ payload }, { dispatch, extra, getOriginalState }) => {
       const media = selectQueuedMessage(getOriginalState(), payload.clientId)?.media;
       if (media) {
