@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+
+import { saveEntry } from './support/entries';
+import { expect, test } from './support/fixtures';
+import { openSettings } from './support/settings';
+import { setDeviceSwitch } from './support/switches';
+import { createUser } from './support/users';
+
+const SOCKET_CONNECT_PACKET_TYPE = '40';
+
+/** Restarts the app, and waits until its token is registered and its socket is connected. */
+async function restartApp(page: Page) {
+  await Promise.all([
+    page.waitForResponse(response => response.url().endsWith('/me/push-token')),
+    page
+      .waitForEvent('websocket', socket => socket.url().includes('/socket.io/'))
+      .then(socket =>
+        socket.waitForEvent('framereceived', ({ payload }) =>
+          String(payload).startsWith(SOCKET_CONNECT_PACKET_TYPE),
+        ),
+      ),
+    page.reload(),
+  ]);
+}
+
+async function allowNotifications(page: Page) {
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Allow' }).click();
+  await restartApp(page);
+}
+
+test('a tap on a push opens its target', async ({ openApp }) => {
+  const [author, friend] = await Promise.all([createUser(), createUser({ displayName: 'Rosa' })]);
+  const entry = await saveEntry(author);
+  const page = await openApp(author);
+  await allowNotifications(page);
+
+  await friend.api.post(`/entries/${entry.id}/comments`, {
+    clientId: crypto.randomUUID(),
+    text: 'So happy for you',
+  });
+  await page.getByTestId('system-notification').filter({ hasText: 'Rosa' }).click();
+
+  await expect(page.getByText('So happy for you')).toBeVisible();
+});
+
+test('acceptance check 7: with likes turned off, a like causes no push', async ({ openApp }) => {
+  const [author, friend] = await Promise.all([createUser(), createUser()]);
+  const entry = await saveEntry(author);
+  await author.api.patch('/me/notification-prefs', { like: false });
+  const page = await openApp(author);
+  await allowNotifications(page);
+  const consoleLines: string[] = [];
+  page.on('console', message => consoleLines.push(message.text()));
+
+  await friend.api.put(`/entries/${entry.id}/like`);
+  // The later follow shows that pushes do arrive.
+  await friend.api.put(`/users/${author.id}/follow`);
+
+  await expect(page.getByTestId('system-notification')).toContainText('follow');
+  const printedPushes = consoleLines.filter(line =>
+    line.startsWith(`[push] ${friend.displayName}`),
+  );
+  expect(printedPushes).toEqual([expect.stringContaining('follow')]);
+});
+
+test('a background fetch displays a push that the socket missed', async ({ openApp }) => {
+  const [user, friend] = await Promise.all([createUser(), createUser({ displayName: 'Rosa' })]);
+  const page = await openApp(user, { now: new Date() });
+  await allowNotifications(page);
+  await page.routeWebSocket(/\/socket\.io\//, socket => socket.close());
+  await page.reload();
+  await page.getByRole('tab', { name: 'Today' }).waitFor();
+  await friend.api.put(`/users/${user.id}/follow`);
+
+  await page.clock.fastForward('15:00');
+
+  await expect(page.getByTestId('system-notification')).toContainText('Rosa');
+});
+
+test('with the permission denied, a notification arrives in the app', async ({ openApp }) => {
+  const [user, friend] = await Promise.all([createUser(), createUser()]);
+  const page = await openApp(user);
+  await openSettings(page);
+  await setDeviceSwitch(page, 'notificationsDenied', true);
+  await restartApp(page);
+
+  await friend.api.put(`/users/${user.id}/follow`);
+
+  await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+  await openSettings(page);
+  await expect(page.getByText("Allow notifications in your phone's settings.")).toBeVisible();
+});
