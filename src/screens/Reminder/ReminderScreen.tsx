@@ -47,7 +47,7 @@ export function ReminderScreen(): ReactElement {
       <StackHeader title="Daily reminder" />
       <ScreenScrollView>
         {isOn && <NotificationPermissionBanner consequence="Your reminder can't appear yet." />}
-        <ReminderPreview timeLabel={timeLabel} />
+        <ReminderPreview timeLabel={isOn ? timeLabel : 'Off'} />
         <ListGroup>
           <SwitchRow
             icon="bell-ring-outline"

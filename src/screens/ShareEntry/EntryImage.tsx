@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmotionFace } from '../../components/EmotionFace';
+import { Icon } from '../../components/Icon';
 import { ItemList } from '../../components/ItemList';
 import { LogoMark } from '../../components/LogoMark';
 import type { Emotion } from '../../services/api/generated';
@@ -34,7 +35,11 @@ export function EntryImage({ ref, date, items, emotion }: EntryImageProps): Reac
           </AppText>
           <AppText variant="headline">Grateful for</AppText>
         </View>
-        {emotion && <EmotionFace emotion={emotion} size={52} />}
+        {emotion ? (
+          <EmotionFace emotion={emotion} size={52} />
+        ) : (
+          <Icon name="heart" size={52} color="primaryText" />
+        )}
       </View>
       <View style={styles.items}>
         <ItemList items={items} />
@@ -69,6 +74,12 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   header: { flexDirection: 'row', gap: spacing.sm },
   titles: { flex: 1 },
-  items: { padding: spacing.xl, borderRadius: radius.card, backgroundColor: colors.surface },
+  items: {
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
 }));

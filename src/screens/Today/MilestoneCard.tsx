@@ -10,7 +10,7 @@ import { createStyles } from '../../theme/createStyles';
 import type { LocalDate } from '../../utils/dates';
 
 const MILESTONES: Partial<Record<number, { title: string; message: string }>> = {
-  7: { title: 'A whole week', message: 'Seven days in a row of noticing the good.' },
+  7: { title: 'A whole week', message: 'You noticed the good on seven days in a row.' },
   30: { title: 'A month of good things', message: 'Thirty days in a row. This is a habit now.' },
   100: { title: 'One hundred days', message: 'You found something good in every one.' },
   365: { title: 'A year of gratitude', message: 'Every day, through every season.' },

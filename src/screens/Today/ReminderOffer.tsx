@@ -30,7 +30,7 @@ export function ReminderOffer(): ReactElement | null {
   return (
     <Card>
       <CardHeader icon="bell-ring-outline" title="Make it a habit" />
-      <AppText color="textMuted">Get one gentle nudge a day, at a time you choose.</AppText>
+      <AppText color="textMuted">One nudge a day, at a time you choose.</AppText>
       <View style={styles.buttons}>
         <Button
           label="Not now"
