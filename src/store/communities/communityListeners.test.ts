@@ -4,10 +4,12 @@ import { buildCommunity, buildEntry, buildUserSummary } from '../../../test/buil
 import { buildMessage } from '../../../test/chatBuilders';
 import { startTestStore } from '../../../test/startTestStore';
 import { buildProblem, stubApi, type StubRoutes } from '../../../test/stubApi';
+import { commentsApi } from '../../services/api/commentsApi';
 import { communitiesApi } from '../../services/api/communitiesApi';
 import { journalApi } from '../../services/api/journalApi';
 import { getChatHistory } from '../chat/chatHistoryApi';
 import { EncryptedStorage } from '../persistence/encryptedStorage';
+import { socketConnected } from '../realtime/socketSlice';
 import type { AppThunk } from '../types';
 
 type Device = Awaited<ReturnType<typeof startTestStore>>;
@@ -17,14 +19,14 @@ const { listRecentEntries } = journalApi.endpoints;
 const community = buildCommunity();
 const { id, chatGroupId } = community;
 const ownPost = buildEntry({ visibility: 'community', communityId: id });
-const MEMBER_TEXTS = ['A post by a member', 'A message by a member'];
+const MEMBER_TEXTS = ['A post by a member', 'A comment by a member', 'A message by a member'];
 
 const flushSlices: AppThunk<Promise<unknown>> = (_dispatch, _getState, { persistor }) =>
   persistor.flush();
 
 /** Afterwards, the cached endpoints fail, so that no refetch can replace their data. */
 async function startWithCachedContent() {
-  const [postText, messageText] = MEMBER_TEXTS;
+  const [postText, commentText, messageText] = MEMBER_TEXTS;
   const post = buildEntry({ author: buildUserSummary(), communityId: id, items: [postText] });
   const routes = {
     'GET /communities': { results: [community] },
@@ -32,14 +34,23 @@ async function startWithCachedContent() {
     'GET /chats/:id/messages': {
       results: [buildMessage({ chatId: chatGroupId, text: messageText })],
     },
+    'GET /entries/:id/comments': { results: [{ entryId: post.id, text: commentText }] },
     'GET /me/entries': { results: [ownPost] },
+    'GET /me/entry-dates': { results: [ownPost.date] },
   };
   stubApi(routes);
   const device = await startTestStore();
   const { dispatch } = device.store;
   await dispatch(endpoints.listMyCommunityPages.initiate());
   await dispatch(endpoints.listCommunityEntryPages.initiate(id));
+  await dispatch(
+    commentsApi.endpoints.listCommentPages.initiate(
+      { entryId: post.id, entryAuthorId: post.authorId },
+      { subscribe: false },
+    ),
+  );
   await dispatch(getChatHistory.initiate(chatGroupId));
+  await dispatch(endpoints.listEntryDates.initiate());
   await dispatch(listRecentEntries.initiate());
   await waitFor(async () => expect(await findStoredTexts(device)).toEqual(MEMBER_TEXTS));
   Object.keys(routes).forEach(route => stubApi({ [route]: buildProblem(500, 'internal_error') }));
@@ -62,7 +73,7 @@ function getRecentEntries({ store }: Device) {
 }
 
 test.each(['leaveCommunity', 'deleteCommunity'] as const)(
-  '%s evicts the posts and the chat from memory and disk',
+  '%s evicts the posts, comments and chat from memory and disk',
   async endpointName => {
     const device = await startWithCachedContent();
 
@@ -86,6 +97,15 @@ test.each<[string, StubRoutes]>([
 
   await device.store.dispatch(endpoints.listMyCommunityPages.initiate());
   await device.store.dispatch(endpoints.getCommunity.initiate({ id }));
+
+  await waitFor(async () => expect(await findStoredTexts(device)).toEqual([]));
+});
+
+test('a removal is detected when the socket connects', async () => {
+  const device = await startWithCachedContent();
+  stubApi({ 'GET /communities': { results: [] } });
+
+  device.store.dispatch(socketConnected());
 
   await waitFor(async () => expect(await findStoredTexts(device)).toEqual([]));
 });

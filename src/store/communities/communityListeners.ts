@@ -1,7 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { isMissingContentError } from '../../services/api/apiError';
+import { commentsApi } from '../../services/api/commentsApi';
 import { communitiesApi } from '../../services/api/communitiesApi';
+import { socketConnected } from '../realtime/socketSlice';
 import { selectCurrentUser } from '../sessionSlice';
 import { evictRecords, type CachedRecord } from '../social/cachedRecords';
 import type { AppThunk, StartAppListening } from '../types';
@@ -27,10 +29,28 @@ function evictCommunityRecords(id: string, isMatch: (record: CachedRecord) => bo
 }
 
 function evictCommunityContent(communityId: string, chatId: string): AppThunk {
-  return dispatch => {
+  return (dispatch, _getState, { pageCache, services }) => {
     dispatch(evictCommunityRecords(communityId, record => record.communityId === communityId));
-    dispatch(evictRecords(chatId, record => 'chatId' in record && record.chatId === chatId));
-    dispatch(util.invalidateTags(['badges', 'communities', 'messages', 'notifications']));
+    dispatch(
+      evictRecords(
+        chatId,
+        (record: CachedRecord & { chatId?: string }) => record.chatId === chatId,
+      ),
+    );
+    // A comment does not name its community, so every stored page of that endpoint is removed.
+    pageCache
+      .removePagesContaining(commentsApi.endpoints.listCommentPages.name)
+      .catch(error => services.crashReporter.reportError(error));
+    dispatch(
+      util.invalidateTags([
+        'badges',
+        'comments',
+        'communities',
+        'members',
+        'messages',
+        'notifications',
+      ]),
+    );
     // The user's posts have become private, with new revisions.
     dispatch(util.invalidateTags(['entries', 'journal', 'users']));
   };
@@ -56,6 +76,17 @@ export function addCommunityListeners(startListening: StartAppListening): void {
     effect: ({ meta }, { dispatch }) => {
       const { entryId } = meta.arg.originalArgs;
       dispatch(evictCommunityRecords(entryId, record => record.id === entryId));
+    },
+  });
+
+  // Detects a removal even if the user never opens the list.
+  startListening({
+    actionCreator: socketConnected,
+    effect: (_action, { dispatch, getState }) => {
+      if (Object.keys(getState().joinedCommunities).length > 0) {
+        const options = { forceRefetch: true, subscribe: false };
+        void dispatch(endpoints.listMyCommunityPages.initiate(undefined, options));
+      }
     },
   });
 
