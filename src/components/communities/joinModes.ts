@@ -10,6 +10,6 @@ export const JOIN_MODES: Record<JoinMode, { icon: IconName; title: string; subti
   open: {
     icon: 'earth',
     title: 'Open to all',
-    subtitle: 'Anyone can join and read all posts and messages.',
+    subtitle: 'Anyone can join and read everything.',
   },
 };

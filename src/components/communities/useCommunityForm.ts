@@ -15,8 +15,8 @@ const NEW_COMMUNITY_VALUES: CommunityValues = { name: '', description: '', joinM
 interface CommunityFormOptions {
   /** Absent for a new community. */
   community?: Community;
-  /** Rejects with the request's error. */
-  saveSettings(settings: CommunitySettings): Promise<Community>;
+  /** Rejects with the request's error, and resolves to undefined if the user cancels. */
+  saveSettings(settings: CommunitySettings): Promise<Community | undefined>;
   onSaved(community: Community): void;
 }
 

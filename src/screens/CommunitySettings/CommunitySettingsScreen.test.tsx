@@ -50,6 +50,18 @@ test('a change from another device updates only the unedited fields', async () =
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
+test('a community is opened to all only after a confirmation', async () => {
+  await renderSettings(stubCommunity('leader', { joinMode: 'approval' }));
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Open to all' }));
+  await pressButton('Save');
+  await screen.findByText(/read every earlier post/);
+  expect(listRequests('PATCH /communities/:id')).toEqual([]);
+
+  await pressButton('Open');
+
+  expect(listRequests('PATCH /communities/:id')).toMatchObject([{ body: { joinMode: 'open' } }]);
+});
+
 test('unsaved changes block a transfer, which would discard them', async () => {
   await renderSettings(stubCommunity('leader'));
 

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CommunityFields } from '../../components/communities/CommunityFields';
-import { useCommunityForm } from '../../components/communities/useCommunityForm';
+import {
+  useCommunityForm,
+  type CommunitySettings,
+} from '../../components/communities/useCommunityForm';
 import { FormScrollView } from '../../components/FormScrollView';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,16 +14,15 @@ import { RequestBanner } from '../../components/RequestBanner';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { StackHeader } from '../../components/StackHeader';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useToast } from '../../hooks/useToast';
-import {
-  useDeleteCommunityMutation,
-  useUpdateCommunityMutation,
-  type Community,
-} from '../../services/api/generated';
+import { useUpdateCommunityMutation } from '../../services/api/communitiesApi';
+import { useDeleteCommunityMutation, type Community } from '../../services/api/generated';
 
 export function SettingsForm({ community }: { community: Community }): ReactElement {
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const showToast = useToast();
   const sendConfirmedRequest = useConfirmedRequest();
   const [updateCommunity] = useUpdateCommunityMutation();
@@ -28,12 +30,29 @@ export function SettingsForm({ community }: { community: Community }): ReactElem
   const { id, name } = community;
   const form = useCommunityForm({
     community,
-    saveSettings: settings => updateCommunity({ id, updateCommunityRequest: settings }).unwrap(),
+    saveSettings,
     onSaved: () => {
       navigation.goBack();
       showToast('Community saved');
     },
   });
+
+  function confirmOpening(): Promise<boolean> {
+    return confirm({
+      title: `Open ${name} to all?`,
+      message:
+        'Anyone will be able to join and read every earlier post and message. People waiting to join are let in, unless they were removed before.',
+      confirmLabel: 'Open',
+    });
+  }
+
+  async function saveSettings(settings: CommunitySettings): Promise<Community | undefined> {
+    const isOpening = settings.joinMode === 'open' && community.joinMode !== 'open';
+    if (isOpening && !(await confirmOpening())) {
+      return undefined;
+    }
+    return updateCommunity({ id, updateCommunityRequest: settings }).unwrap();
+  }
 
   function handleDelete(): Promise<void> {
     return sendConfirmedRequest({

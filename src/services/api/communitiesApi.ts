@@ -17,6 +17,8 @@ export const communitiesApi = generatedApi
       removeMember: {
         invalidatesTags: ['badges', 'communities', 'communityFeed', 'members', 'notifications'],
       },
+      // Opening a community approves its join requests.
+      updateCommunity: { invalidatesTags: ['badges', 'communities', 'members', 'notifications'] },
       updateMember: { invalidatesTags: ['badges', 'communities', 'members', 'notifications'] },
     },
   })
@@ -52,5 +54,6 @@ export const {
   useListMyCommunityPagesInfiniteQuery,
   useRemoveCommunityEntryMutation,
   useRemoveMemberMutation,
+  useUpdateCommunityMutation,
   useUpdateMemberMutation,
 } = communitiesApi;
