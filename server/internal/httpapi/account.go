@@ -33,3 +33,7 @@ func (h *Handlers) UpdateMe(c *fiber.Ctx) error {
 	user, err := h.Accounts.UpdateUser(c.UserContext(), getUserID(c), request)
 	return sendJSON(c, user, err)
 }
+
+func (h *Handlers) DeleteMe(c *fiber.Ctx) error {
+	return sendNoContent(c, h.Deletion.DeleteAccount(c.UserContext(), getUserID(c)))
+}

@@ -11,10 +11,6 @@ import (
 	"threefold/server/internal/webpage"
 )
 
-func (h *Handlers) DeleteMe(c *fiber.Ctx) error {
-	return sendNoContent(c, h.Deletion.DeleteAccount(c.UserContext(), getUserID(c)))
-}
-
 // deletionPages lets someone without the app delete their account, as Google Play requires.
 type deletionPages struct {
 	*Handlers
