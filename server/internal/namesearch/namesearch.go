@@ -4,6 +4,7 @@ package namesearch
 
 import (
 	"fmt"
+	"strings"
 	"unicode"
 
 	"github.com/google/uuid"
@@ -36,7 +37,7 @@ type match[Row any] struct {
 // NewQuery builds the search for the rows of table that meet condition. Both condition and the select
 // list columns name the row by alias, and can use @viewerID.
 func NewQuery[Row any](table, alias, columns, condition string) Query[Row] {
-	// The text can occur several times in one name. Only its best position counts.
+	// The indexed word can occur several times in one name. Only its best position counts.
 	return Query[Row]{statement: fmt.Sprintf(`
 		SELECT candidate.rank, candidate.suffix, candidate.row_id, result.*
 		FROM (
@@ -47,26 +48,32 @@ func NewQuery[Row any](table, alias, columns, condition string) Query[Row] {
 		) candidate, LATERAL (
 			SELECT %[3]s FROM %[1]s %[2]s
 			WHERE %[2]s.id = candidate.row_id AND %[4]s AND candidate.position = COALESCE(
-				NULLIF(strpos(' ' || %[2]s.search_text, ' ' || @text), 0), strpos(%[2]s.search_text, @text))
+				NULLIF(strpos(' ' || %[2]s.search_text, ' ' || @indexedWord), 0), strpos(%[2]s.search_text, @indexedWord))
+				AND NOT EXISTS (
+					SELECT FROM unnest(string_to_array(@otherWords, ' ')) other_word
+					WHERE strpos(' ' || %[2]s.search_text, ' ' || other_word) = 0)
 			LIMIT 1
 		) result
 		ORDER BY candidate.rank, candidate.suffix, candidate.row_id LIMIT @rowLimit`, table, alias, columns, condition)}
 }
 
-// FindMatches returns one page of the rows that contain input, ignoring case and accents, and the next
-// page's cursor. A blank input matches nothing.
+// FindMatches returns one page of the rows that contain every word of input, and the next page's
+// cursor. Case, accents and word order are ignored. The longest word, which selects the fewest index
+// entries, can match anywhere; each other word must start a word. A blank input matches nothing.
 func (q Query[Row]) FindMatches(db *gorm.DB, viewerID uuid.UUID, input string, page paging.Request) ([]Row, *string, error) {
 	cursorKey, err := paging.DecodeCursor[matchKey](page)
-	text := usertext.CollapseSpace(usertext.Fold(input))
-	if err != nil || text == "" {
+	words := strings.Fields(strings.ReplaceAll(usertext.Fold(input), ", ", " "))
+	if err != nil || len(words) == 0 {
 		return nil, nil, err
 	}
 	key := lo.FromPtr(cursorKey)
-	indexedPrefix := lo.Substring(text, 0, maxSuffixLength)
+	indexedWord := lo.MaxBy(words, func(word, longestWord string) bool { return len(word) > len(longestWord) })
+	indexedPrefix := lo.Substring(indexedWord, 0, maxSuffixLength)
 	var matches []match[Row]
 	err = db.Raw(q.statement, map[string]any{
 		"viewerID":     viewerID,
-		"text":         text,
+		"indexedWord":  indexedWord,
+		"otherWords":   strings.Join(lo.Without(words, indexedWord), " "),
 		"firstSuffix":  indexedPrefix,
 		"lastSuffix":   indexedPrefix + string(unicode.MaxRune),
 		"cursorRank":   key.Rank,

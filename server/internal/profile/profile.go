@@ -5,7 +5,6 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -96,7 +95,6 @@ func (s *Service) ListEntries(ctx context.Context, viewerID, authorID uuid.UUID,
 
 // SearchUsers finds users by any part of their handle or name.
 func (s *Service) SearchUsers(ctx context.Context, viewerID uuid.UUID, query string, page paging.Request) (api.UserPage, error) {
-	name := strings.TrimLeft(usertext.Trim(query), "@＠")
-	rows, nextCursor, err := searchQuery.FindMatches(s.DB.WithContext(ctx), viewerID, name, page)
+	rows, nextCursor, err := searchQuery.FindMatches(s.DB.WithContext(ctx), viewerID, usertext.NormalizeHandle(query), page)
 	return userlist.BuildPage(rows, nextCursor), err
 }

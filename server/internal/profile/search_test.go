@@ -32,6 +32,18 @@ func TestSearchIgnoresCaseAccentsSpacingAndALeadingAtSign(t *testing.T) {
 	}
 }
 
+func TestSearchRequiresEveryWordInAnyOrder(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	maya := createNamedUser(server, "sunny", "Maya Lin Chen")
+	createNamedUser(server, "cloudy", "Maya Park")
+	createNamedUser(server, "rainy", "Jon Chen")
+
+	for _, query := range []string{"chen maya", "Chen, Maya", "maya chen", "chen m", "ch maya", "chen sunny"} {
+		require.Equal(t, []uuid.UUID{maya.ID}, searchUsers(maya, query), query)
+	}
+}
+
 func TestSearchFindsPartOfANameWithoutSpaces(t *testing.T) {
 	t.Parallel()
 	minsu := createNamedUser(apitest.NewServer(t), "minsu", "김민수")

@@ -33,3 +33,8 @@ func RequireText(field, text string) (string, error) {
 	}
 	return trimmed, nil
 }
+
+// NormalizeHandle returns a typed handle as it is stored: trimmed, in lowercase and without its @.
+func NormalizeHandle(input string) string {
+	return strings.TrimLeft(strings.ToLower(Trim(input)), "@＠")
+}
