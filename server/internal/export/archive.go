@@ -39,6 +39,9 @@ func writeArchive(ctx context.Context, output io.Writer, source *journal) error 
 			return err
 		}
 	}
+	if err := source.requireActiveUser(ctx); err != nil {
+		return err
+	}
 	return archive.Close()
 }
 

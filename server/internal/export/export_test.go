@@ -131,13 +131,18 @@ func TestTheEstimatedSizeIsCloseToTheArchiveSize(t *testing.T) {
 	assert.InEpsilon(t, len(response.Body), lo.Must(strconv.Atoi(response.Header.Get("X-Estimated-Bytes"))), 0.05)
 }
 
+// createIncompressibleEntries saves more text than the archive's buffer holds.
+func createIncompressibleEntries(author *apitest.Client) {
+	for dayCount := range 40 {
+		author.CreateEntry(apitest.FormatDaysAgo(dayCount+1), api.VisibilityPrivate, lo.RandomString(500, lo.LettersCharset))
+	}
+}
+
 func TestAFailureMidwayBreaksBothTheResponseAndTheArchive(t *testing.T) {
 	t.Parallel()
 	var store storagetest.FaultyStore
 	maya := apitest.NewServer(t, apitest.WithFaultyStore(&store)).CreateUser("maya")
-	for dayCount := range 40 {
-		maya.CreateEntry(apitest.FormatDaysAgo(dayCount+1), api.VisibilityPrivate, lo.RandomString(500, lo.LettersCharset))
-	}
+	createIncompressibleEntries(maya)
 	maya.CreateEntryWithMedia(apitest.Today, api.VisibilityPrivate, maya.UploadPhoto().ID)
 	request := lo.Must(http.NewRequestWithContext(t.Context(), http.MethodGet, maya.Server.URL+"/me/export", nil))
 	request.Header.Set("Authorization", "Bearer "+maya.Tokens.AccessToken)
@@ -152,4 +157,17 @@ func TestAFailureMidwayBreaksBothTheResponseAndTheArchive(t *testing.T) {
 	require.NotEmpty(t, received)
 	require.ErrorIs(t, readError, io.ErrUnexpectedEOF)
 	assert.ErrorIs(t, openError, zip.ErrFormat)
+}
+
+func TestADeletionMidwayDoesNotEndAsACompleteArchive(t *testing.T) {
+	t.Parallel()
+	maya := apitest.NewServer(t).CreateUser("maya")
+	createIncompressibleEntries(maya)
+	archive := lo.Must(maya.Server.Services.Exports.OpenArchive(t.Context(), maya.ID))
+	defer archive.Content.Close()
+
+	maya.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	_, readError := io.ReadAll(archive.Content)
+	require.Error(t, readError)
 }

@@ -11,6 +11,7 @@ import (
 	"threefold/server/api"
 	"threefold/server/internal/mediafile"
 	"threefold/server/internal/model"
+	"threefold/server/internal/visibility"
 )
 
 const pageSize = 50
@@ -47,6 +48,12 @@ func (j *journal) visitEntries(ctx context.Context, visit func(entryRecord) erro
 		}
 		params.Cursor = page.NextCursor
 	}
+}
+
+// requireActiveUser fails if the user was suspended or deleted during the export. That hides their
+// entries, so visitEntries may have ended early without an error.
+func (j *journal) requireActiveUser(ctx context.Context) error {
+	return visibility.Require(j.service.DB.WithContext(ctx), j.user.ID, visibility.CanSeeUser, "users", j.user.ID)
 }
 
 func (j *journal) loadMediaRows(ctx context.Context, entries []api.Entry) (map[uuid.UUID]model.Media, error) {
