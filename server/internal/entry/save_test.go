@@ -93,7 +93,7 @@ func TestAMalformedDateIsRefused(t *testing.T) {
 	t.Parallel()
 	maya := apitest.NewServer(t).CreateUser("maya")
 
-	for _, date := range []string{"2026-02-30", "15.01.2027", "today"} {
+	for _, date := range []string{"2026-02-30", "0000-01-15", "15.01.2027", "today"} {
 		maya.Put("/me/entries/"+date, apitest.BuildEntryRequest(api.VisibilityPrivate)).RequireInvalidField("date")
 	}
 }

@@ -18,6 +18,10 @@ import (
 const maxUTCOffset = 14 * time.Hour
 
 func validateDate(date, now time.Time) error {
+	// The journal's list, and so its export, starts in the year 1.
+	if date.Year() < 1 {
+		return problem.NewInvalidInput("date", "must be 0001-01-01 or later")
+	}
 	if latestLocalTime := now.Add(maxUTCOffset); date.After(latestLocalTime) {
 		return problem.New(http.StatusUnprocessableEntity, api.ProblemCodeFutureDate,
 			"date: must be %s or earlier", latestLocalTime.Format(time.DateOnly)).WithField("date")
