@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -16,7 +15,7 @@ import (
 
 // GetHandleAvailability reports whether no other user has the handle.
 func (s *Service) GetHandleAvailability(ctx context.Context, userID uuid.UUID, handleInput string) (api.HandleAvailability, error) {
-	handle, err := normalizeHandle(handleInput)
+	handle, err := parseHandle(handleInput)
 	if err != nil {
 		return api.HandleAvailability{}, err
 	}
@@ -28,8 +27,8 @@ func (s *Service) GetHandleAvailability(ctx context.Context, userID uuid.UUID, h
 	return api.HandleAvailability{IsAvailable: ownerCount == 0}, nil
 }
 
-func normalizeHandle(input string) (string, error) {
-	handle := strings.TrimPrefix(strings.ToLower(usertext.Trim(input)), "@")
+func parseHandle(input string) (string, error) {
+	handle := usertext.NormalizeHandle(input)
 	if contract.ValidatePayload("Handle", handle) != nil {
 		return "", problem.NewInvalidInput("handle", "must be 3 to 20 characters from a-z, 0-9 and _")
 	}

@@ -8,7 +8,6 @@ import (
 	"github.com/oapi-codegen/nullable"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"threefold/server/api"
 	"threefold/server/internal/database"
@@ -47,7 +46,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, request api.
 func (s *Service) modifyUser(ctx context.Context, userID uuid.UUID, modify func(*gorm.DB, *model.User) error) (api.User, error) {
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
 		var user model.User
-		err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ? AND deleted_at IS NULL", userID).Error
+		err := tx.Clauses(database.WriteLock).Take(&user, "id = ? AND deleted_at IS NULL", userID).Error
 		if err != nil {
 			return wrapLoadError(err, userID)
 		}
@@ -95,7 +94,7 @@ func applyAvatarChange(tx *gorm.DB, user *model.User, mediaID nullable.Nullable[
 
 func applyNameChanges(user *model.User, changes api.UpdateMeRequest) error {
 	if changes.Handle != nil {
-		handle, err := normalizeHandle(*changes.Handle)
+		handle, err := parseHandle(*changes.Handle)
 		if err != nil {
 			return err
 		}

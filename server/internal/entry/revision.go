@@ -8,18 +8,15 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"threefold/server/api"
+	"threefold/server/internal/database"
 	"threefold/server/internal/model"
 	"threefold/server/internal/problem"
 )
 
 // One sequence serves all entries, so a deleted entry's revision never matches its successor's.
 const nextRevision = "nextval('entry_revisions')"
-
-// Unlike FOR UPDATE, this lock does not delay inserts that refer to the row.
-var writeLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // lockOwnEntry returns the user's entry for a date, or nil. Locking the author serializes first
 // saves, which have no entry to lock, and updates of last_shared_at.
@@ -28,7 +25,7 @@ func lockOwnEntry(tx *gorm.DB, userID uuid.UUID, date time.Time) (*model.Entry, 
 		return nil, err
 	}
 	var stored model.Entry
-	found := tx.Clauses(writeLock).Find(&stored, "author_id = ? AND date = ?", userID, date)
+	found := tx.Clauses(database.WriteLock).Find(&stored, "author_id = ? AND date = ?", userID, date)
 	if found.RowsAffected == 0 {
 		return nil, found.Error
 	}
@@ -38,7 +35,7 @@ func lockOwnEntry(tx *gorm.DB, userID uuid.UUID, date time.Time) (*model.Entry, 
 // lockAuthors locks the users that authorIDs, an id or a subquery, names and returns their ids.
 func lockAuthors(tx *gorm.DB, authorIDs any) ([]uuid.UUID, error) {
 	var lockedIDs []uuid.UUID
-	err := tx.Model(&model.User{}).Clauses(writeLock).Where("id IN (?)", authorIDs).Order("id").Pluck("id", &lockedIDs).Error
+	err := tx.Model(&model.User{}).Clauses(database.WriteLock).Where("id IN (?)", authorIDs).Order("id").Pluck("id", &lockedIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock authors: %w", err)
 	}

@@ -18,7 +18,11 @@ import (
 	"threefold/server/internal/visibility"
 )
 
-const publishTimeout = 5 * time.Second
+const (
+	publishTimeout = 5 * time.Second
+	// maxRecipientsPerBatch keeps one statement far below PostgreSQL's limit of 65,535 parameters.
+	maxRecipientsPerBatch = 1000
+)
 
 // Activity is something that happened.
 type Activity struct {
@@ -52,6 +56,15 @@ func (a Activity) getOccurrenceID() uuid.UUID {
 // Undoing an action needs no call: visibility.CanSeeNotification hides the notification for as long
 // as its like, follow or request does not exist.
 func (s *Service) Create(tx *gorm.DB, activity Activity, recipientIDs ...uuid.UUID) error {
+	for batchRecipientIDs := range slices.Chunk(recipientIDs, maxRecipientsPerBatch) {
+		if err := s.createBatch(tx, activity, batchRecipientIDs); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) createBatch(tx *gorm.DB, activity Activity, recipientIDs []uuid.UUID) error {
 	if err := deleteApprovedRequests(tx, activity, recipientIDs); err != nil {
 		return fmt.Errorf("delete requests approved by action=%s: %w", activity.Action, err)
 	}

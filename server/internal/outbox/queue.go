@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -39,13 +38,7 @@ func (q *Queue) Add(tx *gorm.DB, kind Kind, subjectIDs ...uuid.UUID) error {
 	if len(subjectIDs) == 0 {
 		return nil
 	}
-	// GORM would expand a plain slice into one parameter per element.
-	idArray := pgtype.Array[uuid.UUID]{
-		Elements: subjectIDs,
-		Dims:     []pgtype.ArrayDimension{{Length: int32(len(subjectIDs)), LowerBound: 1}},
-		Valid:    true,
-	}
-	if err := tx.Exec("SELECT add_pending_jobs(?, ?)", kind, idArray).Error; err != nil {
+	if err := tx.Exec("SELECT add_pending_jobs(?, ?)", kind, database.NewIDArray(subjectIDs)).Error; err != nil {
 		return fmt.Errorf("add job kind=%s: %w", kind, err)
 	}
 	database.AfterCommit(tx, func(context.Context) { q.SignalDueJobs() })

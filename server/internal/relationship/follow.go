@@ -3,7 +3,6 @@ package relationship
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,9 +13,6 @@ import (
 	"threefold/server/internal/problem"
 	"threefold/server/internal/visibility"
 )
-
-// Keeps one statement far below PostgreSQL's limit of 65,535 parameters.
-const notificationBatchSize = 1000
 
 // FollowUser follows a public account or asks to follow a private one. An existing follow is unchanged.
 func (s *Service) FollowUser(ctx context.Context, userID, followeeID uuid.UUID) (api.FollowState, error) {
@@ -88,12 +84,7 @@ func (s *Service) AcceptPendingRequests(tx *gorm.DB, userID uuid.UUID) error {
 	if err != nil {
 		return fmt.Errorf("accept follow requests of userID=%s: %w", userID, err)
 	}
-	for batchIDs := range slices.Chunk(requesterIDs, notificationBatchSize) {
-		if err := s.notifyUsers(tx, api.NotificationActionFollowApproved, userID, batchIDs...); err != nil {
-			return err
-		}
-	}
-	return nil
+	return s.notifyUsers(tx, api.NotificationActionFollowApproved, userID, requesterIDs...)
 }
 
 func (s *Service) deleteIncomingFollow(ctx context.Context, userID, followerID uuid.UUID, status api.FollowStatus) error {
