@@ -493,7 +493,7 @@ paths:
     post:
       operationId: createComment
       tags: [comments]
-      summary: Adds a comment. A repeated `clientId` returns the same comment.
+      summary: Adds a comment. A repeated `clientId` returns the same comment, or 404 once that is deleted.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -526,7 +526,7 @@ paths:
     get:
       operationId: searchUsers
       tags: [users]
-      summary: Searches names and handles, ignoring case, accents and a leading @.
+      summary: Searches names and handles, ignoring case, accents, word order and a leading @.
       parameters:
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
@@ -1016,7 +1016,7 @@ paths:
     patch:
       operationId: updateCommunity
       tags: [communities]
-      summary: Changes the given fields, as the leader.
+      summary: Changes the given fields, as the leader. Opening a community approves its join requests, except those of removed members.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -2085,6 +2085,7 @@ components:
       additionalProperties: false
       required:
         [
+          'chat:content-hidden',
           'chat:message',
           'chat:message-deleted',
           'chat:unread',
@@ -2093,6 +2094,7 @@ components:
           'push:message',
         ]
       properties:
+        chat:content-hidden: { $ref: '#/components/schemas/ChatContentHiddenEvent' }
         chat:message: { $ref: '#/components/schemas/Message' }
         chat:message-deleted: { $ref: '#/components/schemas/MessageDeletedEvent' }
         chat:unread: { $ref: '#/components/schemas/ChatUnreadEvent' }
@@ -2142,6 +2144,14 @@ components:
       properties:
         chatId: { type: string, format: uuid }
         unreadCount: { $ref: '#/components/schemas/UnreadCount' }
+
+    ChatContentHiddenEvent:
+      description: A block, an ended membership, a suspension or a deletion has hidden some or all of the chat from the recipient, who should fetch it again.
+      type: object
+      additionalProperties: false
+      required: [chatId]
+      properties:
+        chatId: { type: string, format: uuid }
 
     MessageDeletedEvent:
       type: object

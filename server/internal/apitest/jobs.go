@@ -19,3 +19,9 @@ func (s *Server) WaitForJobs() {
 		assert.Empty(t, pendingKinds)
 	}, time.Minute, 20*time.Millisecond)
 }
+
+// PostponeNewJobs keeps every job that is added from now on from becoming due.
+func (s *Server) PostponeNewJobs() {
+	s.t.Helper()
+	require.NoError(s.t, s.DB.Exec("ALTER TABLE pending_jobs ALTER enqueue_at SET DEFAULT now() + interval '1 day'").Error)
+}

@@ -60,7 +60,7 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 		Logger:        a.Logger,
 	}
 	services.Badges = &badge.Service{DB: a.DB}
-	services.Relationships = &relationship.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
+	services.Relationships = &relationship.Service{DB: a.DB, Chats: services.Chats, Notifications: services.Notifications, Now: now}
 	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Relationships: services.Relationships, Now: now}
 	services.Media = &media.Service{DB: a.DB, Keyring: a.Keyring, Store: dependencies.Store, Queue: a.Queue, Now: now}
 	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}
@@ -79,12 +79,20 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 	services.Profiles = &profile.Service{DB: a.DB, Entries: services.Entries}
 	services.Likes = &like.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
 	services.Comments = &comment.Service{DB: a.DB, Keyring: a.Keyring, Notifications: services.Notifications, Now: now}
-	services.Communities = &community.Service{DB: a.DB, Notifications: services.Notifications, Now: now}
-	services.Moderation = &moderation.Service{DB: a.DB, Keyring: a.Keyring, Auth: services.Auth, Chats: services.Chats, Now: now}
+	services.Communities = &community.Service{DB: a.DB, Chats: services.Chats, Notifications: services.Notifications, Now: now}
+	services.Moderation = &moderation.Service{
+		DB:          a.DB,
+		Keyring:     a.Keyring,
+		Auth:        services.Auth,
+		Chats:       services.Chats,
+		Communities: services.Communities,
+		Now:         now,
+	}
 	services.Deletion = &deletion.Service{
 		DB:          a.DB,
 		Queue:       a.Queue,
 		Auth:        services.Auth,
+		Chats:       services.Chats,
 		Communities: services.Communities,
 		Media:       services.Media,
 		Now:         now,

@@ -72,10 +72,8 @@ func (s *Service) findOrCreateConversation(tx *gorm.DB, firstUserID, secondUserI
 	if err != nil {
 		return uuid.Nil, err
 	}
-	for _, memberID := range []uuid.UUID{firstUserID, secondUserID} {
-		if err := AddMember(tx, chatID, memberID); err != nil {
-			return uuid.Nil, err
-		}
+	if err := AddMembers(tx, chatID, firstUserID, secondUserID); err != nil {
+		return uuid.Nil, err
 	}
 	created := model.Conversation{ID: database.NewID(), ChatID: chatID, FirstUserID: firstUserID, SecondUserID: secondUserID, CreatedAt: s.Now()}
 	return created.ID, tx.Create(&created).Error

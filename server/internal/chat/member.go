@@ -20,27 +20,33 @@ func CreateChat(tx *gorm.DB) (uuid.UUID, error) {
 }
 
 // DeleteChat deletes a chat with its members, messages and notifications.
-func DeleteChat(tx *gorm.DB, chatID uuid.UUID) error {
+func (s *Service) DeleteChat(tx *gorm.DB, chatID uuid.UUID) error {
+	if err := s.publishContentHidden(tx, "chat_id = ?", chatID); err != nil {
+		return err
+	}
 	if err := tx.Delete(&model.Chat{}, "id = ?", chatID).Error; err != nil {
 		return fmt.Errorf("delete chat id=%s: %w", chatID, err)
 	}
 	return nil
 }
 
-// AddMember gives a user the chat's whole history, of which nothing counts as unread.
-func AddMember(tx *gorm.DB, chatID, userID uuid.UUID) error {
+// AddMembers gives users the chat's whole history, of which nothing counts as unread.
+func AddMembers(tx *gorm.DB, chatID uuid.UUID, userIDs ...uuid.UUID) error {
 	err := tx.Exec(`
 		INSERT INTO chat_members (chat_id, user_id, last_read_sequence_number)
-		SELECT id, ?, last_sequence_number FROM chats WHERE id = ?
-		ON CONFLICT DO NOTHING`, userID, chatID).Error
+		SELECT id, unnest(CAST(? AS uuid[])), last_sequence_number FROM chats WHERE id = ?
+		ON CONFLICT DO NOTHING`, database.NewIDArray(userIDs), chatID).Error
 	if err != nil {
-		return fmt.Errorf("add userID=%s to chat id=%s: %w", userID, chatID, err)
+		return fmt.Errorf("add %d members to chat id=%s: %w", len(userIDs), chatID, err)
 	}
 	return nil
 }
 
 // RemoveMember ends a user's access to a chat, also on sockets that are open.
-func RemoveMember(tx *gorm.DB, chatID, userID uuid.UUID) error {
+func (s *Service) RemoveMember(tx *gorm.DB, chatID, userID uuid.UUID) error {
+	if err := s.publishContentHidden(tx, "chat_id = ? AND user_id = ?", chatID, userID); err != nil {
+		return err
+	}
 	if err := tx.Delete(&model.ChatMember{}, "chat_id = ? AND user_id = ?", chatID, userID).Error; err != nil {
 		return fmt.Errorf("remove userID=%s from chat id=%s: %w", userID, chatID, err)
 	}

@@ -5,13 +5,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"threefold/server/api"
 	"threefold/server/internal/chat"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/model"
-	"threefold/server/internal/notification"
 )
 
 // JoinCommunity joins an open community, or asks to join. It can be repeated.
@@ -39,7 +37,7 @@ func (s *Service) LeaveCommunity(ctx context.Context, userID, communityID uuid.U
 			return err
 		}
 		if membership.Role != api.RoleLeader {
-			return endMembership(tx, community, userID)
+			return s.endMembership(tx, community, userID)
 		}
 		successor, err := findSuccessor(tx, communityID)
 		if err != nil {
@@ -48,62 +46,42 @@ func (s *Service) LeaveCommunity(ctx context.Context, userID, communityID uuid.U
 		if successor != nil {
 			return newTransferRequired()
 		}
-		return deleteLockedCommunity(tx, community)
+		return s.deleteLockedCommunity(tx, community)
 	})
 }
 
 func (s *Service) applyJoin(tx *gorm.DB, community model.Community, userID uuid.UUID) error {
 	existing, err := findMembership(tx, community.ID, userID)
-	if err != nil || (existing != nil && existing.Status == api.MembershipStatusActive) {
+	if err != nil || existing != nil {
 		return err
 	}
 	var removalCount int64
 	err = tx.Model(&model.RemovedMember{}).Where("community_id = ? AND user_id = ?", community.ID, userID).Count(&removalCount).Error
-	switch {
-	case err != nil:
-		return err
-	case community.JoinMode == api.JoinModeOpen && removalCount == 0:
-		return s.activateMember(tx, community, userID, api.RoleMember)
-	case existing == nil:
-		return s.createJoinRequest(tx, community.ID, userID)
-	default:
-		return nil
-	}
-}
-
-func (s *Service) createJoinRequest(tx *gorm.DB, communityID, userID uuid.UUID) error {
-	request := model.Membership{
-		CommunityID: communityID, UserID: userID, Role: api.RoleMember, Status: api.MembershipStatusPending, StatusSince: s.Now(),
-	}
-	if err := tx.Create(&request).Error; err != nil {
-		return err
-	}
-	var moderatorIDs []uuid.UUID
-	err := tx.Model(&model.Membership{}).Where("community_id = ? AND role IN ?", communityID, moderatorRoles).
-		Pluck("user_id", &moderatorIDs).Error
 	if err != nil {
 		return err
 	}
-	activity := notification.Activity{Action: api.NotificationActionJoinRequested, ActorID: userID, TargetID: communityID}
-	return s.Notifications.Create(tx, activity, moderatorIDs...)
+	if community.JoinMode == api.JoinModeApproval || removalCount > 0 {
+		return s.createJoinRequest(tx, community.ID, userID)
+	}
+	if err := s.addMember(tx, community, userID, api.RoleMember); err != nil {
+		return err
+	}
+	return s.replaceSuspendedLeader(tx, community.ID)
 }
 
-// activateMember makes the user an active member of the community and its chat.
-func (s *Service) activateMember(tx *gorm.DB, community model.Community, userID uuid.UUID, role api.Role) error {
+// addMember makes the user an active member of the community and its chat.
+func (s *Service) addMember(tx *gorm.DB, community model.Community, userID uuid.UUID, role api.Role) error {
 	membership := model.Membership{
 		CommunityID: community.ID, UserID: userID, Role: role, Status: api.MembershipStatusActive, StatusSince: s.Now(),
 	}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&membership).Error; err != nil {
+	if err := tx.Create(&membership).Error; err != nil {
 		return err
 	}
-	if err := tx.Delete(&model.RemovedMember{}, "community_id = ? AND user_id = ?", community.ID, userID).Error; err != nil {
-		return err
-	}
-	return chat.AddMember(tx, community.ChatID, userID)
+	return chat.AddMembers(tx, community.ChatID, userID)
 }
 
 // endMembership takes the user out of the community and its chat, and makes their posts private.
-func endMembership(tx *gorm.DB, community model.Community, userID uuid.UUID) error {
+func (s *Service) endMembership(tx *gorm.DB, community model.Community, userID uuid.UUID) error {
 	// The deletion waits for a save that holds the membership's lock, so it comes first.
 	if err := tx.Delete(&model.Membership{}, "community_id = ? AND user_id = ?", community.ID, userID).Error; err != nil {
 		return err
@@ -111,5 +89,5 @@ func endMembership(tx *gorm.DB, community model.Community, userID uuid.UUID) err
 	if err := entry.MakePrivate(tx, "community_id = ? AND author_id = ?", community.ID, userID); err != nil {
 		return err
 	}
-	return chat.RemoveMember(tx, community.ChatID, userID)
+	return s.Chats.RemoveMember(tx, community.ChatID, userID)
 }

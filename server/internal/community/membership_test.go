@@ -128,3 +128,28 @@ func TestTheOnlyMemberDeletesTheCommunityByLeaving(t *testing.T) {
 	f.leader.Get(f.path).RequireStatus(http.StatusNotFound)
 	require.Equal(t, http.StatusNotFound, f.getChatStatus(f.leader))
 }
+
+func TestOpeningACommunityApprovesItsJoinRequests(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.JoinModeApproval)
+	applicants := []*apitest.Client{f.addApplicant("first"), f.addApplicant("second")}
+
+	f.leader.Patch(f.path, api.UpdateCommunityRequest{JoinMode: new(api.JoinModeOpen)}).RequireStatus(http.StatusOK)
+
+	for _, applicant := range applicants {
+		require.Equal(t, api.MembershipStatusActive, applicant.GetCommunity(f.community).Membership.Status)
+		require.Equal(t, http.StatusOK, f.getChatStatus(applicant))
+		require.Equal(t, []api.NotificationAction{api.NotificationActionJoinApproved}, listNotificationActions(applicant))
+	}
+}
+
+func TestOpeningACommunityLeavesARemovedMembersRequestPending(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.JoinModeApproval)
+	f.leader.RemoveMember(f.community, f.member)
+	f.member.Join(f.community)
+
+	f.leader.Patch(f.path, api.UpdateCommunityRequest{JoinMode: new(api.JoinModeOpen)}).RequireStatus(http.StatusOK)
+
+	require.Equal(t, []string{"member"}, f.listMemberHandles(f.leader, "status=pending"))
+}

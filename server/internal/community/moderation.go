@@ -2,7 +2,6 @@ package community
 
 import (
 	"context"
-	"net/http"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,15 +9,8 @@ import (
 	"threefold/server/api"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/model"
-	"threefold/server/internal/notification"
 	"threefold/server/internal/problem"
 )
-
-var actionsByRole = map[api.Role]api.NotificationAction{
-	api.RoleLeader:   api.NotificationActionMadeLeader,
-	api.RoleColeader: api.NotificationActionMadeColeader,
-	api.RoleMember:   api.NotificationActionMadeMember,
-}
 
 // UpdateMember approves a join request, as the leader or a coleader, or changes a role, as the leader.
 func (s *Service) UpdateMember(
@@ -41,7 +33,8 @@ func (s *Service) UpdateMember(
 		if request.Role != nil {
 			return s.changeRole(tx, userID, communityID, &member, *request.Role)
 		}
-		return s.approveRequest(tx, userID, community, &member)
+		member.Status = api.MembershipStatusActive
+		return s.approveRequests(tx, userID, community, gorm.Expr("user_id = ?", memberID))
 	})
 	return member, err
 }
@@ -69,7 +62,7 @@ func (s *Service) RemoveMember(ctx context.Context, userID, communityID, memberI
 				return err
 			}
 		}
-		return endMembership(tx, community, memberID)
+		return s.endMembership(tx, community, memberID)
 	})
 }
 
@@ -89,50 +82,4 @@ func (s *Service) RemoveEntry(ctx context.Context, userID, communityID, entryID 
 		}
 		return entry.MakePrivate(tx, isPosted, entryID, communityID)
 	})
-}
-
-func (s *Service) approveRequest(tx *gorm.DB, userID uuid.UUID, community model.Community, member *api.Member) error {
-	if member.Status == api.MembershipStatusActive {
-		return nil
-	}
-	member.Status = api.MembershipStatusActive
-	if err := s.activateMember(tx, community, member.UserID, api.RoleMember); err != nil {
-		return err
-	}
-	activity := notification.Activity{Action: api.NotificationActionJoinApproved, ActorID: userID, TargetID: community.ID}
-	return s.Notifications.Create(tx, activity, member.UserID)
-}
-
-// changeRole makes the leader a coleader when it gives their role to another member.
-func (s *Service) changeRole(tx *gorm.DB, userID, communityID uuid.UUID, member *api.Member, role api.Role) error {
-	if err := requireRole(tx, communityID, userID, leaderRoles); err != nil {
-		return err
-	}
-	switch {
-	case member.Role == role:
-		return nil
-	case member.Role == api.RoleLeader:
-		return newTransferRequired()
-	case member.Status != api.MembershipStatusActive:
-		return problem.New(http.StatusConflict, api.ProblemCodeNotAMember, "userId=%s must be approved first", member.UserID)
-	}
-	if role == api.RoleLeader {
-		if err := writeRole(tx, communityID, userID, api.RoleColeader); err != nil {
-			return err
-		}
-	}
-	member.Role = role
-	return s.assignRole(tx, userID, communityID, member.UserID, role)
-}
-
-// assignRole gives a member a role and tells them. actorID is uuid.Nil for succession.
-func (s *Service) assignRole(tx *gorm.DB, actorID, communityID, memberID uuid.UUID, role api.Role) error {
-	if err := writeRole(tx, communityID, memberID, role); err != nil {
-		return err
-	}
-	return s.Notifications.Create(tx, notification.Activity{Action: actionsByRole[role], ActorID: actorID, TargetID: communityID}, memberID)
-}
-
-func writeRole(tx *gorm.DB, communityID, memberID uuid.UUID, role api.Role) error {
-	return tx.Model(&model.Membership{}).Where("community_id = ? AND user_id = ?", communityID, memberID).Update("role", role).Error
 }

@@ -37,7 +37,7 @@ var (
 		WHERE joined.user_id = @viewerID AND (joined.status_since, joined.community_id) < (@cursorTime, @cursorID)
 		ORDER BY joined.status_since DESC, joined.community_id DESC LIMIT @rowLimit`
 
-	searchQuery = namesearch.NewQuery[communityRow]("communities", "community", communityColumns, "true")
+	searchQuery = namesearch.NewQuery[communityRow]("communities", "community", communityColumns, visibility.CanSeeCommunity("@viewerID", "community"))
 )
 
 // communityRow receives communityColumns.

@@ -13,9 +13,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"threefold/server/api"
+	"threefold/server/internal/chat"
 	"threefold/server/internal/database"
 	"threefold/server/internal/model"
 	"threefold/server/internal/notification"
@@ -27,12 +27,10 @@ var (
 	moderatorRoles = []api.Role{api.RoleLeader, api.RoleColeader}
 )
 
-// Unlike FOR UPDATE, this lock does not delay an entry that is being posted to the community.
-var writeLock = clause.Locking{Strength: "NO KEY UPDATE"}
-
 // Service implements communities.
 type Service struct {
 	DB            *gorm.DB
+	Chats         *chat.Service
 	Notifications *notification.Service
 	Now           func() time.Time
 }
@@ -42,7 +40,7 @@ func (s *Service) changeCommunity(
 	ctx context.Context, communityID uuid.UUID, change func(tx *gorm.DB, community model.Community) error,
 ) error {
 	err := database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		community, err := loadCommunity(tx.Clauses(writeLock), communityID)
+		community, err := loadCommunity(tx.Clauses(database.WriteLock), communityID)
 		if err != nil {
 			return err
 		}

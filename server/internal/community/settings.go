@@ -34,7 +34,7 @@ func (s *Service) CreateCommunity(ctx context.Context, userID uuid.UUID, request
 		if err := insertCommunity(tx, &community, request); err != nil {
 			return err
 		}
-		return s.activateMember(tx, community, userID, api.RoleLeader)
+		return s.addMember(tx, community, userID, api.RoleLeader)
 	})
 	if err != nil {
 		return api.Community{}, fmt.Errorf("create community: %w", err)
@@ -42,12 +42,16 @@ func (s *Service) CreateCommunity(ctx context.Context, userID uuid.UUID, request
 	return s.GetCommunity(ctx, userID, community.ID)
 }
 
-// UpdateCommunity changes the fields that request holds, as the leader.
+// UpdateCommunity changes the fields that request holds, as the leader. Opening the community approves
+// its join requests, except those of removed members.
 func (s *Service) UpdateCommunity(
 	ctx context.Context, userID, communityID uuid.UUID, request api.UpdateCommunityRequest,
 ) (api.Community, error) {
 	return s.editCommunity(ctx, userID, communityID, leaderRoles, func(tx *gorm.DB, community *model.Community) error {
-		return applySettings(tx, userID, community, request)
+		if err := applySettings(tx, userID, community, request); err != nil || community.JoinMode != api.JoinModeOpen {
+			return err
+		}
+		return s.approveRequests(tx, userID, *community, isNotRemovedMember)
 	})
 }
 

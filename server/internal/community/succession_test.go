@@ -19,6 +19,14 @@ func removeUser(t *testing.T, user *apitest.Client) {
 	}))
 }
 
+// suspendEveryMember suspends the leader last, who then has no successor.
+func (f fixture) suspendEveryMember(t *testing.T) {
+	t.Helper()
+	for _, handle := range []string{"member", "coleader", "leader"} {
+		require.NoError(t, f.server.Services.Moderation.SuspendUser(t.Context(), handle))
+	}
+}
+
 func TestTheColeaderWhoHasBeenAMemberLongestSucceeds(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, api.JoinModeOpen)
@@ -78,4 +86,46 @@ func TestRemovingAUserAgainChangesNothing(t *testing.T) {
 
 	require.Equal(t, []string{"coleader", "member"}, f.listMemberHandles(f.coleader, ""))
 	require.Equal(t, api.RoleMember, f.getRole(f.member))
+}
+
+func TestASuspendedLeaderIsSucceededAndReturnsAsAMember(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.JoinModeOpen)
+	moderation := f.server.Services.Moderation
+
+	require.NoError(t, moderation.SuspendUser(t.Context(), "leader"))
+	require.Equal(t, api.RoleLeader, f.getRole(f.coleader))
+
+	require.NoError(t, moderation.ReinstateUser(t.Context(), "leader"))
+	require.Equal(t, api.RoleMember, f.getRole(f.server.SignIn(f.leader.Email)))
+}
+
+func TestASuspendedLeaderWithoutASuccessorKeepsTheCommunity(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.JoinModeOpen)
+	f.suspendEveryMember(t)
+
+	require.NoError(t, f.server.Services.Moderation.ReinstateUser(t.Context(), "leader"))
+
+	require.Equal(t, api.RoleLeader, f.getRole(f.server.SignIn(f.leader.Email)))
+}
+
+func TestAReinstatedMemberSucceedsASuspendedLeader(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.JoinModeOpen)
+	f.suspendEveryMember(t)
+
+	require.NoError(t, f.server.Services.Moderation.ReinstateUser(t.Context(), "member"))
+
+	require.Equal(t, api.RoleLeader, f.getRole(f.server.SignIn(f.member.Email)))
+}
+
+func TestTheFirstUserToJoinSucceedsASuspendedLeader(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, api.JoinModeOpen)
+	f.suspendEveryMember(t)
+
+	membership := f.server.CreateUser("newcomer").Join(f.community)
+
+	require.Equal(t, api.RoleLeader, membership.Role)
 }

@@ -96,3 +96,21 @@ func TestACommunityWithoutMembersIsDeletedWithItsLeader(t *testing.T) {
 
 	leader.Server.CreateUser("sam").Get(apitest.FormatCommunityPath(community)).RequireStatus(http.StatusNotFound)
 }
+
+func TestAFormerLeadersCoverIsHiddenBeforeErasure(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	maya, jon := server.CreateUser("maya"), server.CreateUser("jon")
+	cover := maya.UploadPhoto()
+	community := apitest.Decode[api.Community](
+		maya.Post("/communities", api.CreateCommunityRequest{Name: "Choir", JoinMode: api.JoinModeOpen, CoverMediaID: &cover.ID}))
+	jon.Join(community)
+	maya.SetRole(community, jon, api.RoleLeader)
+	maya.Leave(community)
+	server.PostponeNewJobs()
+
+	deleteAccount(maya)
+
+	require.Nil(t, jon.GetCommunity(community).CoverURL)
+	jon.Get(cover.URL).RequireStatus(http.StatusForbidden)
+}

@@ -13,6 +13,7 @@ import (
 
 	"threefold/server/api"
 	"threefold/server/internal/auth"
+	"threefold/server/internal/chat"
 	"threefold/server/internal/community"
 	"threefold/server/internal/database"
 	"threefold/server/internal/media"
@@ -26,6 +27,7 @@ type Service struct {
 	DB          *gorm.DB
 	Queue       *outbox.Queue
 	Auth        *auth.Service
+	Chats       *chat.Service
 	Communities *community.Service
 	Media       *media.Service
 	Now         func() time.Time
@@ -36,7 +38,13 @@ type Service struct {
 // address and the handle, and queues the erasure, all in one transaction.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
+		if err := s.Chats.PublishHiddenUser(tx, userID); err != nil {
+			return err
+		}
 		if err := s.Communities.RemoveUser(tx, userID); err != nil {
+			return err
+		}
+		if err := media.DetachCovers(tx, userID); err != nil {
 			return err
 		}
 		if err := s.markDeleted(tx, userID); err != nil {

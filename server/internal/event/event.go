@@ -12,6 +12,7 @@ type Name string
 
 // The events that the server emits.
 const (
+	ChatContentHidden  Name = "chat:content-hidden"
 	ChatMessage        Name = "chat:message"
 	ChatMessageDeleted Name = "chat:message-deleted"
 	ChatUnread         Name = "chat:unread"

@@ -52,25 +52,6 @@ func (s *Service) DeleteUnattached(ctx context.Context, mediaID uuid.UUID) error
 	})
 }
 
-// EraseUserMedia detaches and deletes everything that the user uploaded, including the cover of a
-// community that others now run. The files' keys are gone when it returns; jobs delete the files.
-func (s *Service) EraseUserMedia(ctx context.Context, userID uuid.UUID) error {
-	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		for _, statement := range []string{
-			"DELETE FROM entry_media WHERE media_id IN (?)",
-			"UPDATE messages SET media_id = NULL WHERE media_id IN (?)",
-			"UPDATE users SET avatar_media_id = NULL WHERE avatar_media_id IN (?)",
-			"UPDATE communities SET cover_media_id = NULL WHERE cover_media_id IN (?)",
-		} {
-			ownedIDs := tx.Model(&model.Media{}).Select("id").Where("owner_id = ?", userID)
-			if err := tx.Exec(statement, ownedIDs).Error; err != nil {
-				return fmt.Errorf("detach media of userID=%s: %w", userID, err)
-			}
-		}
-		return s.deleteRows(tx, clause.Eq{Column: "owner_id", Value: userID})
-	})
-}
-
 // DeleteFiles deletes the objects of a deleted row.
 func (s *Service) DeleteFiles(ctx context.Context, mediaID uuid.UUID) error {
 	return s.Store.DeleteDirectory(ctx, mediaID.String())

@@ -9,7 +9,6 @@ import (
 
 	"threefold/server/api"
 	"threefold/server/internal/comment"
-	"threefold/server/internal/community"
 	"threefold/server/internal/database"
 	"threefold/server/internal/entry"
 	"threefold/server/internal/model"
@@ -57,7 +56,7 @@ func (s *Service) removeContent(tx *gorm.DB, targetType api.ReportTargetType, ta
 			UPDATE users SET display_name = handle, search_text = handle, bio = '', avatar_media_id = NULL
 			WHERE id = ? AND handle IS NOT NULL`, targetID).Error
 	case api.ReportTargetTypeCommunity:
-		return community.Delete(tx, targetID)
+		return s.Communities.RemoveCommunity(tx, targetID)
 	default:
 		return fmt.Errorf("unknown targetType=%s", targetType)
 	}

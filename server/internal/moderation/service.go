@@ -9,16 +9,18 @@ import (
 
 	"threefold/server/internal/auth"
 	"threefold/server/internal/chat"
+	"threefold/server/internal/community"
 	"threefold/server/internal/encryption"
 )
 
 // Service implements reports and the operator's moderation commands.
 type Service struct {
-	DB      *gorm.DB
-	Keyring *encryption.Keyring
-	Auth    *auth.Service
-	Chats   *chat.Service
-	Now     func() time.Time
+	DB          *gorm.DB
+	Keyring     *encryption.Keyring
+	Auth        *auth.Service
+	Chats       *chat.Service
+	Communities *community.Service
+	Now         func() time.Time
 }
 
 // Content is the encrypted part of a report.

@@ -55,11 +55,10 @@ var targetSources = map[api.ReportTargetType]targetSource{
 		mediaIDs: "ARRAY[target.avatar_media_id]",
 	},
 	api.ReportTargetTypeCommunity: {
-		table: "communities",
-		// Everyone may see a community's name, description and cover, but only members its prompt.
-		canSee: func(_, _ string) string { return "true" },
+		table:  "communities",
+		canSee: visibility.CanSeeCommunity,
 		columns: fmt.Sprintf("json_build_array(name, description, CASE WHEN %s THEN prompt END) AS texts_json",
-			visibility.IsActiveMember("@reporterID", "target.id")),
+			visibility.CanSeeCommunityContent("@reporterID", "target")),
 		mediaIDs: "ARRAY[target.cover_media_id]",
 	},
 }

@@ -30,7 +30,7 @@ var actionDescriptions = map[api.NotificationAction]struct {
 	api.NotificationActionAnnounced:       {api.NotificationTypeNews, "{target}"},
 }
 
-// successionSummary is for leadership that passed from a deleted account, and so has no actor.
+// successionSummary is for leadership that passed from a deleted or suspended account, and so has no actor.
 const successionSummary = "You are now the Leader of {target}"
 
 // isActionEnabled returns an SQL condition that holds unless the user has turned off the preference

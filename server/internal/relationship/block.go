@@ -15,7 +15,10 @@ import (
 func (s *Service) BlockUser(ctx context.Context, userID, blockedID uuid.UUID) error {
 	return s.changeRelationship(ctx, userID, blockedID, func(tx *gorm.DB, _ model.User) error {
 		block := model.Block{BlockerID: userID, BlockedID: blockedID, CreatedAt: s.Now()}
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&block).Error; err != nil {
+		if inserted := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&block); inserted.RowsAffected == 0 {
+			return inserted.Error
+		}
+		if err := s.Chats.PublishBlock(tx, userID, blockedID); err != nil {
 			return err
 		}
 		bothDirections := [][]any{{userID, blockedID}, {blockedID, userID}}

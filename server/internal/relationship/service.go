@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"threefold/server/internal/chat"
 	"threefold/server/internal/database"
 	"threefold/server/internal/model"
 	"threefold/server/internal/notification"
@@ -19,6 +20,7 @@ import (
 // Service implements follows and blocks.
 type Service struct {
 	DB            *gorm.DB
+	Chats         *chat.Service
 	Notifications *notification.Service
 	Now           func() time.Time
 }

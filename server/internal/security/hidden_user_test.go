@@ -47,8 +47,7 @@ func TestADeletedUserIsHiddenEverywhereBeforeErasure(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	sample := server.CreateSample()
-	// No later job becomes due.
-	require.NoError(t, server.DB.Exec("ALTER TABLE pending_jobs ALTER enqueue_at SET DEFAULT now() + interval '1 day'").Error)
+	server.PostponeNewJobs()
 
 	sample.Owner.Delete("/me").RequireStatus(http.StatusNoContent)
 

@@ -12,8 +12,12 @@ func CanModerate(userID, communityID string) string {
 	return hasMembership(userID, communityID, "membership.role IN ('leader', 'coleader')")
 }
 
-// CanSeeCommunityContent holds when the viewer may read the community's feed and pinned prompt. Every
-// user may see its name, cover, description and member count.
+// CanSeeCommunity always holds: every user may see a community's name, cover, description and member count.
+func CanSeeCommunity(_, _ string) string {
+	return "true"
+}
+
+// CanSeeCommunityContent holds when the viewer may read the community's feed and pinned prompt.
 func CanSeeCommunityContent(viewerID, community string) string {
 	return IsActiveMember(viewerID, community+".id")
 }

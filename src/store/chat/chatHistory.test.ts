@@ -47,6 +47,15 @@ test('a deletion that arrives before its message still removes it', async () => 
   await waitUntil(() => expect(listSequenceNumbers(store)).toEqual([3, 1]));
 });
 
+test('messages that the server has hidden leave an open history', async () => {
+  const { store, server } = await openChat(2);
+  stubApi({ 'GET /chats/:id/messages': () => ({ results: [] }) });
+
+  server.emit('chat:content-hidden', { chatId: CHAT_ID });
+
+  await waitUntil(() => expect(listSequenceNumbers(store)).toEqual([]));
+});
+
 test('a message that arrives during a fetch is added to its result', async () => {
   const { store, server } = await startConnectedStore();
   const [first, second] = storeMessages(server, 2);

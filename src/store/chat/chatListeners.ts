@@ -22,6 +22,12 @@ function addHistoryListeners(startListening: StartAppListening): void {
     effect: ({ payload: { chatId, messageId } }, { dispatch }) =>
       dispatch(changeHistory(chatId, { kind: 'deleted', messageId })),
   });
+  startListening({
+    actionCreator: serverEvents['chat:content-hidden'],
+    effect: (_action, { dispatch }) => {
+      dispatch(chatApi.util.invalidateTags(['chats', 'messages']));
+    },
+  });
 }
 
 /**
@@ -34,6 +40,7 @@ function addUnreadCountListener(startListening: StartAppListening): void {
   startListening({
     matcher: isAnyOf(
       isNewMessage,
+      serverEvents['chat:content-hidden'],
       serverEvents['chat:message-deleted'],
       serverEvents['chat:unread'],
     ),

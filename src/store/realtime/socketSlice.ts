@@ -25,6 +25,9 @@ export const socketConnected = createAction('socket/connected');
 
 /** The action that is dispatched for each server event. Events can arrive out of order or twice. */
 export const serverEvents = {
+  'chat:content-hidden': createAction<ServerEvents['chat:content-hidden']>(
+    'socket/chat:content-hidden',
+  ),
   'chat:message': createAction<ServerEvents['chat:message']>('socket/chat:message'),
   'chat:message-deleted': createAction<ServerEvents['chat:message-deleted']>(
     'socket/chat:message-deleted',
