@@ -34,6 +34,7 @@ func OpenAs(applicationName, databaseURL string, poolSize int) (*gorm.DB, error)
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
 	connectionConfig.RuntimeParams["application_name"] = applicationName
+	connectionConfig.RuntimeParams[idleTimeoutSetting] = defaultIdleTimeout
 	maps.Copy(connectionConfig.RuntimeParams, SessionSettings)
 
 	pool := stdlib.OpenDB(*connectionConfig)

@@ -15,6 +15,7 @@ import (
 const (
 	uniqueViolationCode = "23505"
 	invalidTextCode     = "22021"
+	idleTimeoutCode     = "25P03"
 )
 
 // The SQLSTATE classes for connection exceptions, transaction rollbacks such as deadlocks,
@@ -25,6 +26,7 @@ var transientErrors = []error{
 	context.DeadlineExceeded,
 	context.Canceled,
 	driver.ErrBadConn,
+	io.EOF,
 	io.ErrUnexpectedEOF,
 	pgconn.ErrConnClosed,
 	sql.ErrTxDone,
@@ -46,7 +48,7 @@ func IsInvalidText(err error) bool {
 // the same request can succeed.
 func IsTransient(err error) bool {
 	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return slices.Contains(transientClasses, serverError.Code[:2])
+		return serverError.Code == idleTimeoutCode || slices.Contains(transientClasses, serverError.Code[:2])
 	}
 	if _, ok := errors.AsType[net.Error](err); ok {
 		return true

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"threefold/server/api"
+	"threefold/server/internal/database"
 	"threefold/server/internal/mediafile"
 	"threefold/server/internal/model"
 	"threefold/server/internal/problem"
@@ -34,6 +35,9 @@ func (s *Service) completeUpload(
 	storeFile := storePhoto
 	if row.Kind == api.MediaKindVideo {
 		storeFile = storeVideo
+		if err := database.SetIdleTimeout(tx, videoAssemblyTimeout); err != nil {
+			return err
+		}
 	}
 	if err := storeFile(ctx, files, row, upload); err != nil {
 		if refusal, ok := errors.AsType[*problem.Error](err); ok && refusal.Code != api.ProblemCodeUnavailable {
