@@ -40,7 +40,7 @@ func (s *Service) RemoveMessage(tx *gorm.DB, messageID uuid.UUID) error {
 			senderID: message.SenderID,
 			payload:  api.MessageDeletedEvent{ChatID: message.ChatID, MessageID: messageID},
 		}
-		database.AfterCommit(tx, func(ctx context.Context) { s.publishToMembers(ctx, message.ChatID, deletion) })
+		s.publishAfterCommit(tx, message.ChatID, deletion)
 	}
 	return nil
 }

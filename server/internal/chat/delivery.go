@@ -7,8 +7,10 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm"
 
 	"threefold/server/api"
+	"threefold/server/internal/database"
 	"threefold/server/internal/event"
 	"threefold/server/internal/visibility"
 )
@@ -39,8 +41,13 @@ LEFT JOIN conversations ON conversations.chat_id = @chatID
 LEFT JOIN users peer ON peer.id = ` + visibility.SelectPeerID("sender.id", "conversations") + `
 WHERE sender.id IN @senderIDs`
 
-// publishToMembers sends events about committed messages to the members who may see them at this
-// moment. It only logs a failure, because the history has the changes.
+// publishAfterCommit makes each member's socket either receive events or close, if tx commits.
+func (s *Service) publishAfterCommit(tx *gorm.DB, chatID uuid.UUID, events ...messageEvent) {
+	database.AfterCommit(tx, func(ctx context.Context) { s.publishToMembers(ctx, chatID, events...) })
+	database.AfterFailedCommit(tx, func(context.Context) { go s.reconnectMembers(chatID) })
+}
+
+// publishToMembers sends events about committed messages to the members who may see them at this moment.
 func (s *Service) publishToMembers(ctx context.Context, chatID uuid.UUID, events ...messageEvent) {
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
@@ -49,6 +56,7 @@ func (s *Service) publishToMembers(ctx context.Context, chatID uuid.UUID, events
 	err := s.DB.WithContext(ctx).Raw(audiencesQuery, map[string]any{"chatID": chatID, "senderIDs": senderIDs}).Scan(&audiences).Error
 	if err != nil {
 		s.Logger.Error("message events not published", "chatID", chatID, "error", err)
+		go s.reconnectMembers(chatID)
 		return
 	}
 

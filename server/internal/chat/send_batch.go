@@ -66,7 +66,7 @@ func (s *Service) insertBatch(tx *gorm.DB, chatID uuid.UUID, batch []*pendingSen
 	if len(events) == 0 {
 		return nil
 	}
-	database.AfterCommit(tx, func(ctx context.Context) { s.publishToMembers(ctx, chatID, events...) })
+	s.publishAfterCommit(tx, chatID, events...)
 	if isConversation {
 		return s.Notifications.CreateForChat(tx, api.NotificationActionMessaged, chatID)
 	}
