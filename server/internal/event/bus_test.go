@@ -20,7 +20,8 @@ import (
 	"threefold/server/internal/event"
 )
 
-const receiveTimeout = 15 * time.Second
+// Longer than the timeout of heartbeats.
+const receiveTimeout = 40 * time.Second
 
 var keyring = lo.Must(encryption.ParseKeyring("test:" + encryption.GenerateKey()))
 
@@ -196,4 +197,20 @@ func TestSocketsCloseWhenAnotherProcessCouldNotPublish(t *testing.T) {
 
 	receiveValue(t, remoteSockets.closeAllCalls)
 	assert.Empty(t, remoteSockets.events)
+}
+
+func TestSubscriptionThatHangsIsReplaced(t *testing.T) {
+	t.Parallel()
+	keyPrefix, proxy := uuid.NewString(), startRedisProxy(t)
+	bus, _ := startProcess(t, keyPrefix, redisAddress)
+	_, sockets := startProcess(t, keyPrefix, proxy.Address())
+
+	proxy.Stall()
+	proxy.Enable()
+
+	// The sockets close at the timeout, and again when the new subscription is confirmed.
+	receiveValue(t, sockets.closeAllCalls)
+	receiveValue(t, sockets.closeAllCalls)
+	bus.Publish(t.Context(), buildEvent("resumed"))
+	assert.JSONEq(t, `"resumed"`, string(receiveValue(t, sockets.events).Payload))
 }

@@ -44,12 +44,23 @@ func runSubscriber(b *Bus, subscription *redis.PubSub, sockets Sockets) {
 			if processes.detectTimeout(now) {
 				b.logger.Warn("closing sockets: a process has stopped sending heartbeats")
 				sockets.CloseAll()
+				subscription = replaceSubscription(b, subscription)
+				replies = subscription.ChannelWithSubscriptions()
 			}
 		case <-b.closed:
 			_ = subscription.Close()
 			return
 		}
 	}
+}
+
+// replaceSubscription is needed because go-redis never awaits the replies to its pings, and so keeps
+// a connection that hangs. If Redis is unreachable, the new subscription keeps trying by itself.
+func replaceSubscription(b *Bus, previous *redis.PubSub) *redis.PubSub {
+	_ = previous.Close()
+	ctx, cancel := context.WithTimeout(context.Background(), redisTimeout)
+	defer cancel()
+	return redisclient.Unwrap(b.redis).Subscribe(ctx, b.channel)
 }
 
 func (b *Bus) receiveEnvelope(ciphertext []byte, processes *processMonitor, sockets Sockets) {
