@@ -1,0 +1,47 @@
+package httpapi
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"sync"
+	"testing"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+)
+
+// fillSlots returns a server on which maxConcurrentRequests requests for path hang until the test ends.
+func fillSlots(t *testing.T, path string) *fiber.App {
+	var arrivals sync.WaitGroup
+	server := fiber.New(fiber.Config{ErrorHandler: sendProblem})
+	server.Use(newConcurrencyLimiter(), func(c *fiber.Ctx) error {
+		if c.QueryBool("hang") {
+			arrivals.Done()
+			<-t.Context().Done()
+		}
+		return nil
+	})
+	arrivals.Add(maxConcurrentRequests)
+	for range maxConcurrentRequests {
+		go getStatus(server, path+"?hang=true")
+	}
+	arrivals.Wait()
+	return server
+}
+
+func getStatus(server *fiber.App, path string) int {
+	response := lo.Must(server.Test(httptest.NewRequest(http.MethodGet, path, nil), -1))
+	defer response.Body.Close()
+	return response.StatusCode
+}
+
+func TestARequestPastTheConcurrencyLimitIsRefused(t *testing.T) {
+	assert.Equal(t, http.StatusServiceUnavailable, getStatus(fillSlots(t, "/feed"), "/me/entries"))
+}
+
+func TestRequestsToAHangingServiceLeaveTheJournalItsSlots(t *testing.T) {
+	for _, path := range []string{"/media/1", "/MEDIA", "/auth/code", "/delete-account", "/ai/suggest"} {
+		assert.Equal(t, http.StatusOK, getStatus(fillSlots(t, path), "/me/entries"), path)
+	}
+}
