@@ -14,6 +14,7 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 	"github.com/robfig/cron/v3"
+	"github.com/samber/lo/parallel"
 
 	"threefold/server/internal/outbox"
 )
@@ -24,7 +25,11 @@ const (
 	redisPollInterval = 100 * time.Millisecond
 	// Jobs that a trigger or a stopped process added come without a signal.
 	outboxPollInterval = 2 * time.Second
-	maxRetryDelay      = 5 * time.Minute
+	// Without these two deadlines, a connection that hangs would stop the relay or a worker.
+	relayTimeout = 10 * time.Second
+	// Each retry gets twice the time, up to asynq's 30 minutes, so that a long job still finishes.
+	firstAttemptTimeout = 30 * time.Second
+	maxRetryDelay       = 5 * time.Minute
 	// asynq archives a task after this many retries, which at maxRetryDelay is years.
 	maxRetryCount = 1_000_000
 )
@@ -53,9 +58,9 @@ type Options struct {
 type Runner struct {
 	queue        *outbox.Queue
 	logger       *slog.Logger
-	queueName    string
+	redisPrefix  string
 	client       *asynq.Client
-	server       *asynq.Server
+	servers      []*asynq.Server
 	mux          *asynq.ServeMux
 	scheduler    *cron.Cron
 	cancelRelay  context.CancelFunc
@@ -65,13 +70,11 @@ type Runner struct {
 // Start runs jobs until Stop. It succeeds while Redis is down, and catches up when Redis returns.
 func Start(options Options) (*Runner, error) {
 	ctx, cancel := context.WithCancel(context.Background())
-	queueName := options.RedisPrefix + ":jobs"
 	runner := &Runner{
 		queue:       options.Queue,
 		logger:      options.Logger,
-		queueName:   queueName,
+		redisPrefix: options.RedisPrefix,
 		client:      asynq.NewClientFromRedisClient(options.Redis),
-		server:      asynq.NewServerFromRedisClient(options.Redis, buildServerConfig(queueName, options.Logger)),
 		mux:         asynq.NewServeMux(),
 		scheduler:   cron.New(cron.WithLocation(time.UTC)),
 		cancelRelay: cancel,
@@ -84,8 +87,12 @@ func Start(options Options) (*Runner, error) {
 			return nil, fmt.Errorf("schedule job kind=%s: %w", periodic.Name, err)
 		}
 	}
-	if err := runner.server.Start(runner.mux); err != nil {
-		return nil, fmt.Errorf("start job workers: %w", err)
+	for _, queueName := range ListQueueNames(options.RedisPrefix) {
+		server := asynq.NewServerFromRedisClient(options.Redis, buildServerConfig(queueName, options.Logger))
+		if err := server.Start(runner.mux); err != nil {
+			return nil, fmt.Errorf("start workers of queue=%s: %w", queueName, err)
+		}
+		runner.servers = append(runner.servers, server)
 	}
 	runner.scheduler.Start()
 	runner.relayRoutine.Go(func() { runner.relayJobs(ctx) })
@@ -97,7 +104,7 @@ func (r *Runner) Stop() {
 	r.cancelRelay()
 	<-r.scheduler.Stop().Done()
 	r.relayRoutine.Wait()
-	r.server.Shutdown()
+	parallel.ForEach(r.servers, func(server *asynq.Server, _ int) { server.Shutdown() })
 }
 
 func buildServerConfig(queueName string, logger *slog.Logger) asynq.Config {
@@ -123,6 +130,9 @@ func (r *Runner) registerHandler(kind outbox.Kind, handler Handler) {
 		if err != nil {
 			return fmt.Errorf("parse job id: %w", err)
 		}
+		retryCount, _ := asynq.GetRetryCount(ctx)
+		ctx, cancel := context.WithTimeout(ctx, firstAttemptTimeout<<min(retryCount, 10))
+		defer cancel()
 		return r.queue.RunJob(ctx, jobID, handler)
 	})
 }
@@ -154,6 +164,8 @@ func (r *Runner) relayJobs(ctx context.Context) {
 }
 
 func (r *Runner) enqueueDueJobs(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, relayTimeout)
+	defer cancel()
 	dueJobs, err := r.queue.ListDueJobs(ctx, enqueueBatchSize)
 	if err != nil || len(dueJobs) == 0 {
 		return err
@@ -162,7 +174,7 @@ func (r *Runner) enqueueDueJobs(ctx context.Context) error {
 	for index, job := range dueJobs {
 		jobIDs[index] = job.ID
 		_, err := r.client.EnqueueContext(ctx, asynq.NewTask(job.Kind, []byte(job.ID.String())),
-			asynq.Queue(r.queueName), asynq.TaskID(job.ID.String()), asynq.MaxRetry(maxRetryCount))
+			asynq.Queue(selectQueueName(r.redisPrefix, job.Kind)), asynq.TaskID(job.ID.String()), asynq.MaxRetry(maxRetryCount))
 		// A conflict means that Redis still has the job.
 		if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 			return fmt.Errorf("enqueue job kind=%s: %w", job.Kind, err)
