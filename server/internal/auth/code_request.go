@@ -18,6 +18,8 @@ import (
 	"threefold/server/internal/ratelimit"
 )
 
+const codeDeletionTimeout = 2 * time.Second
+
 var (
 	codesPerEmailLimit = ratelimit.Rule{MaxCount: 5, Window: 30 * time.Minute}
 	// High enough for a whole congregation to sign up on one Wi-Fi network.
@@ -47,11 +49,17 @@ func (s *Service) RequestCode(ctx context.Context, emailInput, clientIP string) 
 		return err
 	}
 	if sendErr := s.Mailer.SendSignInCode(ctx, email, code); sendErr != nil {
-		// A mail outage must not use up the address's limit or invalidate its previous code.
-		deleteErr := s.DB.WithContext(ctx).Where("wrong_guess_count = 0").Delete(&storedCode).Error
-		return problem.NewUnavailable(errors.Join(sendErr, deleteErr), "the sign-in code could not be sent")
+		return problem.NewUnavailable(errors.Join(sendErr, s.deleteUnsentCode(ctx, &storedCode)), "the sign-in code could not be sent")
 	}
 	return nil
+}
+
+// deleteUnsentCode keeps a mail outage from using up the address's limit or invalidating its previous
+// code. It has its own deadline, because a slow SMTP server can use up the request's.
+func (s *Service) deleteUnsentCode(ctx context.Context, code *model.SignInCode) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), codeDeletionTimeout)
+	defer cancel()
+	return s.DB.WithContext(ctx).Where("wrong_guess_count = 0").Delete(code).Error
 }
 
 func (s *Service) insertCode(ctx context.Context, code *model.SignInCode) error {
