@@ -87,12 +87,28 @@ test.each([
   });
 });
 
-test.each(['/tmp/view.png', 'file:///tmp/view.png'])('the capture %s becomes a URI', async path => {
-  jest.mocked(captureRef).mockResolvedValue(path);
+function captureView(libraryResult: string) {
+  files.set('/external/view.png', Buffer.from('image'));
+  jest.mocked(captureRef).mockResolvedValue(libraryResult);
+  return services.viewCapture.capturePng({ current: null });
+}
 
-  const uri = await services.viewCapture.capturePng({ current: null });
+test.each(['/external/view.png', 'file:///external/view.png'])(
+  'the capture %s moves to the cache directory, from which Android can share',
+  async libraryResult => {
+    const uri = await captureView(libraryResult);
 
-  expect(uri).toBe('file:///tmp/view.png');
+    expect(uri).toMatch(/^file:\/\/\/cache\/.+\.png$/);
+    expect([...files.keys()]).toEqual([uri.replace('file://', '')]);
+  },
+);
+
+test('clearing the files deletes the captured image', async () => {
+  await captureView('/external/view.png');
+
+  await services.files.clear();
+
+  expect(files.size).toBe(0);
 });
 
 test('a review request resolves on a device without a store', async () => {

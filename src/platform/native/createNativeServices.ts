@@ -3,7 +3,6 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getCountry, uses24HourClock } from 'react-native-localize';
-import { captureRef } from 'react-native-view-shot';
 
 import { getFirstDayOfWeek } from '../firstDayOfWeek';
 import type { Services } from '../services';
@@ -22,6 +21,7 @@ import { random } from './random';
 import { shareSheet } from './shareSheet';
 import { TimePicker } from './TimePicker';
 import { VideoPlayer } from './VideoPlayer';
+import { viewCapture } from './viewCapture';
 
 /** What differs between a release build and a development build. */
 type BuildServices = Pick<Services, 'config' | 'crashReporter' | 'createPushGateway'>;
@@ -48,14 +48,9 @@ export function createNativeServices(buildServices: BuildServices): Services {
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     storage: createAsyncStorage('threefold'),
     systemSettings: { open: () => Linking.openSettings() },
-    viewCapture: { capturePng: viewRef => captureRef(viewRef, { format: 'png' }).then(toFileUri) },
+    viewCapture,
     CachedImage,
     TimePicker,
     VideoPlayer,
   };
-}
-
-/** view-shot returns a URI on Android and a path on iOS. */
-function toFileUri(uriOrPath: string): string {
-  return uriOrPath.replace(/^\//, 'file:///');
 }

@@ -10,7 +10,13 @@ const MEDIA_DIRECTORY = `${fs.dirs.DocumentDir}/media`;
 const CHUNK_DIRECTORY = `${fs.dirs.CacheDir}/chunks`;
 // On Android, react-native-share can share only from the cache directory.
 const DOWNLOAD_DIRECTORY = `${fs.dirs.CacheDir}/downloads`;
+const CAPTURE_DIRECTORY = `${fs.dirs.CacheDir}/captures`;
 const IDLE_TIMEOUT_MS = 60_000;
+
+/** The libraries return `file:///path`, `file:/path` or `/path`, depending on the platform. */
+export function toPath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
+}
 
 /** `mkdir` rejects if the directory exists. */
 export async function ensureDirectory(path: string): Promise<void> {
@@ -42,9 +48,19 @@ export async function moveIntoStore(path: string, extension: string): Promise<st
   return fileName;
 }
 
-/** Deletes the chunk or download that an app killed during a transfer leaves behind. */
+/** Replaces the previous capture with the PNG at `path`, and returns its URI. */
+export async function storeCapture(path: string): Promise<string> {
+  // Receiving apps cache previews by URI, so each capture gets a new name.
+  const capturePath = `${CAPTURE_DIRECTORY}/threefold-${Date.now()}.png`;
+  await deletePath(CAPTURE_DIRECTORY);
+  await ensureDirectory(CAPTURE_DIRECTORY);
+  await fs.mv(path, capturePath);
+  return `file://${capturePath}`;
+}
+
+/** Deletes the last capture, and the chunk or download that an interrupted transfer leaves. */
 export async function deleteTransferFiles(): Promise<void> {
-  await Promise.all([deletePath(CHUNK_DIRECTORY), deletePath(DOWNLOAD_DIRECTORY)]);
+  await Promise.all([CAPTURE_DIRECTORY, CHUNK_DIRECTORY, DOWNLOAD_DIRECTORY].map(deletePath));
 }
 
 export const fileStore: FileStore = {

@@ -4,17 +4,12 @@ import type { Asset } from 'react-native-image-picker';
 import { exceedsDurationLimit, exceedsSizeLimit, fitPhotoDimensions } from '../mediaLimits';
 import type { LocalPhoto, MediaKind, StoredFile } from '../mediaPicker';
 import type { PreparedMedia, SelectedFile } from '../mediaSelection';
-import { deletePath, getByteCount, moveIntoStore } from './fileStore';
+import { deletePath, getByteCount, moveIntoStore, toPath } from './fileStore';
 
 export const JPEG_QUALITY = 0.8;
 const MAX_VIDEO_EDGE_PX = 1280;
 // The server and the image loaders detect the format from the bytes. AVPlayer needs an extension.
 const EXTENSIONS: Record<MediaKind, string> = { photo: 'jpg', video: 'mp4' };
-
-/** The libraries return `file:///path`, `file:/path` or `/path`, depending on the platform. */
-function toPath(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
-}
 
 async function storeWithinLimit(uri: string, kind: MediaKind): Promise<StoredFile | null> {
   const path = toPath(uri);
