@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useScreenReaderAnnouncement } from '../hooks/useScreenReaderAnnouncement';
 import { AppText } from './AppText';
 
 interface FieldMessageProps {
@@ -9,9 +10,10 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useScreenReaderAnnouncement(error);
   if (error) {
     return (
-      <AppText role="alert" aria-live="polite" variant="metadata" color="error">
+      <AppText role="alert" variant="metadata" color="error">
         {error}
       </AppText>
     );

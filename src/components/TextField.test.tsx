@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { TextField } from './TextField';
 
@@ -28,4 +29,10 @@ test('an error replaces the hint', () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('An error');
   expect(screen.queryByText('A hint')).toBeNull();
+});
+
+test('an error is announced to screen readers', () => {
+  render(<TextField label="Name" value="" error="Enter your name." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter your name.');
 });

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { AvatarPicker } from '../../components/AvatarPicker';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormScrollView } from '../../components/FormScrollView';
 import { FormTextField } from '../../components/FormTextField';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { ProfileNameFields } from '../../components/ProfileNameFields';
+import { RequestBanner } from '../../components/RequestBanner';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -16,7 +15,6 @@ import { usePhotoField } from '../../hooks/usePhotoField';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
-import { getErrorMessage } from '../../services/api/errorMessages';
 import { useUpdateMeMutation } from '../../services/api/generated';
 import { limits } from '../../services/api/limits.generated';
 import { createStyles } from '../../theme/createStyles';
@@ -71,11 +69,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           />
         }
       />
-      {error ? (
-        <Banner icon="alert-circle-outline" message={getErrorMessage(error)} />
-      ) : (
-        <OfflineBanner message="Offline. Reconnect to save your changes." />
-      )}
+      <RequestBanner error={error} offlineMessage="Offline. Reconnect to save your changes." />
       <FormScrollView>
         <Card style={styles.card}>
           <AvatarPicker field={avatar} user={user} />

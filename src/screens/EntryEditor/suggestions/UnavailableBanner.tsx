@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { useScreenReaderAnnouncement } from '../../../hooks/useScreenReaderAnnouncement';
 import { useServices } from '../../../platform/ServicesProvider';
 
 const FAILURE_MESSAGE = 'Suggestions unavailable, try again.';
@@ -20,5 +21,6 @@ export function UnavailableBanner({
   const message = isQuotaExhausted
     ? `${FAILURE_MESSAGE} You get more at ${formatQuotaResetTime(locale.uses24HourClock())}.`
     : FAILURE_MESSAGE;
+  useScreenReaderAnnouncement(message);
   return <Banner variant="inset" icon="alert-circle-outline" message={message} />;
 }
