@@ -8,6 +8,9 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+/** Without it, the card under the finger flashes at the start of each scroll. */
+export const PRESS_DELAY_MS = 80;
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -18,6 +21,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
   return (
     <Pressable
       role="button"
+      unstable_pressDelay={PRESS_DELAY_MS}
       {...pressableProps}
       style={({ pressed }) => [
         style,
