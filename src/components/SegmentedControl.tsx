@@ -71,6 +71,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     minHeight: 36,
     paddingHorizontal: spacing.xs,
     borderRadius: 10,
+    // Android flattens a view without a background, and drops its radius when it gains one.
+    backgroundColor: colors.divider,
   },
   selectedSegment: { backgroundColor: colors.surface },
 }));
