@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { CountBadge, formatUnreadLabel } from '../components/CountBadge';
@@ -36,6 +36,12 @@ const TABS: Record<keyof TabParamList, TabDefinition> = {
   ProfileTab: { label: 'Profile', icon: 'account-circle-outline', activeIcon: 'account-circle' },
 };
 
+// iOS has no trait for `tablist` or `tab`, and Android throws on `tabbar`.
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { data: badges } = useGetBadgesQuery();
@@ -49,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const { label, icon, activeIcon, badgeField } = TABS[route.name as keyof TabParamList];
         const isActive = index === state.index;
