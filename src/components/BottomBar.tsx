@@ -6,7 +6,7 @@ import { createStyles } from '../theme/createStyles';
 
 const VERTICAL_PADDING = 10;
 
-/** The last child of a Screen. Set the Screen's `avoidsKeyboard` to keep it above the keyboard. */
+/** The last child of a Screen. FormBottomBar keeps one above the keyboard. */
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + VERTICAL_PADDING;

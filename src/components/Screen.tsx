@@ -8,7 +8,7 @@ import { createStyles } from '../theme/createStyles';
 
 interface ScreenProps {
   children: ReactNode;
-  /** Shrinks the screen while the keyboard is open, which keeps a BottomBar or Composer above it. */
+  /** Shrinks the screen while the keyboard is open, which keeps a list or Composer above it. */
   avoidsKeyboard?: boolean;
 }
 

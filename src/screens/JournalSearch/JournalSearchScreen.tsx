@@ -25,7 +25,7 @@ export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): Re
   const hasFilter = query !== '' || emotion !== undefined;
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <StackHeader title="Search your journal" />
       <OfflineBanner message="Offline. Reconnect to search." />
       <View style={styles.field}>

@@ -3,8 +3,8 @@ import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { FormBottomBar } from '../../components/FormBottomBar';
 import { FormScrollView } from '../../components/FormScrollView';
 import { FormTextField } from '../../components/FormTextField';
 import { ListGroup } from '../../components/ListGroup';
@@ -86,14 +86,14 @@ export function ReportForm({ targetType, targetId, onSent }: ReportFormProps): R
           style={styles.details}
         />
       </FormScrollView>
-      <BottomBar>
+      <FormBottomBar>
         <Button
           label="Send report"
           disabled={!selectedReason}
           isPending={isLoading}
           onPress={submitForm}
         />
-      </BottomBar>
+      </FormBottomBar>
     </>
   );
 }

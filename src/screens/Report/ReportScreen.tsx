@@ -19,7 +19,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const { targetType, targetId, user } = route.params;
   const [isSent, setIsSent] = useState(false);
   return (
-    <Screen avoidsKeyboard>
+    <Screen>
       <StackHeader title={TITLES[targetType]} backVariant="close" />
       {isSent ? (
         <ReportReceipt author={user} onDone={navigation.goBack} />
