@@ -85,7 +85,10 @@ test('Community home without posts, and settings', async ({ openApp }) => {
   const community = await createCommunity(leader, { name: 'Harbor Choir' });
   const page = await openApp(leader);
   const stopFailing = await failRoute(page, 'GET /communities/*/feed');
+  const releaseRequests = await holdRoute(page, 'GET /communities/*/feed');
   await openCommunity(page, community);
+  await captureWithText(page, 'Group chat', 'community-home-loading');
+  releaseRequests();
   await captureWithText(page, 'Retry', 'community-home-error');
   stopFailing();
   await page.getByRole('button', { name: 'Retry' }).click();

@@ -13,11 +13,8 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesProvider';
-import {
-  useCreateCommunityMutation,
-  useUpdateCommunityMutation,
-  type Community,
-} from '../../services/api/generated';
+import { useUpdateCommunityMutation } from '../../services/api/communitiesApi';
+import { useCreateCommunityMutation, type Community } from '../../services/api/generated';
 import { createUuid } from '../../utils/createUuid';
 
 export function CreateCommunityScreen({
