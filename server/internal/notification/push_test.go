@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -11,6 +12,7 @@ import (
 	"threefold/server/internal/apitest"
 	"threefold/server/internal/event"
 	"threefold/server/internal/model"
+	"threefold/server/internal/problem"
 )
 
 func listPushMessages(device *apitest.Client) []api.PushMessage {
@@ -114,4 +116,13 @@ func TestTokenMovesToTheAccountThatRegisteredItLast(t *testing.T) {
 
 	assert.Empty(t, listPushMessages(maya))
 	assert.Len(t, listPushMessages(jon), 1)
+}
+
+func TestRegistrationThatRacesASignOutCanBeRetried(t *testing.T) {
+	t.Parallel()
+	revokedSignInID := uuid.New()
+
+	err := apitest.NewServer(t).Services.Notifications.RegisterPushToken(t.Context(), revokedSignInID, "token")
+
+	assert.Equal(t, api.ProblemCodeUnavailable, problem.FromError(err).Code)
 }

@@ -89,6 +89,8 @@ func FromError(err error) api.Problem {
 		return refusal.Problem
 	case database.IsInvalidText(err):
 		return NewInvalidInput("text", "must be UTF-8 without NUL").Problem
+	case database.IsConcurrentDeletion(err):
+		return NewUnavailable(err, "a record was deleted during the request; send it again").Problem
 	case database.IsTransient(err):
 		return NewUnavailable(err, "a dependency is unavailable or timed out").Problem
 	default:
