@@ -76,3 +76,14 @@ func TestFollowRequestsFollowTheFollowPreference(t *testing.T) {
 
 	assert.Equal(t, api.Badges{FollowRequestCount: 1}, maya.GetBadges())
 }
+
+func TestCommentsFollowTheCommentPreference(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author := server.CreateUser("maya")
+	author.DisablePreference("comment")
+
+	server.CreateUser("jon").Comment(author.CreateEntry(apitest.Today, api.VisibilityPublic), "Lovely")
+
+	assert.Empty(t, author.ListNotifications())
+}
