@@ -18,7 +18,8 @@ CREATE TABLE users (
     suspended_at       timestamptz,
     deleted_at         timestamptz,
     created_at         timestamptz NOT NULL
-);
+-- Free space in each page lets a save update last_shared_at without writing to the indexes.
+) WITH (fillfactor = 90);
 
 CREATE TABLE sign_in_codes (
     id                bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

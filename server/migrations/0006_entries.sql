@@ -18,7 +18,8 @@ CREATE TABLE entries (
     shared_at             timestamptz,
     created_at            timestamptz NOT NULL,
     updated_at            timestamptz NOT NULL,
-    UNIQUE (author_id, date),
+    -- The included columns let a profile count its visible entries without reading each row.
+    CONSTRAINT entries_by_date UNIQUE (author_id, date) INCLUDE (visibility, community_id),
     CHECK ((visibility = 'community') = (community_id IS NOT NULL)),
     CHECK (visibility = 'private' OR shared_at IS NOT NULL)
 );
@@ -31,7 +32,7 @@ CREATE TABLE entry_media (
     entry_id uuid NOT NULL REFERENCES entries ON DELETE CASCADE,
     position smallint NOT NULL CHECK (position BETWEEN 0 AND 3),
     media_id uuid NOT NULL REFERENCES media,
-    PRIMARY KEY (entry_id, position)
+    PRIMARY KEY (entry_id, position) INCLUDE (media_id)
 );
 CREATE INDEX entry_media_by_media ON entry_media (media_id);
 

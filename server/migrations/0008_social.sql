@@ -44,7 +44,7 @@ CREATE TABLE comments (
     created_at      timestamptz NOT NULL,
     UNIQUE (author_id, client_id)
 );
-CREATE INDEX comments_by_entry ON comments (entry_id, created_at, id);
+CREATE INDEX comments_by_entry ON comments (entry_id, created_at, id) INCLUDE (author_id, visibility, community_id);
 
 -- Keeps a replayed request from restoring a deleted comment.
 CREATE TABLE deleted_comments (

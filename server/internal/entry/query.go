@@ -45,15 +45,15 @@ func NewQuery(selection string, order Order) Query {
 			` + usersummary.SelectColumns("author") + `,
 			CASE WHEN entry.visibility = 'community' THEN (SELECT name FROM communities WHERE id = entry.community_id) END AS community_name,
 			(` + selectMediaJSON + `) AS media,
-			` + visibility.SelectLikeCount("@viewerID", "entry.id") + ` AS like_count,
 			` + visibility.SelectCommentCount("@viewerID", "entry") + ` AS comment_count,
-			(SELECT true FROM likes WHERE entry_id = entry.id AND user_id = @viewerID) IS TRUE AS is_liked
+			like_state.*
 		FROM (
 			SELECT * FROM (` + selection + `) entry
 			WHERE ` + order.cursorCondition + ` AND ` + visibility.CanSeeEntry("@viewerID", "entry") + `
 			ORDER BY ` + order.sortColumns + ` LIMIT @rowLimit
 		) entry
 		JOIN users author ON author.id = entry.author_id
+		CROSS JOIN LATERAL (` + visibility.SelectLikeState("@viewerID", "entry.id") + `) like_state
 		ORDER BY ` + order.sortColumns}
 }
 

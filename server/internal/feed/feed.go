@@ -15,15 +15,13 @@ import (
 
 // Each followee whose last_shared_at is before the cursor has an entry at exactly that time. The
 // newest @rowLimit of them would fill the page, so nothing older than the last of those can be on it,
-// and the entries of all other such followees are never read. The first LIMIT 1 keeps the planner
-// from scanning every user to find the followees.
+// and the entries of all other such followees are never read. The array makes the planner find the
+// followees in one index scan, where a join could scan every user.
 var followeeEntriesQuery = entry.NewQuery(`
 	WITH followees AS (
-		SELECT followee.* FROM follows, LATERAL (
-			SELECT id, last_shared_at FROM users
-			WHERE id = follows.followee_id AND `+visibility.CanSeeUser("@viewerID", "users")+` LIMIT 1
-		) followee
-		WHERE follows.follower_id = @viewerID AND follows.status = 'accepted'
+		SELECT id, last_shared_at FROM users
+		WHERE id = ANY (ARRAY(SELECT followee_id FROM follows WHERE follower_id = @viewerID AND status = 'accepted'))
+			AND `+visibility.CanSeeUser("@viewerID", "users")+`
 	), lower_bound AS MATERIALIZED (
 		SELECT COALESCE((
 			SELECT last_shared_at FROM followees WHERE last_shared_at < @cursorTime

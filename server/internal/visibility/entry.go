@@ -40,14 +40,16 @@ func CanDeleteComment(userID, comment string) string {
 		OR (SELECT author_id FROM entries commented_entry WHERE commented_entry.id = %[2]s.entry_id) = %[1]s)`, userID, comment)
 }
 
-// SelectLikeCount returns an SQL expression for the number of a visible entry's likes that the
-// viewer may see.
-func SelectLikeCount(viewerID, entryID string) string {
-	return fmt.Sprintf("(SELECT count(*) FROM likes counted_like WHERE counted_like.entry_id = %s AND %s)",
-		entryID, CanSeeUserID(viewerID, "counted_like.user_id"))
+// SelectLikeState returns a query for like_count, the number of a visible entry's likes that the viewer
+// may see, and is_liked.
+func SelectLikeState(viewerID, entryID string) string {
+	return fmt.Sprintf(`SELECT count(*) AS like_count, bool_or(counted_like.user_id = %s) IS TRUE AS is_liked
+		FROM likes counted_like WHERE counted_like.entry_id = %s AND %s`,
+		viewerID, entryID, CanSeeUserID(viewerID, "counted_like.user_id"))
 }
 
-// SelectCommentCount is SelectLikeCount for comments.
+// SelectCommentCount returns an SQL expression for the number of a visible entry's comments that the
+// viewer may see.
 func SelectCommentCount(viewerID, entry string) string {
 	return fmt.Sprintf("(SELECT count(*) FROM comments counted_comment WHERE counted_comment.entry_id = %s.id AND %s)",
 		entry, CanSeeCommentOnEntry(viewerID, "counted_comment", entry))
