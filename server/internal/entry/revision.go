@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"threefold/server/api"
@@ -54,20 +53,9 @@ func updateLastSharedAt(tx *gorm.DB, authorIDs ...uuid.UUID) error {
 	return nil
 }
 
-// refuseDeletedEntry refuses an edit of a deleted entry, and a replay of the save that created it.
-func refuseDeletedEntry(tx *gorm.DB, userID uuid.UUID, date time.Time, request api.SaveEntryRequest) error {
-	var tombstoneCount int64
-	err := tx.Model(&model.DeletedEntry{}).
-		Where("author_id = ? AND date = ? AND first_idempotency_key = ?", userID, date, request.IdempotencyKey).
-		Count(&tombstoneCount).Error
-	if err != nil {
-		return fmt.Errorf("count deleted entries: %w", err)
-	}
-	if lo.FromPtr(request.BaseRevision) > 0 || tombstoneCount > 0 {
-		return problem.New(http.StatusConflict, api.ProblemCodeEntryDeleted,
-			"the entry was deleted; to restore it, save with a new idempotencyKey and no baseRevision")
-	}
-	return nil
+func newEntryDeleted() error {
+	return problem.New(http.StatusConflict, api.ProblemCodeEntryDeleted,
+		"the entry was deleted; to restore it, save with a new idempotencyKey and no baseRevision")
 }
 
 func (s *Service) newRevisionConflict(tx *gorm.DB, stored model.Entry) error {

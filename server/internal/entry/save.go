@@ -3,19 +3,32 @@ package entry
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"threefold/server/api"
 	"threefold/server/internal/database"
-	"threefold/server/internal/media"
 	"threefold/server/internal/model"
 )
+
+// The tombstone keeps a replay of the save that created an entry from restoring it once it is deleted.
+const insertStatement = `
+	INSERT INTO entries (id, author_id, date, content_ciphertext, visibility, community_id,
+		idempotency_key, first_idempotency_key, shared_at, created_at, updated_at)
+	SELECT @ID, @AuthorID, @Date, @ContentCiphertext, @Visibility, @CommunityID,
+		@IdempotencyKey, @IdempotencyKey, @SharedAt, @UpdatedAt, @UpdatedAt
+	WHERE NOT EXISTS (
+		SELECT FROM deleted_entries WHERE author_id = @AuthorID AND date = @Date AND first_idempotency_key = @IdempotencyKey)
+	ON CONFLICT (author_id, date) DO NOTHING`
+
+const updateStatement = `
+	UPDATE entries
+	SET content_ciphertext = @ContentCiphertext, visibility = @Visibility, community_id = @CommunityID,
+		idempotency_key = @IdempotencyKey, shared_at = @SharedAt, updated_at = @UpdatedAt, revision = ` + nextRevision + `
+	WHERE id = @ID`
 
 // SaveEntry creates or replaces the user's entry for a date.
 //
@@ -46,70 +59,66 @@ func (s *Service) applySave(tx *gorm.DB, userID uuid.UUID, date time.Time, reque
 	if err := authorizeAudience(tx, userID, request); err != nil {
 		return err
 	}
-	stored, err := lockOwnEntry(tx, userID, date)
-	if err != nil {
-		return err
-	}
-	if stored == nil {
-		if err := refuseDeletedEntry(tx, userID, date, request); err != nil {
+	if lo.FromPtr(request.BaseRevision) == 0 {
+		created := s.buildRevision(model.Entry{ID: database.NewID(), AuthorID: userID, Date: date}, request, content)
+		if isInserted, err := insertEntry(tx, created, lo.FromPtr(request.MediaIds)); isInserted || err != nil {
 			return err
 		}
-		created := model.Entry{ID: database.NewID(), AuthorID: userID, Date: date, FirstIdempotencyKey: request.IdempotencyKey}
-		return s.writeRevision(tx, created, request, content)
 	}
-	if isReplay := stored.IdempotencyKey != nil && *stored.IdempotencyKey == request.IdempotencyKey; isReplay {
+
+	stored, err := lockOwnEntry(tx, userID, date)
+	switch {
+	case err != nil:
+		return err
+	case stored == nil:
+		return newEntryDeleted()
+	case stored.IdempotencyKey != nil && *stored.IdempotencyKey == request.IdempotencyKey:
 		return nil
-	}
-	if lo.FromPtr(request.BaseRevision) != stored.Revision {
+	case lo.FromPtr(request.BaseRevision) != stored.Revision:
 		return s.newRevisionConflict(tx, *stored)
+	default:
+		return updateEntry(tx, s.buildRevision(*stored, request, content), lo.FromPtr(request.MediaIds))
 	}
-	return s.writeRevision(tx, *stored, request, content)
 }
 
-func (s *Service) writeRevision(tx *gorm.DB, row model.Entry, request api.SaveEntryRequest, content Content) error {
-	if err := tx.Raw("SELECT " + nextRevision).Scan(&row.Revision).Error; err != nil {
-		return fmt.Errorf("allocate a revision: %w", err)
-	}
-	now := s.Now()
+func (s *Service) buildRevision(row model.Entry, request api.SaveEntryRequest, content Content) model.Entry {
 	row.ContentCiphertext = EncryptContent(s.Keyring, row.ID, content)
 	row.Visibility = request.Visibility
 	row.CommunityID = request.CommunityID
 	row.IdempotencyKey = &request.IdempotencyKey
-	row.UpdatedAt = now
-	if row.CreatedAt.IsZero() {
-		row.CreatedAt = now
-	}
+	row.UpdatedAt = s.Now()
 	if row.SharedAt == nil && row.Visibility != api.VisibilityPrivate {
-		row.SharedAt = &now
+		row.SharedAt = new(row.UpdatedAt)
 	}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
-		return fmt.Errorf("write entry id=%s: %w", row.ID, err)
+	return row
+}
+
+// insertEntry inserts nothing if the date has an entry, or if the same save created one that is deleted.
+func insertEntry(tx *gorm.DB, row model.Entry, mediaIDs []uuid.UUID) (isInserted bool, err error) {
+	if _, err := lockAuthors(tx, row.AuthorID); err != nil {
+		return false, err
 	}
-	if err := replaceMedia(tx, row, lo.FromPtr(request.MediaIds)); err != nil {
+	inserted := tx.Exec(insertStatement, row)
+	if inserted.Error != nil {
+		return false, fmt.Errorf("insert entry id=%s: %w", row.ID, inserted.Error)
+	}
+	if inserted.RowsAffected == 0 {
+		return false, nil
+	}
+	if len(mediaIDs) > 0 {
+		if err := replaceMedia(tx, row, mediaIDs); err != nil {
+			return false, err
+		}
+	}
+	return true, updateLastSharedAt(tx, row.AuthorID)
+}
+
+func updateEntry(tx *gorm.DB, row model.Entry, mediaIDs []uuid.UUID) error {
+	if err := tx.Exec(updateStatement, row).Error; err != nil {
+		return fmt.Errorf("update entry id=%s: %w", row.ID, err)
+	}
+	if err := replaceMedia(tx, row, mediaIDs); err != nil {
 		return err
 	}
 	return updateLastSharedAt(tx, row.AuthorID)
-}
-
-func replaceMedia(tx *gorm.DB, row model.Entry, mediaIDs []uuid.UUID) error {
-	var attachedIDs []uuid.UUID
-	err := tx.Model(&model.EntryMedia{}).Where("entry_id = ?", row.ID).Order("position").Pluck("media_id", &attachedIDs).Error
-	if err != nil {
-		return fmt.Errorf("list media of entry id=%s: %w", row.ID, err)
-	}
-	if slices.Equal(attachedIDs, mediaIDs) {
-		return nil
-	}
-	if err := media.RequireAttachable(tx, row.AuthorID, "mediaIds", mediaIDs...); err != nil {
-		return err
-	}
-	if err := tx.Delete(&model.EntryMedia{}, "entry_id = ?", row.ID).Error; err != nil {
-		return fmt.Errorf("detach media of entry id=%s: %w", row.ID, err)
-	}
-	for position, mediaID := range mediaIDs {
-		if err := tx.Create(&model.EntryMedia{EntryID: row.ID, Position: position, MediaID: mediaID}).Error; err != nil {
-			return fmt.Errorf("attach media id=%s: %w", mediaID, err)
-		}
-	}
-	return nil
 }
