@@ -1,10 +1,10 @@
 package entry
 
 import (
+	"bytes"
 	"context"
 	"database/sql"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -23,20 +23,25 @@ var (
 
 // contentFilter selects entries by their encrypted part.
 type contentFilter struct {
-	foldedWords []string
+	foldedWords [][]byte
 	emotion     *api.Emotion
+	// foldedText is reused for each entry.
+	foldedText []byte
 }
 
 // matchesContent looks for substrings, since some scripts put no spaces between words.
-func (f contentFilter) matchesContent(content Content) bool {
+func (f *contentFilter) matchesContent(content Content) bool {
 	if f.emotion != nil && *f.emotion != lo.FromPtr(content.Emotion) {
 		return false
 	}
 	if len(f.foldedWords) == 0 {
 		return true
 	}
-	foldedText := usertext.Fold(strings.Join(content.Items, "\n"))
-	return lo.EveryBy(f.foldedWords, func(word string) bool { return strings.Contains(foldedText, word) })
+	f.foldedText = f.foldedText[:0]
+	for _, item := range content.Items {
+		f.foldedText = append(usertext.AppendFolded(f.foldedText, item), '\n')
+	}
+	return lo.EveryBy(f.foldedWords, func(word []byte) bool { return bytes.Contains(f.foldedText, word) })
 }
 
 // ListOwnEntries lists or searches the user's journal, newest date first.
@@ -48,7 +53,7 @@ func (s *Service) ListOwnEntries(ctx context.Context, userID uuid.UUID, params a
 		"to":       lo.FromPtrOr(params.To, api.EntryDate{Time: paging.NewestFirst.Time}).Time,
 	}
 	filter := contentFilter{
-		foldedWords: strings.Fields(usertext.Fold(usertext.Trim(lo.FromPtr(params.Query)))),
+		foldedWords: bytes.Fields(usertext.AppendFolded(nil, usertext.Trim(lo.FromPtr(params.Query)))),
 		emotion:     params.Emotion,
 	}
 	if len(filter.foldedWords) == 0 && filter.emotion == nil {

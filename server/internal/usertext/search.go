@@ -32,33 +32,61 @@ var foldedBlocks [0x20000 / blockSize]atomic.Pointer[[blockSize]foldedCharacter]
 
 // Fold removes case and accents, so that "Café" and "cafe" compare equal.
 func Fold(text string) string {
-	result := make([]byte, 0, len(text))
+	return string(AppendFolded(make([]byte, 0, len(text)), text))
+}
+
+// AppendFolded appends Fold(text) to result.
+func AppendFolded(result []byte, text string) []byte {
+	// A segment is one letter with the marks and jamo that follow it. Only these can interact.
+	segmentStart := len(result)
 	isNormalized := true
 	var previousClass uint8
 	for _, character := range text {
-		if character <= unicode.MaxASCII {
-			result, previousClass = append(result, byte(unicode.ToLower(character))), 0
+		if character <= unicode.MaxASCII && isNormalized {
+			segmentStart, previousClass = len(result), 0
+			result = append(result, lowerASCII(byte(character)))
 			continue
 		}
 		folded := lookUpCharacter(character)
-		if folded.text == "" {
+		switch {
+		case folded.text == "":
 			continue
-		}
-		if folded.canCompose || (0 < folded.combiningClass && folded.combiningClass < previousClass) {
+		case folded.canCompose || (0 < folded.combiningClass && folded.combiningClass < previousClass):
 			isNormalized = false
+		case folded.combiningClass == 0:
+			if !isNormalized {
+				result = normalizeSuffix(result, segmentStart)
+			}
+			segmentStart, isNormalized = len(result), true
 		}
-		result, previousClass = append(result, folded.text...), folded.combiningClass
+		previousClass = folded.combiningClass
+		// For one to three bytes, this loop is faster than one append of the string.
+		for index := range len(folded.text) {
+			result = append(result, folded.text[index])
+		}
 	}
 	if !isNormalized {
-		result = norm.NFC.Bytes(result)
+		result = normalizeSuffix(result, segmentStart)
 	}
-	return string(result)
+	return result
 }
 
-func lookUpCharacter(character rune) foldedCharacter {
+// lowerASCII is inlined, unlike unicode.ToLower.
+func lowerASCII(character byte) byte {
+	if 'A' <= character && character <= 'Z' {
+		return character + 'a' - 'A'
+	}
+	return character
+}
+
+func normalizeSuffix(text []byte, startIndex int) []byte {
+	return append(text[:startIndex], norm.NFC.Bytes(text[startIndex:])...)
+}
+
+func lookUpCharacter(character rune) *foldedCharacter {
 	blockIndex := int(character / blockSize)
 	if blockIndex >= len(foldedBlocks) {
-		return foldCharacter(character)
+		return new(foldCharacter(character))
 	}
 	block := foldedBlocks[blockIndex].Load()
 	if block == nil {
@@ -68,7 +96,7 @@ func lookUpCharacter(character rune) foldedCharacter {
 		}
 		foldedBlocks[blockIndex].Store(block)
 	}
-	return block[character%blockSize]
+	return &block[character%blockSize]
 }
 
 func foldCharacter(character rune) foldedCharacter {
