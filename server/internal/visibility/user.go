@@ -34,6 +34,12 @@ func CanSeeUser(viewerID, user string) string {
 	return fmt.Sprintf("(%s AND %s)", IsActive(user), HasNoBlock(viewerID, user+".id"))
 }
 
+// CanEachViewerSeeUser is CanSeeUser for one user and many viewers. It reads the user's blocks once
+// instead of each viewer's.
+func CanEachViewerSeeUser(viewerID, user string) string {
+	return fmt.Sprintf("(%s AND %s)", IsActive(user), HasNoBlock(user+".id", viewerID))
+}
+
 // CanSeeUserID is CanSeeUser for a foreign key to users, so that a count need not read each user's row.
 func CanSeeUserID(viewerID, userID string) string {
 	return fmt.Sprintf("(%s AND %s)", isActiveID(userID), HasNoBlock(viewerID, userID))
