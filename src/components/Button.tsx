@@ -67,7 +67,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, minTouchSize, radius, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, minTouchSize, radius, spacing }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,7 +80,11 @@ const useStyles = createStyles(({ colors, minTouchSize, radius, spacing }) => ({
   small: { minHeight: minTouchSize, gap: 6 },
   primary: { backgroundColor: colors.primary },
   tonal: { backgroundColor: colors.primaryContainer },
-  secondary: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  secondary: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: isDark ? colors.surfaceVariant : colors.surface,
+  },
   destructive: { backgroundColor: colors.error },
   dimmed: { opacity: 0.5 },
   label: { flexShrink: 1 },

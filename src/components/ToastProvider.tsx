@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext, type ShowToast, type ToastTone } from '../hooks/useToast';
 import { createStyles } from '../theme/createStyles';
+import { darkTheme } from '../theme/theme';
+import { ThemeContext } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -41,7 +43,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast {...toast} />}
+      {/* Dark in both themes, so that it stands out from the cards that it covers. */}
+      <ThemeContext value={darkTheme}>{toast && <Toast {...toast} />}</ThemeContext>
     </ToastContext>
   );
 }
@@ -61,8 +64,15 @@ function Toast({ message, tone }: ToastProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
-  toast: { flexDirection: 'row', alignItems: 'center', marginTop: 2, paddingVertical: 14 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: 2,
+    paddingVertical: 15,
+    borderWidth: 0,
+    backgroundColor: colors.surfaceRaised,
+  },
   message: { flex: 1 },
 }));

@@ -21,6 +21,7 @@ describe.each([
   ['dark', darkColors],
 ])('the %s theme', (_name, colors) => {
   test.each<[ColorName, ColorName]>([
+    ['text', 'surfaceRaised'],
     ['textSubtle', 'background'],
     ['textSubtle', 'surface'],
     ['textMuted', 'divider'],

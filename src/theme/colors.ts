@@ -2,6 +2,8 @@ export const lightColors = {
   background: '#F2F2FA',
   surface: '#FFFFFF',
   surfaceVariant: '#F2F2FA',
+  /** Lighter than `surface` in the dark theme, which has no shadow to show elevation. */
+  surfaceRaised: '#FFFFFF',
   divider: '#E4E4F0',
   outline: '#8A8A94',
   text: '#16161D',
@@ -35,6 +37,7 @@ export const darkColors: Colors = {
   background: '#0F0F16',
   surface: '#1A1A24',
   surfaceVariant: '#262633',
+  surfaceRaised: '#414156',
   divider: '#2A2A38',
   outline: '#7A7A85',
   text: '#F2F2F6',

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useListUserEntryPagesInfiniteQuery } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
-import { useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { PagedList } from '../PagedList';
@@ -54,17 +53,21 @@ export function EntryGrid({
 
 function GridSkeleton(): ReactElement {
   const styles = useStyles();
-  const { radius } = useTheme();
   return (
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: 4 }, (_, index) => (
-        <SkeletonBlock key={index} width="48.3%" height={160} borderRadius={radius.listGroup} />
+        <Card key={index} style={styles.skeletonTile}>
+          <SkeletonBlock width={22} height={22} />
+          <SkeletonBlock height={14} />
+          <SkeletonBlock width="85%" height={14} />
+          <SkeletonBlock width="55%" height={14} />
+        </Card>
       ))}
     </Skeleton>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ radius, spacing }) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   cell: { flexGrow: 1, paddingBottom: spacing.md },
   startCell: { paddingEnd: spacing.md / 2 },
@@ -74,5 +77,11 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 0,
+  },
+  skeletonTile: {
+    width: '48.3%',
+    height: 160,
+    padding: spacing.md,
+    borderRadius: radius.listGroup,
   },
 }));
