@@ -31,10 +31,9 @@ export function ApprovalButtons({
         <IconButton
           icon="check"
           label={approveLabel}
-          variant="plain"
+          variant="primary"
           color="onPrimary"
           disabled={disabled}
-          style={styles.filled}
           onPress={onApprove}
         />
       ) : (
@@ -58,7 +57,6 @@ export function ApprovalButtons({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(() => ({
   buttons: { flexDirection: 'row', marginRight: -10 },
-  filled: { backgroundColor: colors.primary },
 }));

@@ -11,7 +11,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** Read by screen readers. */
   label: string;
   /** `outlined` is the round header button; `plain` has no background. */
-  variant?: 'outlined' | 'plain';
+  variant?: 'outlined' | 'tonal' | 'primary' | 'plain';
   color?: ColorName;
   badgeCount?: number;
 }
@@ -31,7 +31,7 @@ export function IconButton({
       aria-label={formatUnreadLabel(label, badgeCount)}
       style={[
         styles.button,
-        variant === 'outlined' && styles.outlined,
+        variant !== 'plain' && styles[variant],
         touchableProps.disabled && styles.disabled,
         style,
       ]}
@@ -52,6 +52,8 @@ const useStyles = createStyles(({ colors, minTouchSize, radius }) => ({
     borderRadius: radius.pill,
   },
   outlined: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  tonal: { backgroundColor: colors.primaryContainer },
+  primary: { backgroundColor: colors.primary },
   disabled: { opacity: 0.35 },
   badge: { position: 'absolute', top: -4, right: -4 },
 }));

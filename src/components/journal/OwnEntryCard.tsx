@@ -115,13 +115,13 @@ function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode })
           <>
             <PillButton
               icon="heart-outline"
-              label={String(likeCount)}
+              label={likeCount.toLocaleString('en-US')}
               aria-label={formatCount(likeCount, 'like')}
               {...countProps}
             />
             <PillButton
               icon="chat-outline"
-              label={String(commentCount)}
+              label={commentCount.toLocaleString('en-US')}
               aria-label={formatCount(commentCount, 'comment')}
               {...countProps}
             />
@@ -134,8 +134,9 @@ function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode })
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+const useStyles = createStyles(({ colors, minTouchSize, spacing }) => ({
+  // Edit stays level with the first line when the details wrap.
+  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   sharing: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -149,7 +150,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    minHeight: minTouchSize,
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { formatCount } from '../../utils/formatCount';
@@ -28,21 +29,22 @@ interface StreakTileProps {
 
 function StreakTile({ icon, label, dayCount }: StreakTileProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${formatCount(dayCount, 'day')}`}
-      style={styles.tile}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
     >
-      <IconCircle icon={icon} size={40} />
+      {!isNarrow && <IconCircle icon={icon} size={40} />}
       <View style={styles.texts}>
         <AppText
           variant="headline"
           color="primaryText"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {dayCount}
+          {dayCount.toLocaleString('en-US')}
         </AppText>
         <AppText
           variant="metadata"
@@ -66,5 +68,6 @@ const useStyles = createStyles(({ spacing }) => ({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
+  narrowTile: { paddingLeft: spacing.lg },
   texts: { flex: 1 },
 }));

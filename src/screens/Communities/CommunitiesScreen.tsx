@@ -11,7 +11,6 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useListMyCommunityPagesInfiniteQuery } from '../../services/api/communitiesApi';
-import { createStyles } from '../../theme/createStyles';
 import { CommunityListItem } from './CommunityListItem';
 
 export function CommunitiesScreen(): ReactElement {
@@ -49,14 +48,11 @@ export function CommunitiesScreen(): ReactElement {
 }
 
 function CreateButton({ onPress }: { onPress: () => void }): ReactElement {
-  const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
   const buttonProps = { label: 'Create', icon: 'plus', onPress } as const;
   return isNarrow ? (
-    <IconButton {...buttonProps} variant="plain" color="onPrimary" style={styles.filled} />
+    <IconButton {...buttonProps} variant="primary" color="onPrimary" />
   ) : (
     <Button {...buttonProps} size="small" />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({ filled: { backgroundColor: colors.primary } }));

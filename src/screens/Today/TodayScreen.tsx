@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOwnEntry, type OwnEntry } from '../../hooks/useOwnEntry';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useCurrentHour, useToday } from '../../hooks/useToday';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactElement {
   const { displayName } = useCurrentUser();
   const today = useToday();
   const hour = useCurrentHour();
+  const isNarrow = useIsNarrowScreen();
   const query = useOwnEntry(today);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
@@ -38,7 +40,7 @@ export function TodayScreen(): ReactElement {
     <Screen>
       <TabHeader
         overline={formatDayTitle(today, today)}
-        title={formatGreeting(hour, displayName)}
+        title={formatGreeting(hour, isNarrow ? undefined : displayName)}
         actions={
           <>
             <IconButton

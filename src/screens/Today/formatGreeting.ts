@@ -5,7 +5,8 @@ function getDayPeriod(hour: number): string {
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }
 
-export function formatGreeting(hour: number, displayName: string): string {
-  const [firstName] = displayName.split(/\s/);
-  return `Good ${getDayPeriod(hour)}, ${firstName}`;
+export function formatGreeting(hour: number, displayName?: string): string {
+  const greeting = `Good ${getDayPeriod(hour)}`;
+  const firstName = displayName?.split(/\s/)[0];
+  return firstName ? `${greeting}, ${firstName}` : greeting;
 }

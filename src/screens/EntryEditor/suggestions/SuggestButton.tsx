@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
 import { TextButton } from '../../../components/TextButton';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useServices } from '../../../platform/ServicesProvider';
 import { ReplacementPicker } from './ReplacementPicker';
 import { SuggestionForm } from './SuggestionForm';
@@ -19,9 +21,15 @@ interface SuggestButtonProps {
 export function SuggestButton({ items, onFillItem }: SuggestButtonProps): ReactElement {
   const navigation = useNavigation();
   const { haptics } = useServices();
+  const isNarrow = useIsNarrowScreen();
   const [isOpen, setIsOpen] = useState(false);
   const [replacementText, setReplacementText] = useState<string>();
   const suggestionState = useSuggestions(isOpen);
+  const buttonProps = {
+    label: 'Suggest',
+    icon: 'creation',
+    onPress: () => setIsOpen(true),
+  } as const;
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -46,7 +54,11 @@ export function SuggestButton({ items, onFillItem }: SuggestButtonProps): ReactE
 
   return (
     <>
-      <PillButton label="Suggest" icon="creation" onPress={() => setIsOpen(true)} />
+      {isNarrow ? (
+        <IconButton {...buttonProps} variant="tonal" color="primaryText" />
+      ) : (
+        <PillButton {...buttonProps} />
+      )}
       <Sheet isOpen={isOpen} onClose={closeSheet}>
         {replacementText === undefined ? (
           <SuggestionForm state={suggestionState} items={items} onSelect={handleSelect} />
