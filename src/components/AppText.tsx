@@ -25,6 +25,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // As in iOS's own labels: no single word on a last line, and no break inside a Korean word.
+      lineBreakStrategyIOS="standard"
       {...textProps}
       style={[
         typography[variant],

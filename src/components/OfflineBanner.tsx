@@ -5,7 +5,7 @@ import { Banner } from './Banner';
 
 /** Goes directly under a header, and renders nothing while online. */
 export function OfflineBanner({
-  message = 'Offline. Showing what is saved on this phone.',
+  message = 'Offline. This may be out of date.',
 }: {
   message?: string;
 }): ReactElement | null {

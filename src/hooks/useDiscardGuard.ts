@@ -19,7 +19,7 @@ export function useDiscardGuard(
     if (!isLeavingAllowed.current) {
       const isDiscarded = await confirm({
         title: 'Discard your changes?',
-        message: "What you changed here hasn't been saved.",
+        message: "They haven't been saved yet.",
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,

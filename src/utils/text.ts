@@ -1,3 +1,5 @@
+import { formatCount } from './formatCount';
+
 /** Counts as the server does. `text.length` counts UTF-16 units, two for most emoji. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -7,6 +9,6 @@ export function countCodePoints(text: string): number {
 export function getLengthError(text: string, maxLength: number): string | undefined {
   const excessCount = countCodePoints(text) - maxLength;
   return excessCount > 0
-    ? `That's ${excessCount} over the limit of ${maxLength} characters.`
+    ? `That's ${excessCount.toLocaleString('en-US')} over the limit of ${formatCount(maxLength, 'character')}.`
     : undefined;
 }

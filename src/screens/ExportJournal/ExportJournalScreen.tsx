@@ -46,7 +46,7 @@ function describeStatus({ state }: JournalExport): EmptyStateProps {
       return {
         icon: 'check',
         title: 'Your export is ready',
-        message: 'Save it before you go. We delete this copy when you leave the screen.',
+        message: 'Save it now. We delete this copy when you leave the screen.',
       };
     case 'failed':
       return {

@@ -50,7 +50,7 @@ export function SearchResults({
           title="No entries match"
           message={
             emotion
-              ? `Nothing turned up with the mood ${EMOTION_LABELS[emotion]}.`
+              ? `Nothing turned up under ${EMOTION_LABELS[emotion]}.`
               : 'Try fewer words, or just the start of one.'
           }
           action={

@@ -37,7 +37,7 @@ export function ProfileScreen(): ReactElement {
         onRefresh={refetch}
         emptyState={{
           icon: 'book-heart-outline',
-          title: 'Your good things gather here',
+          title: 'Good things gather here',
           message: 'Each day you write becomes a card. You choose who sees it.',
           action: {
             label: "Write today's entry",

@@ -31,7 +31,7 @@ test.each(['cancelled', 'failed'] as const)('a %s prompt leaves the lock off', a
 test("a phone without a passcode leads to the system's settings", async () => {
   const { services } = await pressSwitch('unavailable');
 
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(services.systemSettings.open).toHaveBeenCalled();
   expect(screen.getByRole('switch')).not.toBeChecked();

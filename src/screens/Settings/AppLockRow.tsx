@@ -18,7 +18,7 @@ export function AppLockRow(): ReactElement {
       title: 'Set up a screen lock first',
       message:
         "App lock uses your phone's passcode, face or fingerprint. Add one in your phone's settings, then come back.",
-      confirmLabel: 'Open settings',
+      confirmLabel: 'Open Settings',
     });
     if (isConfirmed) {
       await systemSettings.open();

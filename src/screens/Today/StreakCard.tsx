@@ -59,10 +59,10 @@ function LoadedStreakCard({
         <IconCircle icon="fire" size={40} />
         <View style={styles.titles}>
           <AppText role="heading" variant="cardTitle">
-            {`${current}-day streak`}
+            {current === 0 ? 'Start a streak' : `${current.toLocaleString('en-US')}-day streak`}
           </AppText>
           <AppText variant="metadata" color="textSubtle">
-            {longest === 0 ? 'Start one today' : `Longest: ${formatCount(longest, 'day')}`}
+            {longest === 0 ? 'One day at a time' : `Longest: ${formatCount(longest, 'day')}`}
           </AppText>
         </View>
         <TextButton label="Calendar" hasChevron onPress={() => navigation.navigate('Calendar')} />

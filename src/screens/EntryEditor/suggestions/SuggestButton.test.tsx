@@ -29,7 +29,7 @@ async function submitNote(note = 'A long day') {
 const listPrompts = () => within(screen.getByLabelText('Writing prompts')).getAllByRole('button');
 
 describe('requesting', () => {
-  test('only the note is sent, as the sheet says', async () => {
+  test('only the note goes to the AI, as the sheet says', async () => {
     await openSheet();
 
     await submitNote(' A long day ');

@@ -46,7 +46,7 @@ export function SuggestionForm({ state, items, onSelect }: SuggestionFormProps):
         isLabelHidden
         multiline
         placeholder="How was your day? A few words will do, even on a hard one."
-        hint="Only this note is sent to the AI. We don't keep it."
+        hint="Only this note goes to the AI. We don't keep it."
         error={state.isNoteMissing ? 'Write a few words about your day first.' : undefined}
         maxLength={limits.noteText.maxLength}
         value={state.note}
