@@ -57,6 +57,7 @@ test('the creator of a community becomes its Leader', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Create community' }).click();
 
   await expect(page.getByText('No posts yet')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Communities' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Book Club, Leader, 1 member' })).toBeVisible();
   expect(await user.api.get('/communities')).toMatchObject({

@@ -47,7 +47,7 @@ test('a retry sends the same client id and values', async () => {
 
   await pressButton('Create community');
 
-  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('CommunityHome', expect.anything()));
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Tabs', expect.anything()));
   const [firstRequest, secondRequest] = listRequests('POST /communities');
   expect(firstRequest.body).toMatchObject({ name: 'Choir', clientId: expect.any(String) });
   expect(secondRequest.body).toEqual(firstRequest.body);
@@ -63,6 +63,19 @@ test('an edit between two attempts is applied to the created community', async (
   expect(listRequests('PATCH /communities/:id')).toMatchObject([
     { body: { name: 'Harbor Choir' } },
   ]);
+});
+
+test('the new community opens in the Communities tab', async () => {
+  const { onNavigate } = await renderAfterFailedAttempt();
+
+  await pressButton('Create community');
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('Tabs', {
+      screen: 'CommunitiesTab',
+      params: { screen: 'CommunityHome', params: { communityId: expect.any(String) } },
+    }),
+  );
 });
 
 test('closing with typed text asks first', async () => {

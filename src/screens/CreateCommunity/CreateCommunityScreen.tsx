@@ -41,7 +41,11 @@ export function CreateCommunityScreen({
 
   const form = useCommunityForm({
     saveSettings,
-    onSaved: ({ id }) => navigation.replace('CommunityHome', { communityId: id }),
+    onSaved: ({ id }) =>
+      navigation.popTo('Tabs', {
+        screen: 'CommunitiesTab',
+        params: { screen: 'CommunityHome', params: { communityId: id } },
+      }),
   });
 
   return (
