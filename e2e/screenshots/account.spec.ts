@@ -1,14 +1,19 @@
 import { openPostReport, openSettingsRow } from '../support/accountNavigation';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { failRoute, holdRoute } from '../support/routes';
+import { setOffline } from '../support/switches';
 import { createUser, readSignInCode } from '../support/users';
 
 test('export', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await openSettingsRow(page, 'Export my journal');
   await captureScreen(page, 'export');
+
+  await setOffline(page, true);
+  await captureWithText(page, 'export-offline', 'Offline. Reconnect');
+  await setOffline(page, false);
 
   const restoreRoute = await failRoute(page, 'GET /me/export');
   const releaseRequests = await holdRoute(page, 'GET /me/export');
@@ -28,6 +33,10 @@ test('delete account', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await openSettingsRow(page, 'Delete account');
   await captureScreen(page, 'delete-account');
+
+  await setOffline(page, true);
+  await captureWithText(page, 'delete-account-offline', 'Offline. Reconnect');
+  await setOffline(page, false);
 
   await failRoute(page, 'DELETE /me');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
@@ -53,6 +62,10 @@ test('report', async ({ openApp }) => {
   const page = await openApp(reporter);
   await openPostReport(page);
   await captureScreen(page, 'report');
+
+  await setOffline(page, true);
+  await captureWithText(page, 'report-offline', 'Offline. Reconnect');
+  await setOffline(page, false);
 
   const restoreRoute = await failRoute(page, 'POST /reports');
   await page.getByRole('radio', { name: 'Violence or threats' }).click();

@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import type { Community } from '../../src/services/api/generated';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import {
   openConversation,
   openMessages,
@@ -24,11 +22,6 @@ import { setOffline } from '../support/switches';
 import { createUser, getDemoUser } from '../support/users';
 
 const THANKS_TEXT = 'Grace brought soup when I was too tired to cook';
-
-async function captureWithText(page: Page, name: string, text: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function createConversation() {
   const [user, friend] = [await createUser(), await createUser({ displayName: 'Grace Lee' })];
@@ -159,4 +152,21 @@ test('sending thanks', async ({ openApp }) => {
   await captureWithText(page, 'chat-thanks', 'From their journal');
   await page.getByRole('button', { name: 'Chat options' }).click();
   await captureWithText(page, 'chat-menu', 'Mute notifications');
+});
+
+test('an older page that fails to load', async ({ openApp }) => {
+  const { user, friend } = await createConversation();
+  await sendDirectMessages(friend, user, Array<string>(50).fill('Hello'));
+  const page = await openApp(user);
+  await openConversation(page, friend);
+  const messageList = page.getByTestId('message-list');
+  await expect(messageList.getByText('Hello').first()).toBeVisible();
+  await failRoute(page, 'GET /chats/*/messages');
+
+  // The list is inverted, and grows as it renders more rows.
+  await expect(async () => {
+    await messageList.evaluate(list => (list.scrollTop = list.scrollHeight));
+    await expect(page.getByText("We couldn't load earlier")).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
+  await captureScreen(page, 'chat-older-page-error');
 });

@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { limits } from '../../src/services/api/limits.generated';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import {
   chooseCommunityOption,
   createCommunity,
@@ -17,22 +15,17 @@ import { fillToLimit, LONGEST_COMMUNITY_NAME, LONGEST_DISPLAY_NAME } from '../su
 import { setOffline } from '../support/switches';
 import { createUser, getDemoUser } from '../support/users';
 
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('Communities and Community home, content', async ({ openApp }) => {
   const page = await openApp(await getDemoUser());
   await openCommunities(page);
-  await captureWithText(page, 'Night Shift', 'communities-content');
+  await captureWithText(page, 'communities-content', 'Night Shift');
   await openCommunity(page, { name: 'Sunday Walkers' });
-  await captureWithText(page, 'Omar Haddad', 'community-home-content');
+  await captureWithText(page, 'community-home-content', 'Omar Haddad');
   await page.getByRole('button', { name: '2 join requests' }).click();
-  await captureWithText(page, 'Priya Nair', 'members-content');
+  await captureWithText(page, 'members-content', 'Priya Nair');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Edit prompt' }).click();
-  await captureWithText(page, 'Ask your community', 'community-home-prompt');
+  await captureWithText(page, 'community-home-prompt', 'Ask your community');
 });
 
 test('Communities, loading, error and empty', async ({ openApp }) => {
@@ -40,12 +33,12 @@ test('Communities, loading, error and empty', async ({ openApp }) => {
   const stopFailing = await failRoute(page, 'GET /communities');
   const releaseRequests = await holdRoute(page, 'GET /communities');
   await openCommunities(page);
-  await captureWithText(page, 'Create', 'communities-loading');
+  await captureWithText(page, 'communities-loading', 'Create');
   releaseRequests();
-  await captureWithText(page, 'Retry', 'communities-error');
+  await captureWithText(page, 'communities-error', 'Retry');
   stopFailing();
   await page.getByRole('button', { name: 'Retry' }).click();
-  await captureWithText(page, 'Give thanks together', 'communities-empty');
+  await captureWithText(page, 'communities-empty', 'Give thanks together');
 });
 
 test('Communities, drawn covers, pending, non-member and deleted', async ({ openApp }) => {
@@ -56,9 +49,9 @@ test('Communities, drawn covers, pending, non-member and deleted', async ({ open
   await createCommunity(user, { name: 'Haddad Family', description: '' });
   const page = await openApp(user);
   await openCommunities(page);
-  await captureWithText(page, 'Requested', 'communities-drawn');
+  await captureWithText(page, 'communities-drawn', 'Requested');
   await openCommunity(page, community);
-  await captureWithText(page, 'Waiting for approval', 'community-home-pending');
+  await captureWithText(page, 'community-home-pending', 'Waiting for approval');
   await page.getByRole('button', { name: 'Cancel request' }).click();
   await pressDialogButton(page, 'Yes, cancel');
   await expect(page.getByRole('button', { name: 'Ask to join' })).toBeVisible();
@@ -66,18 +59,22 @@ test('Communities, drawn covers, pending, non-member and deleted', async ({ open
   await captureScreen(page, 'community-home-non-member');
   await leader.api.delete(`/communities/${community.id}`);
   await page.getByRole('button', { name: 'Ask to join' }).click();
-  await captureWithText(page, 'Go back', 'community-home-missing');
+  await captureWithText(page, 'community-home-missing', 'Go back');
 });
 
-test('Create community, empty and invalid', async ({ openApp }) => {
+test('Create community, from empty to created', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await openCommunities(page);
   await page.getByRole('button', { name: 'Create' }).click();
-  await captureWithText(page, 'New community', 'community-create-empty');
+  await captureWithText(page, 'community-create-empty', 'New community');
   await setOffline(page, true);
   await page.getByRole('textbox', { name: 'Name' }).fill('Us');
   await page.getByRole('button', { name: 'Create community' }).click();
-  await captureWithText(page, 'at least 3 characters', 'community-create-invalid');
+  await captureWithText(page, 'community-create-invalid', 'at least 3 characters');
+  await setOffline(page, false);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Garden Club');
+  await page.getByRole('button', { name: 'Create community' }).click();
+  await captureWithText(page, 'community-created', 'No posts yet');
 });
 
 test('Community home without posts, and settings', async ({ openApp }) => {
@@ -87,16 +84,21 @@ test('Community home without posts, and settings', async ({ openApp }) => {
   const stopFailing = await failRoute(page, 'GET /communities/*/feed');
   const releaseRequests = await holdRoute(page, 'GET /communities/*/feed');
   await openCommunity(page, community);
-  await captureWithText(page, 'Group chat', 'community-home-loading');
+  await captureWithText(page, 'community-home-loading', 'Group chat');
   releaseRequests();
-  await captureWithText(page, 'Retry', 'community-home-error');
+  await captureWithText(page, 'community-home-error', 'Retry');
   stopFailing();
   await page.getByRole('button', { name: 'Retry' }).click();
-  await captureWithText(page, 'No posts yet', 'community-home-empty');
+  await captureWithText(page, 'community-home-empty', 'No posts yet');
   await chooseCommunityOption(page, 'Community settings');
-  await captureWithText(page, 'How people join', 'community-settings-content');
+  await captureWithText(page, 'community-settings-content', 'How people join');
   await page.getByRole('button', { name: 'Delete community' }).click();
-  await captureWithText(page, 'Delete Harbor Choir?', 'community-settings-delete');
+  await captureWithText(page, 'community-settings-delete', 'Delete Harbor Choir?');
+  await pressDialogButton(page, 'Cancel');
+  await failRoute(page, 'PATCH /communities/*');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Harbor Singers');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await captureWithText(page, 'community-settings-error', 'Something went wrong');
 });
 
 test('Community screens, longest content and offline', async ({ openApp }) => {
@@ -113,19 +115,19 @@ test('Community screens, longest content and offline', async ({ openApp }) => {
   await createRequester(community, LONGEST_DISPLAY_NAME);
   const page = await openApp(leader);
   await openCommunity(page, community);
-  await captureWithText(page, 'No posts yet', 'community-home-longest');
+  await captureWithText(page, 'community-home-longest', 'No posts yet');
   await chooseCommunityOption(page, 'Leave community');
   await pressDialogButton(page, 'Choose');
-  await captureWithText(page, '박지민', 'community-transfer-longest');
+  await captureWithText(page, 'community-transfer-longest', '박지민');
   await page.getByRole('button', { name: 'Back' }).click();
   await chooseCommunityOption(page, 'Manage members');
   await page.getByRole('button', { name: 'Options for 박지민' }).click();
-  await captureWithText(page, 'Make Co-Leader', 'members-longest');
+  await captureWithText(page, 'members-longest', 'Make Co-Leader');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await setOffline(page, true);
-  await captureWithText(page, 'Offline', 'communities-longest-offline');
+  await captureWithText(page, 'communities-longest-offline', 'Offline');
 });
 
 test('Members, after losing the role', async ({ openApp }) => {
@@ -138,5 +140,18 @@ test('Members, after losing the role', async ({ openApp }) => {
   await openCommunity(page, community);
   await chooseCommunityOption(page, 'Manage members');
   await leader.api.patch(memberPath, { role: 'member' });
-  await captureWithText(page, 'For Leaders and Co-Leaders', 'members-role-required');
+  await captureWithText(page, 'members-role-required', 'For Leaders and Co-Leaders');
+});
+
+test('Members, loading and error', async ({ openApp }) => {
+  const leader = await createUser();
+  const community = await createCommunity(leader, { name: 'Harbor Choir' });
+  const page = await openApp(leader);
+  await failRoute(page, 'GET /communities/*/members');
+  const releaseRequests = await holdRoute(page, 'GET /communities/*/members');
+  await openCommunity(page, community);
+  await chooseCommunityOption(page, 'Manage members');
+  await captureScreen(page, 'members-loading');
+  releaseRequests();
+  await captureWithText(page, 'members-error', 'Retry');
 });

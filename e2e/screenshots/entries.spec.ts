@@ -1,5 +1,5 @@
 import type { Community } from '../../src/services/api/generated';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { fillItems, pressSave, startEntry } from '../support/editor';
 import { getPastDate, saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
@@ -22,7 +22,7 @@ const ITEMS = [
 
 test('Today and the editor, from empty to draft', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await expect(page.getByText('0-day streak')).toBeVisible();
+  await expect(page.getByText('Start a streak')).toBeVisible();
   await captureScreen(page, 'today-empty');
 
   await page.getByRole('radio', { name: 'Calm' }).click();
@@ -110,6 +110,27 @@ test('the longest entry, in a community', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Community' }).click();
   await captureScreen(page, 'editor-community-picker');
 });
+
+for (const [name, items] of [
+  ['today-longest', LONGEST_ITEMS],
+  ['today-large-counts', ITEMS],
+] as const) {
+  test(`${name}, with four-digit counts`, async ({ openApp }) => {
+    const user = await createUser();
+    const entry = { ...(await saveEntry(user, { items })), likeCount: 9876, commentCount: 1234 };
+    const page = await openApp(user, {
+      beforeStart: async newPage => {
+        await newPage.route('**/api/me/entries*', route =>
+          route.fulfill({ json: { results: [entry] } }),
+        );
+        await newPage.route(`**/api/me/entries/${getPastDate(0)}`, route =>
+          route.fulfill({ json: entry }),
+        );
+      },
+    });
+    await captureWithText(page, name, '9,876');
+  });
+}
 
 test('conflicts', async ({ openApp }) => {
   const user = await createUser();

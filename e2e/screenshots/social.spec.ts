@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { getPastDate, saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { uploadPhoto } from '../support/photos';
@@ -19,7 +17,6 @@ import {
   createFollower,
   followUser,
   getButton,
-  getVisibleText,
   openFeed,
   openUserProfile,
 } from '../support/social';
@@ -33,11 +30,6 @@ const ITEMS = [
   'A neighbor cleared our steps',
   'This sky on the way home',
 ];
-
-async function captureWithText(page: Page, name: string, expectedText: string) {
-  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function createFriends() {
   const daniel = await createUser({ displayName: 'Daniel Okafor', handle: createHandle('dan') });
@@ -156,7 +148,7 @@ test('New account', async ({ openApp }) => {
   await getButton(page, 'Notifications').click();
   await captureWithText(page, 'notifications-empty', 'All quiet for now');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await captureWithText(page, 'profile-empty', 'Your good things gather here');
+  await captureWithText(page, 'profile-empty', 'Good things gather here');
   await getButton(page, 'Following: 0').click();
   await captureWithText(page, 'profile-following-empty', 'Not following anyone yet');
 });

@@ -6,6 +6,14 @@ const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
+// Each variant differs from the one before in one setting, because each change renders the app again.
+const VARIANTS = [
+  { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
+  { viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
+  { viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
+  { viewport: SMALL_VIEWPORT, colorScheme: 'light' },
+] as const;
+
 // The axe rules that also apply to a native app: accessible names and contrast.
 const ACCESSIBILITY_RULES = [
   'aria-command-name',
@@ -25,20 +33,27 @@ const ACCESSIBILITY_RULES = [
  * the test as failed if a control has no label or a text lacks contrast.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const viewport of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
+  for (const { viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.evaluate(waitForStableDocument);
-      await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
-      if (viewport === REGULAR_VIEWPORT) {
-        expect.soft(await listViolations(page), `accessibility of ${fileName}`).toEqual([]);
-      }
+    await page.emulateMedia({ colorScheme });
+    const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+    await page.evaluate(waitForStableDocument);
+    await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+    if (viewport === REGULAR_VIEWPORT) {
+      expect.soft(await listViolations(page), `accessibility of ${fileName}`).toEqual([]);
     }
   }
   await page.setViewportSize(REGULAR_VIEWPORT);
-  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Calls `captureScreen` once `expectedText` is visible. */
+export async function captureWithText(
+  page: Page,
+  name: string,
+  expectedText: string,
+): Promise<void> {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
 }
 
 /** Runs in the page. The wait is bounded, because a spinner never stops changing. */
