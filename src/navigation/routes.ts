@@ -12,7 +12,7 @@ import type { EntryMedia } from '../services/sync/draft';
 export type TabParamList = {
   TodayTab: undefined;
   FeedTab: undefined;
-  CommunitiesTab: undefined;
+  CommunitiesTab: NavigatorScreenParams<Pick<RouteParamList, 'CommunityHome'>> | undefined;
   MessagesTab: undefined;
   ProfileTab: undefined;
 };
