@@ -91,8 +91,9 @@ func TestReplayDoesNotRestoreADeletedMessage(t *testing.T) {
 	request := apitest.BuildTextMessage(chatID, "Deleted")
 	maya.deleteMessage(maya.socket.SendMessage(request)).RequireStatus(http.StatusNoContent)
 
-	maya.socket.RequireRefusal("chat:send", request, api.ProblemCodeNotFound)
+	refusal := maya.socket.RequireRefusal("chat:send", request, api.ProblemCodeNotFound)
 
+	assert.Equal(t, new("clientId"), refusal.Field)
 	assert.Empty(t, jon.listHistoryTexts(chatID))
 }
 

@@ -87,7 +87,8 @@ func (s *Service) findReplayedMessage(ctx context.Context, replay model.Message)
 	case err != nil:
 		return api.Message{}, fmt.Errorf("load message clientId=%s: %w", replay.ClientID, err)
 	case len(rows) == 0:
-		return api.Message{}, problem.NewNotFound("message clientId=%s is deleted", replay.ClientID)
+		// The field tells the sender that the message, and not its chat, is gone.
+		return api.Message{}, problem.NewNotFound("message clientId=%s is deleted", replay.ClientID).WithField("clientId")
 	case rows[0].ChatID != replay.ChatID:
 		return api.Message{}, problem.NewInvalidInput("clientId", "was already used in another chat")
 	default:

@@ -5,7 +5,12 @@ import { createUuid } from '../../utils/createUuid';
 import type { AppThunk } from '../types';
 import { uploadMedia } from '../uploads/uploadMedia';
 import { uploadsReset } from '../uploads/uploadsSlice';
-import { messageAcknowledged, messageQueued, selectQueuedMessage } from './messageQueueSlice';
+import {
+  messageAcknowledged,
+  messageDiscarded,
+  messageQueued,
+  selectQueuedMessage,
+} from './messageQueueSlice';
 
 /** Resolves to the error that stopped the attempt, if any. */
 type SendThunk = AppThunk<Promise<ApiError | undefined>>;
@@ -31,6 +36,10 @@ function attemptSend({ chatId, clientId, text, media, isThanks }: OutgoingMessag
     const { data: message, error } = await socketClient.emit('chat:send', request);
     if (message) {
       dispatch(messageAcknowledged(message));
+    } else if (error.code === 'not_found' && error.field === 'clientId') {
+      // An earlier attempt arrived, and its message has since been deleted.
+      dispatch(messageDiscarded({ clientId }));
+      return undefined;
     }
     return error;
   };

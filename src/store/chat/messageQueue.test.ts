@@ -68,6 +68,15 @@ test('after a lost acknowledgement and a restart, each message arrives once and 
   expect(listTexts(server.messages)).toEqual(['One', 'Two']);
 });
 
+test('a message that was deleted after a lost acknowledgement leaves the queue', async () => {
+  const { store, server } = await startConnectedStore();
+  refuseNextSend(server, 404, 'not_found', { field: 'clientId' });
+
+  queueTexts(store, ['One']);
+
+  await waitUntil(() => expect(store.getState().messageQueue).toEqual([]));
+});
+
 test('an acknowledgement timeout resends the same request', async () => {
   const { store, server } = await startConnectedStore();
   jest.spyOn(server, 'answerSend').mockReturnValueOnce(undefined);
