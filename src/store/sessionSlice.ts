@@ -10,6 +10,8 @@ export type StoredSlices = Record<string, unknown>;
 interface SessionState {
   status: SessionStatus;
   user: User | null;
+  /** From a request to delete the account until the server shows that it still exists. */
+  isDeletionPending?: boolean;
 }
 
 const initialState: SessionState = { status: 'signed-out', user: null };
@@ -21,12 +23,16 @@ export const sessionSlice = createSlice({
   reducers: {
     deviceStateRestored: (state, _action: PayloadAction<StoredSlices>) => state,
     profileRequired: (): SessionState => ({ status: 'needs-profile', user: null }),
-    accountOpened: (
-      _state,
-      action: PayloadAction<{ user: User; slices: StoredSlices }>,
-    ): SessionState => ({ status: 'signed-in', user: action.payload.user }),
+    accountOpened(state, action: PayloadAction<{ user: User; slices: StoredSlices }>) {
+      state.status = 'signed-in';
+      state.user = action.payload.user;
+    },
     userUpdated(state, action: PayloadAction<User>) {
       state.user = action.payload;
+      delete state.isDeletionPending;
+    },
+    deletionRequested(state) {
+      state.isDeletionPending = true;
     },
     signedOut: () => initialState,
   },
@@ -36,6 +42,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { deviceStateRestored, profileRequired, accountOpened, userUpdated, signedOut } =
-  sessionSlice.actions;
+export const {
+  deviceStateRestored,
+  profileRequired,
+  accountOpened,
+  userUpdated,
+  deletionRequested,
+  signedOut,
+} = sessionSlice.actions;
 export const { selectSessionStatus, selectCurrentUser } = sessionSlice.selectors;

@@ -6,6 +6,7 @@ import { startTestStore, TEST_TOKENS } from '../../test/startTestStore';
 import { buildProblem, listRequests, setServerReachable, stubApi } from '../../test/stubApi';
 import { buildVersion } from '../../test/stubJournal';
 import { generatedApi, type User } from '../services/api/generated';
+import { eraseAccount } from './deletionThunks';
 import { selectDrafts } from './journal/draftsSlice';
 import { saveDraft } from './journal/entryThunks';
 import { endSession, signIn, signOut } from './sessionThunks';
@@ -125,6 +126,15 @@ describe('a voluntary sign-out', () => {
     expect(store.getState().session.status).toBe('signed-out');
   });
 
+  test('erases the drafts although the disk is full', async () => {
+    const { store, services } = await startWithUnsentPhotoDraft();
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    await store.dispatch(signOut());
+
+    expect([...services.storage.items.keys()]).toEqual(['v1/device']);
+  });
+
   test('keeps the device settings', async () => {
     const { store } = await startTestStore();
     store.dispatch(themePreferenceChanged('dark'));
@@ -132,5 +142,33 @@ describe('a voluntary sign-out', () => {
     await store.dispatch(signOut());
 
     expect(store.getState().settings.themePreference).toBe('dark');
+  });
+});
+
+describe('after an account deletion that got no response', () => {
+  async function startWithUnansweredDeletion() {
+    const device = await startWithUnsentPhotoDraft();
+    stubApi({ 'DELETE /me': () => Promise.reject(new Error('the connection was cut')) });
+    await device.store.dispatch(eraseAccount());
+    return startTestStore({ services: device.services });
+  }
+
+  test('the forced sign-out erases the drafts and their files', async () => {
+    const { store, services } = await startWithUnansweredDeletion();
+
+    await store.dispatch(endSession());
+
+    expect([...services.storage.items.keys()]).toEqual(['v1/device']);
+    expect(services.files.fileNames.size).toBe(0);
+  });
+
+  test('an account that still exists keeps its drafts through a forced sign-out', async () => {
+    const { store } = await startWithUnansweredDeletion();
+    await store.dispatch(getMe.initiate());
+
+    await store.dispatch(endSession());
+    await signInAs(store, buildUser());
+
+    expect(selectDrafts(store.getState())).toHaveLength(1);
   });
 });

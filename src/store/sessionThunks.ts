@@ -66,20 +66,35 @@ export function signIn(tokens: Tokens): AppThunk<Promise<void>> {
   };
 }
 
-/** The forced sign-out. The account's drafts and their files stay on disk. */
+function eraseStoredAccount(user: User | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistor }) => {
+    if (user !== null) {
+      await persistor.removeAccountSlices(user.id);
+    }
+    await dispatch(deleteUnreferencedFiles());
+  };
+}
+
+/** The forced sign-out. Drafts and their files stay on disk, unless the account is being deleted. */
 export function endSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { apiClient, pageCache, persistor, services }) => {
+  return async (dispatch, getState, { apiClient, pageCache, persistor, services }) => {
+    const { user, isDeletionPending } = getState().session;
     const tokenRemoval = apiClient.endSession();
     dispatch(signedOut());
     dispatch(generatedApi.util.resetApiState());
-    await Promise.all([
+    const cleanupSteps = [
       tokenRemoval,
       persistor.flush(),
       pageCache.clear(),
       services.imageCache.clear(),
       services.notifications.dismissAll(),
       services.notifications.cancelReminders(),
-    ]);
+    ];
+    // A failed step, such as a write to a full disk, must not prevent erasing the account.
+    await Promise.all(cleanupSteps.map(step => step.catch(services.crashReporter.reportError)));
+    if (isDeletionPending) {
+      await dispatch(eraseStoredAccount(user));
+    }
   };
 }
 
@@ -93,13 +108,10 @@ export function revokeSession(): AppThunk<Promise<void>> {
 
 /** Signs out, also offline or after account deletion, and erases the account from the device. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistor }) => {
+  return async (dispatch, getState) => {
     const user = selectCurrentUser(getState());
     await dispatch(revokeSession());
-    if (user !== null) {
-      await persistor.removeAccountSlices(user.id);
-    }
-    await dispatch(deleteUnreferencedFiles());
+    await dispatch(eraseStoredAccount(user));
   };
 }
 
