@@ -2,11 +2,13 @@ import { useCallback } from 'react';
 
 import { getErrorMessage } from '../services/api/errorMessages';
 import { useConfirm, type ConfirmOptions } from './useConfirm';
+import { useFocusGuard } from './useFocusGuard';
 import { useToast } from './useToast';
 
-export interface ConfirmedRequest extends ConfirmOptions {
+interface ConfirmedRequest extends ConfirmOptions {
   sendRequest(): PromiseLike<{ error?: unknown }>;
   successMessage: string;
+  /** Skipped if the user has left the screen during the request. */
   onSuccess?(): void;
 }
 
@@ -14,6 +16,7 @@ export interface ConfirmedRequest extends ConfirmOptions {
 export function useConfirmedRequest(): (request: ConfirmedRequest) => Promise<void> {
   const confirm = useConfirm();
   const showToast = useToast();
+  const runIfFocused = useFocusGuard();
   return useCallback(
     async ({ sendRequest, successMessage, onSuccess, ...confirmOptions }) => {
       if (!(await confirm(confirmOptions))) {
@@ -24,8 +27,8 @@ export function useConfirmedRequest(): (request: ConfirmedRequest) => Promise<vo
         return showToast(getErrorMessage(error), 'error');
       }
       showToast(successMessage);
-      onSuccess?.();
+      runIfFocused(() => onSuccess?.());
     },
-    [confirm, showToast],
+    [confirm, runIfFocused, showToast],
   );
 }

@@ -1,19 +1,18 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useFocusGuard } from '../../hooks/useFocusGuard';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useStartConversation } from '../../hooks/useStartConversation';
 import { useListConversationPagesInfiniteQuery } from '../../services/api/chatApi';
 import { flattenPages } from '../../services/api/cursorPaging';
 import type { UserSummary } from '../../services/api/generated';
-import { limits } from '../../services/api/limits.generated';
 import {
   useListFolloweePagesInfiniteQuery,
   useSearchUserPagesInfiniteQuery,
 } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
-import { countCodePoints } from '../../utils/text';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { PagedList } from '../PagedList';
 import { SearchField } from '../SearchField';
@@ -43,10 +42,11 @@ interface RecipientPickerProps {
 export function RecipientPicker({ introduction, onPick }: RecipientPickerProps): ReactElement {
   const styles = useStyles();
   const currentUser = useCurrentUser();
+  const runIfFocused = useFocusGuard();
   const { startConversation, pendingUserId } = useStartConversation();
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
-  const isSearching = query !== '' && countCodePoints(query) <= limits.searchQuery.maxLength;
+  const query = useSearchQuery(searchText);
+  const isSearching = query !== '';
 
   const searchQuery = useSearchUserPagesInfiniteQuery({ query }, { skip: !isSearching });
   const followeesQuery = useListFolloweePagesInfiniteQuery(currentUser.id);
@@ -60,7 +60,7 @@ export function RecipientPicker({ introduction, onPick }: RecipientPickerProps):
   async function handlePress(user: UserSummary): Promise<void> {
     const chatId = pendingUserId === undefined ? await startConversation(user) : undefined;
     if (chatId !== undefined) {
-      onPick(chatId, user);
+      runIfFocused(() => onPick(chatId, user));
     }
   }
 

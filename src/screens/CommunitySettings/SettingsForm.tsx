@@ -16,6 +16,7 @@ import { Spinner } from '../../components/Spinner';
 import { StackHeader } from '../../components/StackHeader';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
+import { useFocusGuard } from '../../hooks/useFocusGuard';
 import { useToast } from '../../hooks/useToast';
 import { useUpdateCommunityMutation } from '../../services/api/communitiesApi';
 import { useDeleteCommunityMutation, type Community } from '../../services/api/generated';
@@ -24,6 +25,7 @@ export function SettingsForm({ community }: { community: Community }): ReactElem
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const runIfFocused = useFocusGuard();
   const sendConfirmedRequest = useConfirmedRequest();
   const [updateCommunity] = useUpdateCommunityMutation();
   const [deleteCommunity, { isLoading: isDeleting }] = useDeleteCommunityMutation();
@@ -32,7 +34,7 @@ export function SettingsForm({ community }: { community: Community }): ReactElem
     community,
     saveSettings,
     onSaved: () => {
-      navigation.goBack();
+      runIfFocused(navigation.goBack);
       showToast('Community saved');
     },
   });

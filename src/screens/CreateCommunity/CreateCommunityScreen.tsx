@@ -11,6 +11,7 @@ import { FormScrollView } from '../../components/FormScrollView';
 import { RequestBanner } from '../../components/RequestBanner';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { useFocusGuard } from '../../hooks/useFocusGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesProvider';
 import { useUpdateCommunityMutation } from '../../services/api/communitiesApi';
@@ -21,6 +22,7 @@ export function CreateCommunityScreen({
   navigation,
 }: ScreenProps<'CreateCommunity'>): ReactElement {
   const { random } = useServices();
+  const runIfFocused = useFocusGuard();
   const [clientId] = useState(() => createUuid(random));
   const [createCommunity, { isUninitialized: isFirstAttempt }] = useCreateCommunityMutation();
   const [updateCommunity] = useUpdateCommunityMutation();
@@ -42,10 +44,12 @@ export function CreateCommunityScreen({
   const form = useCommunityForm({
     saveSettings,
     onSaved: ({ id }) =>
-      navigation.popTo('Tabs', {
-        screen: 'CommunitiesTab',
-        params: { screen: 'CommunityHome', params: { communityId: id } },
-      }),
+      runIfFocused(() =>
+        navigation.popTo('Tabs', {
+          screen: 'CommunitiesTab',
+          params: { screen: 'CommunityHome', params: { communityId: id } },
+        }),
+      ),
   });
 
   return (

@@ -52,13 +52,17 @@ export function EntryEditor({
   }, [communityAudience, defaultVisibility, initialEmotion]);
 
   const form = useEntryForm(ownEntry.date, ownEntry.savedVersion ?? emptyVersion);
-  const { pendingAction, handleSave, handleDelete } = useEditorActions(ownEntry, form);
-  useCommunityPostConfirmation(pendingAction ? undefined : communityAudience, form);
   const { updateContent } = form;
   const { content } = form.version;
   const mediaPicker = useMediaPicker(pickedMedia =>
     updateContent(({ media }) => ({ media: [...media, ...pickedMedia] })),
   );
+  const { pendingAction, handleSave, handleDelete } = useEditorActions(
+    ownEntry,
+    form,
+    mediaPicker.isPicking,
+  );
+  useCommunityPostConfirmation(pendingAction ? undefined : communityAudience, form);
 
   return (
     <>

@@ -120,11 +120,12 @@ describe('while a video is being compressed', () => {
     expect(screen.getByLabelText('Gratitude 2')).toHaveDisplayValue('Rain');
   });
 
-  test('closing the editor discards the video', async () => {
+  test('closing the editor asks before it discards the video', async () => {
     const { files, finishPick } = await renderEditor();
     await pressButton('Library');
 
     await pressButton('Close');
+    await pressButton('Discard');
     await finishPick({ status: 'picked', media: [files.addVideo()], rejections: [] });
 
     await waitFor(() => expect(files.fileNames.size).toBe(0));

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFocusGuard } from '../../hooks/useFocusGuard';
 import type { OwnEntry } from '../../hooks/useOwnEntry';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../platform/ServicesProvider';
@@ -27,20 +28,23 @@ interface EditorActions {
 export function useEditorActions(
   { date, entry, draft, savedVersion }: OwnEntry,
   form: EntryForm,
+  isPickingMedia: boolean,
 ): EditorActions {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const runIfFocused = useFocusGuard();
   const { haptics } = useServices();
-  const { allowLeaving } = useDiscardGuard(form.hasChanges, () =>
+  // A video that is still being compressed may be the only copy of a recording.
+  const { allowLeaving } = useDiscardGuard(form.hasChanges || isPickingMedia, () =>
     dispatch(autosaveDiscarded(date)),
   );
   const [pendingAction, setPendingAction] = useState<ActionName>();
 
   function closeEditor(): void {
     allowLeaving();
-    navigation.goBack();
+    runIfFocused(navigation.goBack);
   }
 
   function showFailure(message: string): void {
