@@ -1,13 +1,31 @@
 import { cursorPagingOptions } from './cursorPaging';
 import { generatedApi, type EntryPage, type UserPage } from './generated';
 
+/** The data that shows a user's name, picture or content, or counts them. The feed checks itself. */
+const USER_CONTENT_TAGS = [
+  'badges',
+  'comments',
+  'communities',
+  'communityFeed',
+  'conversations',
+  'entries',
+  'follows',
+  'journal',
+  'likes',
+  'members',
+  'notifications',
+  'users',
+] as const;
+
 export const usersApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       approveFollowRequest: { invalidatesTags: ['badges', 'follows', 'notifications', 'users'] },
       declineFollowRequest: { invalidatesTags: ['badges', 'follows', 'notifications'] },
       removeFollower: { invalidatesTags: ['follows', 'users'] },
-      unblockUser: { invalidatesTags: ['badges', 'blocks', 'conversations', 'users'] },
+      blockUser: { invalidatesTags: ['blocks', ...USER_CONTENT_TAGS] },
+      unblockUser: { invalidatesTags: ['blocks', ...USER_CONTENT_TAGS] },
+      updateMe: { invalidatesTags: ['account', ...USER_CONTENT_TAGS] },
       // The row stays in an open Following list, so that the user can follow again.
       unfollowUser: { invalidatesTags: [] },
       followUser: { invalidatesTags: [] },
@@ -70,6 +88,7 @@ export const usersApi = generatedApi
 
 export const {
   useApproveFollowRequestMutation,
+  useBlockUserMutation,
   useDeclineFollowRequestMutation,
   useListBlockedUserPagesInfiniteQuery,
   useListFolloweePagesInfiniteQuery,
@@ -80,4 +99,5 @@ export const {
   useRemoveFollowerMutation,
   useSearchUserPagesInfiniteQuery,
   useUnblockUserMutation,
+  useUpdateMeMutation,
 } = usersApi;

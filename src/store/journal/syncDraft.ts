@@ -7,7 +7,7 @@ import { listFileNames } from '../uploads/localFiles';
 import { uploadMedia } from '../uploads/uploadMedia';
 import { uploadsReset } from '../uploads/uploadsSlice';
 import { requestAccepted, requestDropped, requestPrepared, selectDraft } from './draftsSlice';
-import { cacheOwnEntry } from './journalCache';
+import { cacheOwnEntry, loadJournal } from './journalCache';
 
 /** Resolves to the error that stopped the step, if any. */
 type SyncStep = AppThunk<Promise<ApiError | undefined>>;
@@ -79,7 +79,11 @@ function attemptSync(draft: Draft): SyncStep {
 
 /** Makes one attempt to sync `draft`, uploading its media again if the server has expired them. */
 export function syncDraft(draft: Draft): SyncStep {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    await dispatch(loadJournal());
+    if (isSuperseded(getState(), draft)) {
+      return undefined;
+    }
     const error = await dispatch(attemptSync(draft));
     const localMedia = draft.content.media.filter(isLocalMedia);
     if (error?.code !== 'media_unavailable' || localMedia.length === 0) {

@@ -1,14 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildEntry, buildUser, buildUserSummary } from '../../../test/builders';
+import { readStoredPage } from '../../../test/readStoredPage';
 import { startTestStore } from '../../../test/startTestStore';
 import { buildProblem, setServerReachable, stubApi } from '../../../test/stubApi';
 import { buildVersion } from '../../../test/stubJournal';
 import { cursorPagingOptions } from '../../services/api/cursorPaging';
 import { generatedApi, type EntryPage } from '../../services/api/generated';
 import { saveDraft } from '../journal/entryThunks';
-import type { AppStore } from '../startStore';
-import type { AppThunk } from '../types';
 import { MAX_PAGES_PER_ENDPOINT } from './pageCache';
 
 const { blockUser, getEntry, listMyEntries, listTestPages } = generatedApi.injectEndpoints({
@@ -19,17 +18,6 @@ const { blockUser, getEntry, listMyEntries, listTestPages } = generatedApi.injec
     }),
   }),
 }).endpoints;
-
-function readStoredPage(store: AppStore, { queryCacheKey }: { queryCacheKey: string }) {
-  const pageId = {
-    userId: buildUser().id,
-    endpointName: queryCacheKey.split('(')[0],
-    queryCacheKey,
-  };
-  const readPage: AppThunk<Promise<unknown>> = (_dispatch, _getState, { pageCache }) =>
-    pageCache.readPage(pageId);
-  return store.dispatch(readPage);
-}
 
 async function startWithCachedEntry() {
   const entry = buildEntry({ author: buildUserSummary() });

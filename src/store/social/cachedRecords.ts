@@ -115,3 +115,8 @@ export function evictRecords(
     pageCache.removePagesContaining(id).catch(error => services.crashReporter.reportError(error));
   };
 }
+
+/** Evicts an entry or a comment. */
+export function evictRecord(id: string): AppThunk {
+  return evictRecords(id, record => record.id === id);
+}

@@ -1,10 +1,12 @@
 import { buildUser } from '../../../test/builders';
+import { readStoredPage } from '../../../test/readStoredPage';
 import { buildListedUser, buildPost } from '../../../test/socialBuilders';
 import { startTestStore } from '../../../test/startTestStore';
 import { buildProblem, stubApi } from '../../../test/stubApi';
 import { feedApi } from '../../services/api/feedApi';
 import { usersApi } from '../../services/api/usersApi';
-import type { AppDispatch, AppThunk } from '../types';
+import type { AppStore } from '../startStore';
+import type { AppDispatch } from '../types';
 import { setFollow } from './toggleThunks';
 
 const { listFeedPages } = feedApi.endpoints;
@@ -13,14 +15,10 @@ const rosa = buildListedUser({ followStatus: 'accepted' });
 const hiddenPost = buildPost('Hidden item', { author: rosa });
 
 /** Returns the query's data in memory and its stored page, each as JSON. */
-function readCopies({ queryCacheKey }: { queryCacheKey: string }): AppThunk<Promise<string[]>> {
-  return async (_dispatch, getState, { pageCache }) => {
-    const [endpointName] = queryCacheKey.split('(');
-    const page = await pageCache.readPage({ userId: buildUser().id, endpointName, queryCacheKey });
-    return [getState().api.queries[queryCacheKey]?.data, page].map(copy =>
-      JSON.stringify(copy ?? null),
-    );
-  };
+async function readCopies(store: AppStore, query: { queryCacheKey: string }) {
+  const page = await readStoredPage(store, query);
+  const data = store.getState().api.queries[query.queryCacheKey]?.data;
+  return [data, page].map(copy => JSON.stringify(copy ?? null));
 }
 
 /** Every refetch fails, so only an eviction can change the cache. */
@@ -39,7 +37,7 @@ test.each<[string, (dispatch: AppDispatch) => unknown]>([
   const { store } = await startTestStore();
   const query = store.dispatch(listFeedPages.initiate());
   await query;
-  expect((await store.dispatch(readCopies(query)))[1]).toContain('Hidden item');
+  expect((await readCopies(store, query))[1]).toContain('Hidden item');
   failRefetches();
   stubApi({
     'GET /entries/:id': buildProblem(404, 'not_found'),
@@ -49,7 +47,7 @@ test.each<[string, (dispatch: AppDispatch) => unknown]>([
 
   await hidePost(store.dispatch);
 
-  const copies = (await store.dispatch(readCopies(query))).join();
+  const copies = (await readCopies(store, query)).join();
   expect(copies).not.toContain('Hidden item');
   expect(copies).toContain('Visible item');
 });
@@ -65,7 +63,7 @@ test("an unfollow keeps only a public account's public entries on its profile", 
 
   await store.dispatch(setFollow(rosa, false));
 
-  const copies = (await store.dispatch(readCopies(query))).join();
+  const copies = (await readCopies(store, query)).join();
   expect(copies).not.toContain('For followers');
   expect(copies).toContain('For everyone');
 });
@@ -79,7 +77,7 @@ test('a removed follower leaves the follower list', async () => {
 
   await store.dispatch(endpoints.removeFollower.initiate({ userId: rosa.id }));
 
-  const copies = (await store.dispatch(readCopies(query))).join();
+  const copies = (await readCopies(store, query)).join();
   expect(copies).not.toContain(rosa.id);
   expect(copies).toContain('sam');
 });
@@ -94,5 +92,5 @@ test('a server error evicts nothing', async () => {
   await store.dispatch(endpoints.getEntry.initiate({ id: hiddenPost.id }));
 
   const expectedCopy = expect.stringContaining(hiddenPost.id);
-  expect(await store.dispatch(readCopies(query))).toEqual([expectedCopy, expectedCopy]);
+  expect(await readCopies(store, query)).toEqual([expectedCopy, expectedCopy]);
 });

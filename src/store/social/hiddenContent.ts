@@ -5,7 +5,7 @@ import { feedApi } from '../../services/api/feedApi';
 import type { ListedUser } from '../../services/api/generated';
 import { usersApi } from '../../services/api/usersApi';
 import type { AppThunk, StartAppListening } from '../types';
-import { evictRecords } from './cachedRecords';
+import { evictRecord, evictRecords } from './cachedRecords';
 
 const { endpoints, util } = usersApi;
 
@@ -19,11 +19,6 @@ const isUserRejection = isAnyOf(
   endpoints.followUser.matchRejected,
   endpoints.getProfile.matchRejected,
 );
-
-/** Evicts an entry or a comment. */
-function evictRecord(id: string): AppThunk {
-  return evictRecords(id, record => record.id === id);
-}
 
 function evictUser(hiddenUserId: string): AppThunk {
   return evictRecords(
@@ -48,21 +43,7 @@ export function evictUnfollowedContent(user: ListedUser): AppThunk {
 export function addHiddenContentListeners(startListening: StartAppListening): void {
   startListening({
     matcher: endpoints.blockUser.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => {
-      dispatch(evictUser(meta.arg.originalArgs.id));
-      // Counts and previews included the blocked user.
-      dispatch(
-        util.invalidateTags([
-          'badges',
-          'communities',
-          'communityFeed',
-          'entries',
-          'journal',
-          'members',
-          'users',
-        ]),
-      );
-    },
+    effect: ({ meta }, { dispatch }) => dispatch(evictUser(meta.arg.originalArgs.id)),
   });
 
   startListening({
