@@ -10,12 +10,14 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useListMyCommunityPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import { CommunityListItem } from './CommunityListItem';
 
 export function CommunitiesScreen(): ReactElement {
   const navigation = useNavigation();
   const communitiesQuery = useListMyCommunityPagesInfiniteQuery();
+  useRefetchOnReturn(communitiesQuery.refetch);
   const openSearch = (): void => navigation.navigate('Search', { scope: 'communities' });
   return (
     <Screen>

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ListedUser } from '../../services/api/generated';
@@ -52,6 +53,7 @@ function FollowerList({ userId, isOwn }: ListProps): ReactElement {
 function FolloweeList({ userId, isOwn }: ListProps): ReactElement {
   const { navigate } = useNavigation();
   const followeesQuery = useListFolloweePagesInfiniteQuery(userId);
+  useRefetchOnReturn(followeesQuery.refetch);
   return (
     <UserList
       query={followeesQuery}

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { EntryGrid } from '../../components/social/EntryGrid';
 import { ProfileCounts } from '../../components/social/ProfileCounts';
 import { TabHeader } from '../../components/TabHeader';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useGetProfileQuery } from '../../services/api/generated';
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const today = useToday();
   const { currentData: profile, refetch } = useGetProfileQuery({ id: user.id });
+  useRefetchOnReturn(refetch);
   return (
     <Screen>
       <TabHeader

@@ -9,7 +9,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { FieldMessage } from '../../components/FieldMessage';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getErrorMessage } from '../../services/api/errorMessages';
-import { useBlockUserMutation, type UserSummary } from '../../services/api/generated';
+import type { UserSummary } from '../../services/api/generated';
+import { useBlockUserMutation } from '../../services/api/usersApi';
 
 interface ReportReceiptProps {
   author?: UserSummary;

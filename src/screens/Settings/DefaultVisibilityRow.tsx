@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ChoiceRow, type ChoiceOption } from '../../components/ChoiceRow';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
-import { getErrorMessage } from '../../services/api/errorMessages';
-import { useUpdateMeMutation, type DefaultVisibility } from '../../services/api/generated';
+import type { DefaultVisibility } from '../../services/api/generated';
+import { useUpdateMeMutation } from '../../services/api/usersApi';
 import { describeAudience, VISIBILITY_LABELS } from '../../utils/visibility';
 
 const DEFAULT_VISIBILITIES: DefaultVisibility[] = ['private', 'followers', 'public'];
@@ -19,15 +19,12 @@ function listOptions(isAccountPrivate: boolean): ChoiceOption<DefaultVisibility>
 
 export function DefaultVisibilityRow(): ReactElement {
   const user = useCurrentUser();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [updateMe, { isLoading, originalArgs }] = useUpdateMeMutation();
   const pendingVisibility = isLoading ? originalArgs?.updateMeRequest.defaultVisibility : undefined;
 
   async function handleChange(defaultVisibility: DefaultVisibility): Promise<void> {
-    const { error } = await updateMe({ updateMeRequest: { defaultVisibility } });
-    if (error) {
-      showToast(getErrorMessage(error), 'error');
-    }
+    await updateMe({ updateMeRequest: { defaultVisibility } }).unwrap().catch(showError);
   }
 
   return (

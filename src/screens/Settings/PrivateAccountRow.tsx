@@ -5,8 +5,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCurrentUser } from '../../hooks/useSession';
-import { generatedApi, useUpdateMeMutation } from '../../services/api/generated';
-import { useAppDispatch } from '../../store/hooks';
+import { useUpdateMeMutation } from '../../services/api/usersApi';
 
 const GO_PUBLIC_DIALOG = {
   title: 'Make your account public?',
@@ -17,7 +16,6 @@ const GO_PUBLIC_DIALOG = {
 
 export function PrivateAccountRow(): ReactElement {
   const user = useCurrentUser();
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showError = useErrorToast();
   const isOffline = useIsOffline();
@@ -26,8 +24,6 @@ export function PrivateAccountRow(): ReactElement {
   async function handleChange(isPrivate: boolean): Promise<void> {
     if (isPrivate || (await confirm(GO_PUBLIC_DIALOG))) {
       await updateMe({ updateMeRequest: { isPrivate } }).unwrap().catch(showError);
-      // Going public turns requests into followers.
-      dispatch(generatedApi.util.invalidateTags(['badges', 'follows', 'notifications', 'users']));
     }
   }
 
