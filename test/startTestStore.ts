@@ -24,7 +24,7 @@ afterEach(async () => {
 });
 
 /** Returns a device that holds `user`'s tokens, and stubs `GET /me` to return that user. */
-export async function prepareDevice({
+async function prepareDevice({
   services = createFakeServices(),
   user = buildUser(),
 }: DeviceOptions) {

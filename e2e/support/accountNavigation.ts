@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { openSettings } from './settings';
+
 export async function openSettingsRow(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await openSettings(page);
   await page.getByRole('button', { name }).click();
 }
 

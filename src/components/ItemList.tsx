@@ -11,16 +11,10 @@ interface ItemListProps {
   numberOfLines?: number;
   /** Replaces an item's text with inline nodes, for example highlighted matches. */
   renderText?: (item: string) => ReactNode;
-  renderTrailing?: (item: string, index: number) => ReactNode;
 }
 
 /** An entry's numbered items. */
-export function ItemList({
-  items,
-  numberOfLines,
-  renderText,
-  renderTrailing,
-}: ItemListProps): ReactElement {
+export function ItemList({ items, numberOfLines, renderText }: ItemListProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.list}>
@@ -30,7 +24,6 @@ export function ItemList({
           <AppText variant="entry" numberOfLines={numberOfLines} style={styles.text}>
             {renderText?.(item) ?? item}
           </AppText>
-          {renderTrailing?.(item, index)}
         </View>
       ))}
     </View>

@@ -7,6 +7,9 @@ import { IconButton } from './IconButton';
 interface MenuButtonProps {
   /** Read by screen readers. */
   label: string;
+  /** The heading of the menu. */
+  title?: string;
+  disabled?: boolean;
   actions: readonly (MenuAction | false)[];
   /** `outlined` suits a header, `plain` a card or row. */
   variant?: 'outlined' | 'plain';
@@ -15,6 +18,7 @@ interface MenuButtonProps {
 
 /** The three-dot button with its ActionMenu. In a recycled list cell, key it by the item's id. */
 export function MenuButton({
+  title,
   actions,
   variant = 'plain',
   ...buttonProps
@@ -29,7 +33,12 @@ export function MenuButton({
         color={variant === 'plain' ? 'textSubtle' : 'text'}
         onPress={() => setIsOpen(true)}
       />
-      <ActionMenu isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+      <ActionMenu
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={actions}
+      />
     </>
   );
 }

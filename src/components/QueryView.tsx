@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { isMissingContentError } from '../services/api/apiError';
+import type { QueryResult } from '../services/api/queryResult';
 import { ErrorState } from './ErrorState';
 import { ScreenScrollView } from './ScreenScrollView';
 import { CardsSkeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
-  /** The result of an RTK Query hook. */
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: QueryResult<Data>;
   skeleton?: ReactElement;
   /** Omits the scroll view around the loading and error states, for use inside another. */
   isInline?: boolean;

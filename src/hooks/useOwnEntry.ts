@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { isMissingContentError } from '../services/api/apiError';
 import { useGetMyEntryQuery, useListEntryDatesQuery, type Entry } from '../services/api/generated';
 import { findEntryByDate, useListRecentEntriesQuery } from '../services/api/journalApi';
+import type { QueryResult } from '../services/api/queryResult';
 import { toEntryVersion, type Draft, type EntryVersion } from '../services/sync/draft';
 import { useAppSelector } from '../store/hooks';
 import { selectDraft } from '../store/journal/draftsSlice';
@@ -16,16 +17,8 @@ export interface OwnEntry {
   savedVersion?: EntryVersion;
 }
 
-/** Has the shape of a query result, for `QueryView`. */
-interface OwnEntryQuery {
-  currentData?: OwnEntry;
-  error?: unknown;
-  isFetching: boolean;
-  refetch(): Promise<unknown>;
-}
-
 /** Returns what the user has saved for `date`, on the server or on this device. */
-export function useOwnEntry(date: LocalDate): OwnEntryQuery {
+export function useOwnEntry(date: LocalDate): QueryResult<OwnEntry> {
   const draft = useAppSelector(state => selectDraft(state, date));
   const datesQuery = useListEntryDatesQuery();
   const recentQuery = useListRecentEntriesQuery();

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { DAYS_PER_WEEK } from './dates';
@@ -13,20 +14,25 @@ export function formatMonthDay(date: Date, now: Date): string {
   return format(date, date.getFullYear() === now.getFullYear() ? 'MMM d' : 'MMM d, yyyy');
 }
 
+/** Returns "Today", "Yesterday", a weekday of the last week, or a date. */
+export function formatRelativeDay(date: Date, now: Date): string {
+  const dayCount = differenceInCalendarDays(now, date);
+  if (dayCount <= 1) {
+    return dayCount === 1 ? 'Yesterday' : 'Today';
+  }
+  return dayCount < DAYS_PER_WEEK ? format(date, 'EEEE') : formatMonthDay(date, now);
+}
+
 /** Returns "Just now", "12m", "2h", "Yesterday", "Thursday" or a date, for an RFC 3339 timestamp. */
 export function formatRelativeTime(timestamp: string, now: Date): string {
   const time = parseISO(timestamp);
   const minuteCount = differenceInMinutes(now, time);
   const hourCount = Math.floor(minuteCount / 60);
-  const dayCount = differenceInCalendarDays(now, time);
   if (hourCount < 1) {
     return minuteCount < 1 ? 'Just now' : `${minuteCount}m`;
   }
-  if (dayCount === 0 || hourCount <= MAX_HOURS_ACROSS_MIDNIGHT) {
+  if (isSameDay(time, now) || hourCount <= MAX_HOURS_ACROSS_MIDNIGHT) {
     return `${hourCount}h`;
   }
-  if (dayCount < DAYS_PER_WEEK) {
-    return dayCount === 1 ? 'Yesterday' : format(time, 'EEEE');
-  }
-  return formatMonthDay(time, now);
+  return formatRelativeDay(time, now);
 }

@@ -7,7 +7,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 };
 
 /** Returns the user's role, or undefined for a non-member and for a pending request. */
-export function getActiveRole({ membership }: Community): Role | undefined {
+function getActiveRole({ membership }: Community): Role | undefined {
   return membership?.status === 'active' ? membership.role : undefined;
 }
 

@@ -9,6 +9,7 @@ import { isMissingContentError } from '../../services/api/apiError';
 import { useGetChatHistoryQuery } from '../../store/chat/chatHistoryApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSocketConnected } from '../../store/realtime/socketSlice';
+import { isModerator } from '../../utils/membership';
 import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { ChatMessages } from './ChatMessages';
@@ -24,7 +25,6 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const accessError = [chat.error, historyQuery.error].find(isMissingContentError);
   const loadError = historyQuery.isFetching ? undefined : historyQuery.error;
   const history = accessError ? undefined : historyQuery.currentData;
-  const role = chat.community?.membership?.role;
   // After a failed fetch, the history may lack messages that the user has not seen.
   useMarkRead(chatId, historyQuery.error ? undefined : history);
 
@@ -51,7 +51,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
         history={history}
         error={accessError ?? loadError}
         isGroupChat={chat.peer === undefined}
-        canModerate={role === 'leader' || role === 'coleader'}
+        canModerate={chat.community !== undefined && isModerator(chat.community)}
         onRetry={refetchChat}
       />
       <ChatComposer chatId={chatId} isChatAvailable={!accessError} />

@@ -15,6 +15,7 @@ import {
 } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
+import { isMember } from '../../utils/membership';
 import {
   describeAudience,
   VISIBILITY_ICONS,
@@ -43,8 +44,7 @@ export function AudienceBar({ audience, updateContent }: AudienceBarProps): Reac
   const { isPrivate } = useCurrentUser();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { currentData } = useListCommunitiesQuery({ limit: MAX_PAGE_SIZE });
-  const communities =
-    currentData?.results.filter(({ membership }) => membership?.status === 'active') ?? [];
+  const communities = currentData?.results.filter(isMember) ?? [];
   const hasCommunityOption = communities.length > 0 || audience.visibility === 'community';
   const options = VISIBILITIES.filter(value => value !== 'community' || hasCommunityOption).map(
     value => ({ value, label: VISIBILITY_LABELS[value] }),

@@ -6,7 +6,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useToday } from '../../hooks/useToday';
 import type { Emotion } from '../../services/api/generated';
-import { useSearchJournalInfiniteQuery } from '../../services/api/journalSearchApi';
+import { useSearchJournalInfiniteQuery } from '../../services/api/journalApi';
 import { EMOTION_LABELS } from '../../utils/emotions';
 import { SearchResultCard } from './SearchResultCard';
 

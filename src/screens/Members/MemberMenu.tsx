@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionMenu } from '../../components/ActionMenu';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { Pill } from '../../components/Pill';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -29,7 +28,6 @@ export function MemberMenu({ community, member }: MemberMenuProps): ReactElement
   const showToast = useToast();
   const showError = useErrorToast();
   const sendConfirmedRequest = useConfirmedRequest();
-  const [isOpen, setIsOpen] = useState(false);
   const [updateMember] = useUpdateMemberMutation();
   const [removeMember] = useRemoveMemberMutation();
   const otherRole = role === 'member' ? 'coleader' : 'member';
@@ -59,35 +57,25 @@ export function MemberMenu({ community, member }: MemberMenuProps): ReactElement
     return null;
   }
   return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={`Options for ${user.displayName}`}
-        variant="plain"
-        color="textSubtle"
-        disabled={isOffline}
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionMenu
-        title={user.displayName}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          isLeader(community) && {
-            label: `Make ${ROLE_LABELS[otherRole]}`,
-            icon: otherRole === 'coleader' ? 'shield-account-outline' : 'account-outline',
-            onPress: handleRoleChange,
-          },
-          {
-            label: 'Remove from community',
-            icon: 'account-remove-outline',
-            isDestructive: true,
-            onPress: handleRemove,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      label={`Options for ${user.displayName}`}
+      title={user.displayName}
+      disabled={isOffline}
+      style={styles.button}
+      actions={[
+        isLeader(community) && {
+          label: `Make ${ROLE_LABELS[otherRole]}`,
+          icon: otherRole === 'coleader' ? 'shield-account-outline' : 'account-outline',
+          onPress: handleRoleChange,
+        },
+        {
+          label: 'Remove from community',
+          icon: 'account-remove-outline',
+          isDestructive: true,
+          onPress: handleRemove,
+        },
+      ]}
+    />
   );
 }
 

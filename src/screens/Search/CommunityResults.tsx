@@ -5,7 +5,7 @@ import { CommunityCover } from '../../components/communities/CommunityCover';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
-import { useSearchCommunityPagesInfiniteQuery } from '../../services/api/communitySearchApi';
+import { useSearchCommunityPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import type { Community } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';

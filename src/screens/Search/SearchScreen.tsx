@@ -9,12 +9,10 @@ import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { ScreenProps } from '../../navigation/routes';
-import { limits } from '../../services/api/limits.generated';
 import { useSearchUserPagesInfiniteQuery } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
-import { countCodePoints } from '../../utils/text';
 import { CommunityResults } from './CommunityResults';
 
 const SCOPE_OPTIONS = [
@@ -41,8 +39,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const styles = useStyles();
   const [scope, setScope] = useState<SearchScope>(route.params?.scope ?? 'users');
   const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
-  const isValidQuery = query !== '' && countCodePoints(query) <= limits.searchQuery.maxLength;
+  const query = useSearchQuery(text);
   const Results = scope === 'users' ? UserResults : CommunityResults;
 
   return (
@@ -64,7 +61,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
           onChange={setScope}
         />
       </View>
-      {isValidQuery ? (
+      {query !== '' ? (
         // A new search starts at the top of the list.
         <Results key={query} query={query} />
       ) : (

@@ -4,15 +4,10 @@ import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import { useConfirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUnsentDates } from '../../store/journal/selectUnsentDates';
 import { signOut } from '../../store/sessionThunks';
 import type { RootState } from '../../store/types';
 import { formatCount } from '../../utils/formatCount';
-
-/** Counts the dates with a draft or autosaved text, both of which sign-out erases. */
-function selectUnsentEntryCount({ autosaves, drafts }: RootState): number {
-  const entries = [...Object.entries(autosaves), ...Object.entries(drafts)];
-  return new Set(entries.filter(([, version]) => version !== undefined).map(([date]) => date)).size;
-}
 
 function selectUnsentMessageCount({ composerTexts, messageQueue }: RootState): number {
   return messageQueue.length + Object.values(composerTexts).filter(text => text?.trim()).length;
@@ -45,7 +40,7 @@ function getConfirmOptions(entryCount: number, messageCount: number): ConfirmOpt
 export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const unsentEntryCount = useAppSelector(selectUnsentEntryCount);
+  const unsentEntryCount = useAppSelector(state => selectUnsentDates(state).length);
   const unsentMessageCount = useAppSelector(selectUnsentMessageCount);
   const [isPending, setIsPending] = useState(false);
 

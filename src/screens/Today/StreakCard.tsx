@@ -12,7 +12,7 @@ import { useStreaks, type StreakSummary } from '../../hooks/useStreaks';
 import { createStyles } from '../../theme/createStyles';
 import type { LocalDate } from '../../utils/dates';
 import { formatCount } from '../../utils/formatCount';
-import { useCelebratedValue } from './useCelebratedValue';
+import { useValueAfterTransition } from './useValueAfterTransition';
 import { WeekStrip } from './WeekStrip';
 
 export function StreakCard({ today }: { today: LocalDate }): ReactElement {
@@ -49,9 +49,9 @@ function LoadedStreakCard({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const current = useCelebratedValue(summary.current);
-  const longest = useCelebratedValue(summary.longest);
-  const writtenDates = useCelebratedValue(summary.writtenDates);
+  const current = useValueAfterTransition(summary.current);
+  const longest = useValueAfterTransition(summary.longest);
+  const writtenDates = useValueAfterTransition(summary.writtenDates);
 
   return (
     <Card style={styles.card}>

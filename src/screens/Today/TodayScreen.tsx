@@ -1,6 +1,5 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { OwnEntryCard } from '../../components/journal/OwnEntryCard';
@@ -23,7 +22,7 @@ import { MilestoneCard } from './MilestoneCard';
 import { ReminderOffer } from './ReminderOffer';
 import { StreakCard } from './StreakCard';
 import { UnfinishedEntriesCard } from './UnfinishedEntriesCard';
-import { useCelebratedValue } from './useCelebratedValue';
+import { useValueAfterTransition } from './useValueAfterTransition';
 import { WritingPanel } from './WritingPanel';
 
 export function TodayScreen(): ReactElement {
@@ -33,8 +32,6 @@ export function TodayScreen(): ReactElement {
   const hour = useCurrentHour();
   const isNarrow = useIsNarrowScreen();
   const query = useOwnEntry(today);
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
 
   return (
     <Screen>
@@ -59,7 +56,7 @@ export function TodayScreen(): ReactElement {
             : 'Offline. You can still write.'
         }
       />
-      <ScreenScrollView ref={scrollViewRef} onRefresh={query.refetch}>
+      <ScreenScrollView onRefresh={query.refetch}>
         <MilestoneCard today={today} />
         <QueryView query={query} skeleton={<CardsSkeleton count={1} />} isInline>
           {ownEntry => <TodayEntry ownEntry={ownEntry} />}
@@ -75,7 +72,7 @@ export function TodayScreen(): ReactElement {
 
 function TodayEntry({ ownEntry }: { ownEntry: OwnEntry }): ReactElement {
   const content = ownEntry.savedVersion?.content;
-  const filledCount = useCelebratedValue(content?.items.length ?? 0);
+  const filledCount = useValueAfterTransition(content?.items.length ?? 0);
   if (content === undefined) {
     return <WritingPanel date={ownEntry.date} />;
   }

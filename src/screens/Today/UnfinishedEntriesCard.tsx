@@ -9,21 +9,14 @@ import { Pill } from '../../components/Pill';
 import type { Draft } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';
 import { selectDraft } from '../../store/journal/draftsSlice';
-import type { RootState } from '../../store/types';
+import { selectUnsentDates } from '../../store/journal/selectUnsentDates';
 import { createStyles } from '../../theme/createStyles';
 import { formatDayTitle, type LocalDate } from '../../utils/dates';
-
-function selectUnfinishedDates({ drafts, autosaves }: RootState, today: LocalDate): LocalDate[] {
-  return Object.keys({ ...drafts, ...autosaves })
-    .filter(date => date !== today && (drafts[date] ?? autosaves[date]))
-    .sort()
-    .reverse();
-}
 
 /** Lists the other dates that have a draft or unsaved changes. */
 export function UnfinishedEntriesCard({ today }: { today: LocalDate }): ReactElement | null {
   const styles = useStyles();
-  const dates = useAppSelector(state => selectUnfinishedDates(state, today), shallowEqual);
+  const dates = useAppSelector(selectUnsentDates, shallowEqual).filter(date => date !== today);
   if (dates.length === 0) {
     return null;
   }

@@ -105,7 +105,6 @@ export class ApiClient {
 
   private async rotateTokens(): Promise<ApiResult<string>> {
     const { sessionId } = this;
-    // The keystore is read each time, because a background task's client also rotates the token.
     const refreshToken = (await this.readTokens())?.refreshToken ?? '';
     const { data: tokens, error } = await this.sendHttpRequest<Tokens>(
       { url: '/auth/refresh', method: 'POST', body: { refreshToken } },

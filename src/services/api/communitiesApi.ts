@@ -29,6 +29,14 @@ export const communitiesApi = generatedApi
         query: ({ pageParam: cursor }) => ({ url: '/communities', params: { cursor } }),
         providesTags: ['communities'],
       }),
+      searchCommunityPages: build.infiniteQuery<CommunityPage, { query: string }, string>({
+        infiniteQueryOptions: cursorPagingOptions,
+        query: ({ queryArg, pageParam: cursor }) => ({
+          url: '/communities',
+          params: { ...queryArg, cursor },
+        }),
+        providesTags: ['communities'],
+      }),
       listCommunityEntryPages: build.infiniteQuery<EntryPage, string, string>({
         infiniteQueryOptions: cursorPagingOptions,
         query: ({ queryArg: communityId, pageParam: cursor }) => ({
@@ -56,4 +64,5 @@ export const {
   useRemoveMemberMutation,
   useUpdateCommunityMutation,
   useUpdateMemberMutation,
+  useSearchCommunityPagesInfiniteQuery,
 } = communitiesApi;

@@ -13,7 +13,7 @@ import type {
 } from '../api/generated';
 
 /** Longer than the server's 10 s deadline for an event, so that its answer arrives first. */
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 12_000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 12_000;
 const FIRST_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 15_000;
 

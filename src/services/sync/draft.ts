@@ -81,10 +81,6 @@ export function toPrivateReplay(request: SaveEntryRequest): SaveEntryRequest {
   return { ...request, visibility: 'private', communityId: undefined };
 }
 
-export function hasSameAudience(request: SaveEntryRequest, content: EntryContent): boolean {
-  return request.visibility === content.visibility && request.communityId === content.communityId;
-}
-
 export function listWrittenItems(items: string[]): string[] {
   return items.map(item => item.trim()).filter(item => item !== '');
 }

@@ -2,13 +2,9 @@ import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@redux
 
 import { isTransientError, type ApiError } from '../../services/api/apiError';
 import type { SaveEntryRequest } from '../../services/api/generated';
-import {
-  hasSameAudience,
-  toPrivateReplay,
-  type Draft,
-  type EntryVersion,
-} from '../../services/sync/draft';
+import { toPrivateReplay, type Draft, type EntryVersion } from '../../services/sync/draft';
 import type { LocalDate } from '../../utils/dates';
+import { isSameAudience } from '../../utils/visibility';
 import { appForegrounded, connectionRestored } from '../connectivitySlice';
 
 type DraftsState = Record<LocalDate, Draft | undefined>;
@@ -28,7 +24,7 @@ export const draftsSlice = createSlice({
   reducers: {
     draftSaved(state, { payload }: DateAction<EntryVersion & { idempotencyKey: string }>) {
       const request = state[payload.date]?.unansweredRequest;
-      const isWithdrawn = request !== undefined && !hasSameAudience(request, payload.content);
+      const isWithdrawn = request !== undefined && !isSameAudience(request, payload.content);
       const unansweredRequest = isWithdrawn ? toPrivateReplay(request) : request;
       state[payload.date] = { ...payload, unansweredRequest };
     },
