@@ -99,7 +99,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
-  tab: { flex: 1, justifyContent: 'center', gap: 2, minHeight: 58 },
+  // With `flex: 1`, Yoga would add the wide tab's `minWidth` to its share of the bar.
+  tab: { width: '20%', flexShrink: 1, justifyContent: 'center', gap: 2, minHeight: 58 },
   // "Communities" is wider than a fifth of a 320-wide screen.
   wideTab: { minWidth: 80 },
   pill: {

@@ -42,25 +42,27 @@ export function DayCell({
       onPress={onPress}
       style={[styles.cell, isDisabled && styles.disabled]}
     >
-      <View style={[styles.shape, isSelected && !isWritten && styles.selectedRing]}>
-        {isWritten && (
-          <Svg
-            testID="heart"
-            viewBox="0 0 40 40"
-            width="100%"
-            height="100%"
-            style={StyleSheet.absoluteFill}
+      <View style={styles.frame}>
+        <View style={[styles.shape, isSelected && !isWritten && styles.selectedRing]}>
+          {isWritten && (
+            <Svg
+              testID="heart"
+              viewBox="0 0 40 40"
+              width="100%"
+              height="100%"
+              style={StyleSheet.absoluteFill}
+            >
+              <Path d={HEART_PATH} fill={isSelected ? colors.primary : colors.calendarHeart} />
+            </Svg>
+          )}
+          <AppText
+            weight={isWritten || isSelected ? 'bold' : 'medium'}
+            color={isWritten ? heartTextColor : 'textMuted'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            <Path d={HEART_PATH} fill={isSelected ? colors.primary : colors.calendarHeart} />
-          </Svg>
-        )}
-        <AppText
-          weight={isWritten || isSelected ? 'bold' : 'medium'}
-          color={isWritten ? heartTextColor : 'textMuted'}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {formatLocalDate(date, 'd')}
-        </AppText>
+            {formatLocalDate(date, 'd')}
+          </AppText>
+        </View>
       </View>
       {date === today && <View style={styles.todayDot} />}
     </Touchable>
@@ -70,13 +72,9 @@ export function DayCell({
 const useStyles = createStyles(({ colors, radius }) => ({
   cell: { alignItems: 'center', gap: 1, height: 46 },
   disabled: { opacity: 0.5 },
-  shape: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: '90%',
-    maxWidth: 40,
-    aspectRatio: 1,
-  },
+  // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.
+  frame: { width: '90%', maxWidth: 40 },
+  shape: { alignItems: 'center', justifyContent: 'center', width: '100%', aspectRatio: 1 },
   selectedRing: { borderWidth: 2, borderColor: colors.primary, borderRadius: radius.pill },
   todayDot: { width: 5, height: 5, borderRadius: radius.pill, backgroundColor: colors.primary },
 }));
