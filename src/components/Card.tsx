@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -30,7 +31,12 @@ export function CardHeader({ title, icon, leading, trailing }: CardHeaderProps):
   return (
     <View style={styles.header}>
       {leading ?? (icon && <IconCircle icon={icon} />)}
-      <AppText role="heading" variant="sectionTitle" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="sectionTitle"
+        maxFontSizeMultiplier={trailing ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {trailing}

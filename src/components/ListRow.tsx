@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -44,7 +45,12 @@ export function ListRow({
         )}
       </View>
       {!!value && (
-        <AppText color="textSubtle" numberOfLines={1} style={styles.value}>
+        <AppText
+          color="textSubtle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}

@@ -10,6 +10,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useStreaks, type StreakSummary } from '../../hooks/useStreaks';
 import { createStyles } from '../../theme/createStyles';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { LocalDate } from '../../utils/dates';
 import { formatCount } from '../../utils/formatCount';
 import { useValueAfterTransition } from './useValueAfterTransition';
@@ -58,7 +59,11 @@ function LoadedStreakCard({
       <View style={styles.header}>
         <IconCircle icon="fire" size={40} />
         <View style={styles.titles}>
-          <AppText role="heading" variant="cardTitle">
+          <AppText
+            role="heading"
+            variant="cardTitle"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {current === 0 ? 'Start a streak' : `${current.toLocaleString('en-US')}-day streak`}
           </AppText>
           <AppText variant="metadata" color="textSubtle">
