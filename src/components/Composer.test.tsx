@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { Composer } from './Composer';
 
@@ -35,4 +36,16 @@ test('text over the limit is flagged and cannot be sent', () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/limit of 5 characters/);
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test.each([
+  [1, 44],
+  [2, 66],
+  [3, 66],
+])('an empty input at font scale %d is one line high', (fontScale, expectedHeight) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+  renderComposer('');
+
+  expect(screen.getByLabelText('Message')).toHaveStyle({ height: expectedHeight });
 });

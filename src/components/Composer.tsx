@@ -1,14 +1,17 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { useThemedInputProps } from '../hooks/useThemedInputProps';
 import { createStyles } from '../theme/createStyles';
+import { MAX_FONT_SCALE, typography } from '../theme/typography';
 import { getLengthError } from '../utils/text';
 import { BottomBar } from './BottomBar';
 import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
+
+const INPUT_VERTICAL_PADDING = 11;
 
 interface ComposerProps {
   ref?: Ref<TextInput>;
@@ -46,6 +49,9 @@ export function Composer({
   const text = value.trim();
   const lengthError = getLengthError(text, maxLength);
   const canSend = text !== '' && !lengthError && !disabled;
+  // iOS measures a cleared input with its previous text, so it would stay tall after sending.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const emptyHeight = typography.body.lineHeight * fontScale + 2 * INPUT_VERTICAL_PADDING;
   return (
     <BottomBar>
       <FieldMessage error={lengthError ?? error} />
@@ -57,7 +63,11 @@ export function Composer({
           placeholder={placeholder}
           value={value}
           editable={!disabled}
-          style={[styles.input, !leading && styles.indentedInput]}
+          style={[
+            styles.input,
+            !leading && styles.indentedInput,
+            value === '' && { height: emptyHeight },
+          ]}
           {...themedInputProps}
           {...inputProps}
         />
@@ -77,7 +87,7 @@ export function Composer({
   );
 }
 
-const useStyles = createStyles(({ colors, minTouchSize, radius, spacing, typography }) => ({
+const useStyles = createStyles(({ colors, minTouchSize, radius, spacing }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -94,7 +104,7 @@ const useStyles = createStyles(({ colors, minTouchSize, radius, spacing, typogra
     minWidth: 0,
     minHeight: minTouchSize,
     maxHeight: 132,
-    paddingVertical: 11,
+    paddingVertical: INPUT_VERTICAL_PADDING,
     paddingHorizontal: 0,
     color: colors.text,
   },

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { Card, CardHeader } from '../../components/Card';
 import { LogoMark } from '../../components/LogoMark';
@@ -12,6 +12,8 @@ interface ItemsCardProps extends Pick<EntryForm, 'updateContent'> {
 }
 
 export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElement {
+  // iOS measures an input whose value is replaced with its previous text, so a fill remounts it.
+  const [fillCount, setFillCount] = useState(0);
   const setItem = useCallback(
     (itemIndex: number, text: string) =>
       updateContent(content => ({
@@ -20,15 +22,20 @@ export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElemen
     [updateContent],
   );
 
+  function fillItem(index: number, text: string): void {
+    setItem(index, text);
+    setFillCount(count => count + 1);
+  }
+
   return (
     <Card>
       <CardHeader
         title="I'm grateful for…"
         leading={<LogoMark size={36} filledCount={listWrittenItems(items).length} />}
-        trailing={<SuggestButton items={items} onFillItem={setItem} />}
+        trailing={<SuggestButton items={items} onFillItem={fillItem} />}
       />
       {items.map((item, index) => (
-        <ItemField key={index} index={index} text={item} onChange={setItem} />
+        <ItemField key={`${fillCount}:${index}`} index={index} text={item} onChange={setItem} />
       ))}
     </Card>
   );
