@@ -57,6 +57,7 @@ export function MessageList({
         ListFooterComponentStyle={styles.header}
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={onOldestReached}
         onEndReachedThreshold={1}
