@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 
 import { renderWithProviders } from '../../test/render';
 import { ActionMenu } from './ActionMenu';
@@ -8,11 +8,14 @@ import { ActionMenu } from './ActionMenu';
 function OpenMenu({ onReport = () => {} }) {
   const [isOpen, setIsOpen] = useState(true);
   return (
-    <ActionMenu
-      isOpen={isOpen}
-      onClose={() => setIsOpen(false)}
-      actions={[false, { label: 'Report', icon: 'flag-outline', onPress: onReport }]}
-    />
+    <>
+      <Text>Screen content</Text>
+      <ActionMenu
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={[false, { label: 'Report', icon: 'flag-outline', onPress: onReport }]}
+      />
+    </>
   );
 }
 
@@ -40,4 +43,20 @@ test('Android Back closes the menu and not the screen', async () => {
   expect(isHandled).toBe(true);
   expect(screen.queryByText('Report')).toBeNull();
   expect(navigationRef.getCurrentRoute()?.name).toBe('Today');
+});
+
+test('an open menu hides the screen from screen readers', async () => {
+  await renderWithProviders(<OpenMenu />);
+
+  await screen.findByText('Report');
+
+  expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+test('closing the menu returns the screen to screen readers', async () => {
+  await renderWithProviders(<OpenMenu />);
+
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
 });

@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/useTheme';
+import { useOpenSheetRegistration } from './SheetProvider';
 
 interface SheetProps {
   isOpen: boolean;
@@ -52,6 +53,7 @@ function PresentedSheet({ onClose, children }: Omit<SheetProps, 'isOpen'>): Reac
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   useAndroidBack(onClose);
+  useOpenSheetRegistration();
 
   function handleDismiss(): void {
     // The closing animation outlives this component; its end must not close a reopened sheet.

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ThemeProvider, type ThemePreference } from '../theme/ThemeProvider';
 import { DialogProvider } from './DialogProvider';
+import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './ToastProvider';
 
 interface UiProviderProps {
@@ -31,7 +31,7 @@ export function UiProvider({ themePreference, cover, children }: UiProviderProps
             >
               <ToastProvider>
                 <DialogProvider isHidden={isCovered}>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <SheetProvider>{children}</SheetProvider>
                 </DialogProvider>
               </ToastProvider>
             </View>
