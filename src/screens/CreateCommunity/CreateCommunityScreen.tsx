@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { CommunityFields } from '../../components/communities/CommunityFields';
 import {
   useCommunityForm,
   type CommunitySettings,
 } from '../../components/communities/useCommunityForm';
+import { FormBottomBar } from '../../components/FormBottomBar';
 import { FormScrollView } from '../../components/FormScrollView';
 import { RequestBanner } from '../../components/RequestBanner';
 import { Screen } from '../../components/Screen';
@@ -53,7 +53,7 @@ export function CreateCommunityScreen({
   });
 
   return (
-    <Screen avoidsKeyboard>
+    <Screen>
       <StackHeader title="New community" backVariant="close" />
       <RequestBanner
         error={form.error}
@@ -62,14 +62,14 @@ export function CreateCommunityScreen({
       <FormScrollView>
         <CommunityFields form={form} />
       </FormScrollView>
-      <BottomBar>
+      <FormBottomBar>
         <Button
           label="Create community"
           disabled={form.cover.isPicking}
           isPending={form.isSubmitting}
           onPress={form.submitForm}
         />
-      </BottomBar>
+      </FormBottomBar>
     </Screen>
   );
 }
