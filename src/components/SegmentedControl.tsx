@@ -74,5 +74,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     // Android flattens a view without a background, and drops its radius when it gains one.
     backgroundColor: colors.divider,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));
