@@ -11,18 +11,20 @@ import { RequestBanner } from '../../components/RequestBanner';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFocusGuard } from '../../hooks/useFocusGuard';
 import { usePhotoField } from '../../hooks/usePhotoField';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
-import { useUpdateMeMutation } from '../../services/api/generated';
 import { limits } from '../../services/api/limits.generated';
+import { useUpdateMeMutation } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
 import { normalizeHandle } from '../../utils/handles';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const styles = useStyles();
   const showToast = useToast();
+  const runIfFocused = useFocusGuard();
   const user = useCurrentUser();
   const [updateMe, { error: updateError, isLoading }] = useUpdateMeMutation();
   const avatar = usePhotoField(user.avatarUrl);
@@ -49,7 +51,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     });
     if (!result.error) {
       allowLeaving();
-      navigation.goBack();
+      runIfFocused(navigation.goBack);
       showToast('Profile saved');
     }
   });

@@ -7,12 +7,10 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Emotion } from '../../services/api/generated';
-import { limits } from '../../services/api/limits.generated';
 import { createStyles } from '../../theme/createStyles';
-import { countCodePoints } from '../../utils/text';
 import { EmotionFilter } from './EmotionFilter';
 import { SearchResults } from './SearchResults';
 
@@ -21,7 +19,7 @@ export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): Re
   const initialQuery = route.params?.query ?? '';
   const [text, setText] = useState(initialQuery);
   const [emotion, setEmotion] = useState<Emotion>();
-  const query = useDebouncedValue(text.trim());
+  const query = useSearchQuery(text);
   const hasFilter = query !== '' || emotion !== undefined;
 
   return (
@@ -38,7 +36,7 @@ export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): Re
         />
       </View>
       <EmotionFilter value={emotion} onChange={setEmotion} />
-      {hasFilter && countCodePoints(query) <= limits.searchQuery.maxLength ? (
+      {hasFilter ? (
         <SearchResults
           query={query}
           emotion={emotion}

@@ -1,15 +1,15 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { useClockContext } from '../../../hooks/useClockContext';
 import { useScreenReaderAnnouncement } from '../../../hooks/useScreenReaderAnnouncement';
-import { useServices } from '../../../platform/ServicesProvider';
+import { formatTime, type ClockContext } from '../../../utils/messageTimes';
 
 const FAILURE_MESSAGE = 'Suggestions unavailable, try again.';
 
 /** The quota resets at midnight UTC, which is another time of day for most users. */
-function formatQuotaResetTime(uses24HourClock: boolean): string {
-  return format(new Date().setUTCHours(24, 0, 0, 0), uses24HourClock ? 'HH:mm' : 'h:mm a');
+function formatQuotaResetTime(clock: ClockContext): string {
+  return formatTime(new Date(new Date().setUTCHours(24, 0, 0, 0)), clock);
 }
 
 export function UnavailableBanner({
@@ -17,9 +17,9 @@ export function UnavailableBanner({
 }: {
   isQuotaExhausted: boolean;
 }): ReactElement {
-  const { locale } = useServices();
+  const clock = useClockContext();
   const message = isQuotaExhausted
-    ? `${FAILURE_MESSAGE} You get more at ${formatQuotaResetTime(locale.uses24HourClock())}.`
+    ? `${FAILURE_MESSAGE} You get more at ${formatQuotaResetTime(clock)}.`
     : FAILURE_MESSAGE;
   useScreenReaderAnnouncement(message);
   return <Banner variant="inset" icon="alert-circle-outline" message={message} />;
