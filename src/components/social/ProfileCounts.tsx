@@ -23,6 +23,16 @@ export function ProfileCounts({
 }: ProfileCountsProps): ReactElement {
   const styles = useStyles();
   const { navigate } = useNavigation();
+  // A locked profile has no entries to count and no lists to open.
+  if (profile?.isLocked) {
+    return (
+      <Card style={styles.card}>
+        <Count label="Followers" count={profile.followerCount} />
+        <View style={styles.divider} />
+        <Count label="Following" count={profile.followingCount} />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       <Count label="Entries" count={profile?.entryCount} onPress={onEntriesPress} />

@@ -31,6 +31,7 @@ export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>): ReactE
           profile.isLocked ? (
             <ScreenScrollView onRefresh={refetch}>
               <ProfileCard profile={profile} />
+              <ProfileCounts userId={profile.id} profile={profile} />
               <LockedCard profile={profile} />
             </ScreenScrollView>
           ) : (
