@@ -35,7 +35,7 @@ type audienceRow struct {
 var audiencesQuery = `
 SELECT sender.id AS sender_id, peer.id AS peer_id, ` + SelectUnreadCount("peer.id", "@chatID") + ` AS peer_unread_count,
 	(SELECT json_agg(member.user_id) FROM chat_members member
-		WHERE member.chat_id = @chatID AND ` + visibility.CanSeeUser("member.user_id", "sender") + `) AS recipient_ids
+		WHERE member.chat_id = @chatID AND ` + visibility.CanEachViewerSeeUser("member.user_id", "sender") + `) AS recipient_ids
 FROM users sender
 LEFT JOIN conversations ON conversations.chat_id = @chatID
 LEFT JOIN users peer ON peer.id = ` + visibility.SelectPeerID("sender.id", "conversations") + `

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
-	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
 )
@@ -37,11 +36,11 @@ func OpenAs(applicationName, databaseURL string, poolSize int) (*gorm.DB, error)
 	connectionConfig.RuntimeParams[idleTimeoutSetting] = defaultIdleTimeout
 	maps.Copy(connectionConfig.RuntimeParams, SessionSettings)
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUIDCodec))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 
-	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	db, err := gorm.Open(newDialector(pool), &gorm.Config{
 		// GORM's logger prints query parameters, which hold user text. Callers log errors.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
