@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"threefold/server/internal/encryption"
@@ -24,8 +25,11 @@ type Service struct {
 	DB      *gorm.DB
 	Keyring *encryption.Keyring
 	Store   storage.Store
-	Queue   *outbox.Queue
-	Now     func() time.Time
+	// StoreSlots limits the transactions that wait for Store. It is smaller than the connection pool,
+	// so that a slow store cannot exhaust it.
+	StoreSlots *semaphore.Weighted
+	Queue      *outbox.Queue
+	Now        func() time.Time
 }
 
 func (s *Service) openEncryptedStore(row model.Media) (*storage.EncryptedStore, error) {
