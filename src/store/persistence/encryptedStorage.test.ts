@@ -21,7 +21,9 @@ test('stored bytes do not contain the text', async () => {
   await storage.writeValue('key', 'plaintext-marker');
 
   const [stored] = services.storage.items.values();
-  expect(stored + Buffer.from(stored, 'hex').toString('latin1')).not.toContain('plaintext-marker');
+  expect(stored + Buffer.from(stored, 'base64').toString('latin1')).not.toContain(
+    'plaintext-marker',
+  );
 });
 
 test('a value copied to another key does not decrypt', async () => {

@@ -1,32 +1,15 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 
 import type { Services } from '../../platform/services';
+import { decodeBase64, decodeUtf8, encodeBase64 } from './byteEncoding';
 
 /** Part of every key, so that data in another format is neither misread nor overwritten. */
 const VERSION_PREFIX = 'v1/';
 const KEY_BYTE_COUNT = 32;
 const NONCE_BYTE_COUNT = 24;
-const DECODE_CHUNK_BYTE_COUNT = 8192;
 
 type Dependencies = Pick<Services, 'crashReporter' | 'keystore' | 'random' | 'storage'>;
-
-// Hermes has no TextDecoder, so the JSON is escaped to ASCII, where each byte is one character.
-function encodeJson(value: unknown): Uint8Array {
-  const asciiJson = JSON.stringify(value).replace(
-    /[\u0080-\uffff]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-  return utf8ToBytes(asciiJson);
-}
-
-function decodeJson(bytes: Uint8Array): unknown {
-  let json = '';
-  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTE_COUNT) {
-    json += String.fromCharCode(...bytes.subarray(offset, offset + DECODE_CHUNK_BYTE_COUNT));
-  }
-  return JSON.parse(json);
-}
 
 /** JSON values under XChaCha20-Poly1305, each bound to its storage key. */
 export class EncryptedStorage {
@@ -56,9 +39,9 @@ export class EncryptedStorage {
       return undefined;
     }
     try {
-      const bytes = hexToBytes(stored);
+      const bytes = decodeBase64(stored);
       const cipher = this.createCipher(key, bytes.subarray(0, NONCE_BYTE_COUNT));
-      return decodeJson(cipher.decrypt(bytes.subarray(NONCE_BYTE_COUNT))) as Value;
+      return JSON.parse(decodeUtf8(cipher.decrypt(bytes.subarray(NONCE_BYTE_COUNT))));
     } catch (error) {
       this.dependencies.crashReporter.reportError(error);
       return undefined;
@@ -68,8 +51,8 @@ export class EncryptedStorage {
   async writeValue(key: string, value: unknown): Promise<void> {
     const { random, storage } = this.dependencies;
     const nonce = random.getBytes(NONCE_BYTE_COUNT);
-    const ciphertext = this.createCipher(key, nonce).encrypt(encodeJson(value));
-    await storage.setItem(VERSION_PREFIX + key, bytesToHex(nonce) + bytesToHex(ciphertext));
+    const ciphertext = this.createCipher(key, nonce).encrypt(utf8ToBytes(JSON.stringify(value)));
+    await storage.setItem(VERSION_PREFIX + key, encodeBase64(concatBytes(nonce, ciphertext)));
   }
 
   async listKeys(prefix: string): Promise<string[]> {

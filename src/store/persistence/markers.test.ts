@@ -27,10 +27,10 @@ test('no draft, entry, comment, message, address or token is readable in storage
 
   const { items } = services.storage;
   await waitFor(() =>
-    expect([...items.keys()].join()).toMatch(/getEntry.*listComments.*listMessages/),
+    expect([...items.keys()].join()).toMatch(/getEntry.*listComments.*listMessages\/0/),
   );
   for (const [key, value] of items) {
-    const storedText = key + value + Buffer.from(value, 'hex').toString('latin1');
+    const storedText = key + value + Buffer.from(value, 'base64').toString('latin1');
     expect(storedText).not.toContain(MARKER);
     expect(storedText).not.toContain(TEST_TOKENS.refreshToken);
   }

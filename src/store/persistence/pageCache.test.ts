@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildEntry, buildUser, buildUserSummary } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { readStoredPage } from '../../../test/readStoredPage';
 import { startTestStore } from '../../../test/startTestStore';
 import { buildProblem, setServerReachable, stubApi } from '../../../test/stubApi';
@@ -8,7 +9,8 @@ import { buildVersion } from '../../../test/stubJournal';
 import { cursorPagingOptions } from '../../services/api/cursorPaging';
 import { generatedApi, type EntryPage } from '../../services/api/generated';
 import { saveDraft } from '../journal/entryThunks';
-import { MAX_PAGES_PER_ENDPOINT } from './pageCache';
+import { EncryptedStorage } from './encryptedStorage';
+import { MAX_PAGES_PER_ENDPOINT, PageCache } from './pageCache';
 
 const { blockUser, getEntry, listMyEntries, listTestPages } = generatedApi.injectEndpoints({
   endpoints: build => ({
@@ -116,4 +118,48 @@ test('a corrupt page cache loses no draft', async () => {
 
   expect(services.crashReporter.reportError).toHaveBeenCalled();
   expect(restarted.store.getState().drafts).toEqual(store.getState().drafts);
+});
+
+describe('a full endpoint', () => {
+  function buildPageId(index: number) {
+    return { userId: 'maya', endpointName: 'getEntry', queryCacheKey: `getEntry(${index})` };
+  }
+
+  /** Each page's data is its index. */
+  async function reopenFullCache() {
+    const storage = await EncryptedStorage.open(createFakeServices());
+    const previousCache = new PageCache(storage);
+    for (let index = 0; index < MAX_PAGES_PER_ENDPOINT; index++) {
+      await previousCache.writePage(buildPageId(index), index);
+    }
+    const writeValue = jest.spyOn(storage, 'writeValue');
+    const listWrittenData = () => writeValue.mock.calls.flatMap(([, value]) => value.data ?? []);
+    return { cache: new PageCache(storage), writeValue, listWrittenData };
+  }
+
+  test('encrypts only the newest of a burst of changes to one page', async () => {
+    const { cache, listWrittenData } = await reopenFullCache();
+
+    await Promise.all(['a', 'b', 'c'].map(data => cache.writePage(buildPageId(0), data)));
+
+    expect(listWrittenData()).toEqual(['c']);
+  });
+
+  test('does not encrypt a restored page again', async () => {
+    const { cache, listWrittenData } = await reopenFullCache();
+
+    await cache.writePage(buildPageId(0), await cache.readPage(buildPageId(0)));
+
+    expect(listWrittenData()).toEqual([]);
+  });
+
+  test('never returns the evicted page for one whose write was interrupted', async () => {
+    const { cache, writeValue } = await reopenFullCache();
+    const newPageId = buildPageId(MAX_PAGES_PER_ENDPOINT);
+    writeValue.mockResolvedValueOnce().mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(cache.writePage(newPageId, 'new')).rejects.toThrow('disk full');
+
+    expect(await cache.readPage(newPageId)).toBeUndefined();
+  });
 });

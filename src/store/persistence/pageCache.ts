@@ -15,50 +15,106 @@ interface StoredPage {
   data: unknown;
 }
 
-function getStorageKey({ userId, endpointName }: PageId): string {
+/** Storage keys are not encrypted, so a page's key has a slot number and not the query's arguments. */
+interface Slot {
+  queryCacheKey: string;
+  storageKey: string;
+}
+
+function getIndexKey({ userId, endpointName }: PageId): string {
   return `${KEY_PREFIX}${userId}/${endpointName}`;
 }
 
-/** Offline copies of query results: the most recently written few of each endpoint. */
+/**
+ * Offline copies of query results: the most recently written few of each endpoint. Encryption blocks
+ * the JavaScript thread, so each page is its own record, decrypted once and written only on a change.
+ */
 export class PageCache {
   private readonly storage: EncryptedStorage;
   private readonly enqueue = createSerialQueue();
+  /** The decrypted content of the storage keys that have been read or written. */
+  private readonly records = new Map<string, unknown>();
+  /** The newest queued write of each query. */
+  private readonly queuedPages = new Map<string, StoredPage>();
 
   constructor(storage: EncryptedStorage) {
     this.storage = storage;
   }
 
-  async readPage(pageId: PageId): Promise<unknown> {
-    const pages = await this.enqueue(() => this.readPages(getStorageKey(pageId)));
-    return pages.find(page => page.queryCacheKey === pageId.queryCacheKey)?.data;
+  readPage(pageId: PageId): Promise<unknown> {
+    return this.enqueue(async () => {
+      const slot = await this.findSlot(pageId);
+      const page = slot && (await this.readRecord<StoredPage>(slot.storageKey));
+      // A slot keeps its previous page if the app is killed just after reassigning it.
+      return page?.queryCacheKey === pageId.queryCacheKey ? page.data : undefined;
+    });
   }
 
-  /** Undefined `data` removes the page. */
+  /** Undefined `data` removes the page. A later write of the same page replaces a queued one. */
   writePage(pageId: PageId, data: unknown): Promise<void> {
-    const { queryCacheKey } = pageId;
+    const page = { queryCacheKey: pageId.queryCacheKey, data };
+    this.queuedPages.set(page.queryCacheKey, page);
     return this.enqueue(async () => {
-      const storedPages = await this.readPages(getStorageKey(pageId));
-      const otherPages = storedPages.filter(page => page.queryCacheKey !== queryCacheKey);
-      const pages = data === undefined ? otherPages : [{ queryCacheKey, data }, ...otherPages];
-      await this.storage.writeValue(getStorageKey(pageId), pages.slice(0, MAX_PAGES_PER_ENDPOINT));
+      if (this.queuedPages.get(page.queryCacheKey) !== page) {
+        return;
+      }
+      this.queuedPages.delete(page.queryCacheKey);
+      const slot = await (data === undefined ? this.findSlot(pageId) : this.assignSlot(pageId));
+      if (slot) {
+        await this.writeRecord(slot.storageKey, page);
+      }
     });
   }
 
   removePagesContaining(id: string): Promise<void> {
     return this.enqueue(async () => {
       for (const key of await this.storage.listKeys(KEY_PREFIX)) {
-        const pages = await this.readPages(key);
-        const otherPages = pages.filter(page => !JSON.stringify(page).includes(id));
-        await this.storage.writeValue(key, otherPages);
+        const record = await this.readRecord<StoredPage | Slot[]>(key);
+        if (record && !Array.isArray(record) && JSON.stringify(record).includes(id)) {
+          await this.writeRecord(key, null);
+        }
       }
     });
   }
 
   clear(): Promise<void> {
-    return this.enqueue(() => this.storage.removeValues(KEY_PREFIX));
+    return this.enqueue(() => {
+      this.records.clear();
+      return this.storage.removeValues(KEY_PREFIX);
+    });
   }
 
-  private async readPages(key: string): Promise<StoredPage[]> {
-    return (await this.storage.readValue<StoredPage[]>(key)) ?? [];
+  /** Returns the endpoint's slots, most recently written first. */
+  private async readIndex(pageId: PageId): Promise<Slot[]> {
+    return (await this.readRecord<Slot[]>(getIndexKey(pageId))) ?? [];
+  }
+
+  private async findSlot(pageId: PageId): Promise<Slot | undefined> {
+    return (await this.readIndex(pageId)).find(slot => slot.queryCacheKey === pageId.queryCacheKey);
+  }
+
+  /** Gives the page the slot that it has, or else a new one, or else the oldest. */
+  private async assignSlot(pageId: PageId): Promise<Slot> {
+    const slots = await this.readIndex(pageId);
+    const reusedSlot = (await this.findSlot(pageId)) ?? slots.at(MAX_PAGES_PER_ENDPOINT - 1);
+    const storageKey = reusedSlot?.storageKey ?? `${getIndexKey(pageId)}/${slots.length}`;
+    const slot = { queryCacheKey: pageId.queryCacheKey, storageKey };
+    const otherSlots = slots.filter(otherSlot => otherSlot !== reusedSlot);
+    await this.writeRecord(getIndexKey(pageId), [slot, ...otherSlots]);
+    return slot;
+  }
+
+  private async readRecord<Value>(key: string): Promise<Value | null | undefined> {
+    if (!this.records.has(key)) {
+      this.records.set(key, await this.storage.readValue(key));
+    }
+    return this.records.get(key) as Value | null | undefined;
+  }
+
+  private async writeRecord(key: string, value: unknown): Promise<void> {
+    if (JSON.stringify(value) !== JSON.stringify(this.records.get(key))) {
+      await this.storage.writeValue(key, value);
+      this.records.set(key, value);
+    }
   }
 }
