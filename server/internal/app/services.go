@@ -3,6 +3,8 @@ package app
 import (
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"threefold/server/internal/account"
 	"threefold/server/internal/auth"
 	"threefold/server/internal/badge"
@@ -62,7 +64,14 @@ func (a *App) buildServices(dependencies Dependencies) *httpapi.Handlers {
 	services.Badges = &badge.Service{DB: a.DB}
 	services.Relationships = &relationship.Service{DB: a.DB, Chats: services.Chats, Notifications: services.Notifications, Now: now}
 	services.Accounts = &account.Service{DB: a.DB, Keyring: a.Keyring, Relationships: services.Relationships, Now: now}
-	services.Media = &media.Service{DB: a.DB, Keyring: a.Keyring, Store: dependencies.Store, Queue: a.Queue, Now: now}
+	services.Media = &media.Service{
+		DB:         a.DB,
+		Keyring:    a.Keyring,
+		Store:      dependencies.Store,
+		StoreSlots: semaphore.NewWeighted(int64(max(1, a.Config.DatabasePoolSize/2))),
+		Queue:      a.Queue,
+		Now:        now,
+	}
 	services.Suggestions = &suggestion.Service{DB: a.DB, Model: dependencies.Model, Now: now}
 	services.Legal = &legal.Service{ContactEmail: a.Config.ContactEmail}
 	services.Entries = &entry.Service{DB: a.DB, Keyring: a.Keyring, Now: now}
