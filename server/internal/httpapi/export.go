@@ -14,5 +14,5 @@ func (h *Handlers) ExportJournal(c *fiber.Ctx) error {
 	c.Attachment(archive.FileName)
 	c.Set("X-Estimated-Bytes", strconv.FormatInt(archive.EstimatedBytes, 10))
 	// Fiber closes the stream. After a read error it drops the connection without the final chunk.
-	return c.SendStream(archive.Content)
+	return sendStream(c, archive.Content)
 }

@@ -47,7 +47,7 @@ func (h *Handlers) DownloadMedia(c *fiber.Ctx, id api.ID, params api.DownloadMed
 		c.Status(http.StatusPartialContent).Response().Header.SetContentRange(selected.first, selected.last, int(file.ByteCount))
 	}
 	length := selected.last - selected.first + 1
-	return c.SendStream(io.NewSectionReader(content, int64(selected.first), int64(length)), length)
+	return sendStream(c, io.NopCloser(io.NewSectionReader(content, int64(selected.first), int64(length))), length)
 }
 
 // setCacheHeaders excludes shared caches, and makes a private one ask for authorization each time.

@@ -16,8 +16,9 @@ const (
 	// One 2 MiB upload chunk with its multipart framing.
 	maxBodyBytes = 2<<20 + 16<<10
 	// Long enough to send one chunk over a slow mobile connection.
-	readTimeout = 3 * time.Minute
-	idleTimeout = 2 * time.Minute
+	readTimeout  = 3 * time.Minute
+	writeTimeout = time.Minute
+	idleTimeout  = 2 * time.Minute
 )
 
 // Options configures the middleware.
@@ -32,6 +33,7 @@ func NewServer(handlers *Handlers, options Options) *fiber.App {
 	server := fiber.New(fiber.Config{
 		BodyLimit:             maxBodyBytes,
 		ReadTimeout:           readTimeout,
+		WriteTimeout:          writeTimeout,
 		IdleTimeout:           idleTimeout,
 		ErrorHandler:          sendProblem,
 		DisableStartupMessage: true,
