@@ -11,8 +11,8 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-// fillSlots returns a server on which maxConcurrentRequests requests for path hang until the test ends.
-func fillSlots(t *testing.T, path string) *fiber.App {
+// fillSlots returns a server on which slotCount requests for path hang until the test ends.
+func fillSlots(t *testing.T, path string, slotCount int) *fiber.App {
 	var arrivals sync.WaitGroup
 	server := fiber.New(fiber.Config{ErrorHandler: sendProblem})
 	server.Use(newConcurrencyLimiter(), func(c *fiber.Ctx) error {
@@ -22,8 +22,8 @@ func fillSlots(t *testing.T, path string) *fiber.App {
 		}
 		return nil
 	})
-	arrivals.Add(maxConcurrentRequests)
-	for range maxConcurrentRequests {
+	arrivals.Add(slotCount)
+	for range slotCount {
 		go getStatus(server, path+"?hang=true")
 	}
 	arrivals.Wait()
@@ -37,11 +37,11 @@ func getStatus(server *fiber.App, path string) int {
 }
 
 func TestARequestPastTheConcurrencyLimitIsRefused(t *testing.T) {
-	assert.Equal(t, http.StatusServiceUnavailable, getStatus(fillSlots(t, "/feed"), "/me/entries"))
+	assert.Equal(t, http.StatusServiceUnavailable, getStatus(fillSlots(t, "/feed", defaultSlotCount), "/me/entries"))
 }
 
 func TestRequestsToAHangingServiceLeaveTheJournalItsSlots(t *testing.T) {
 	for _, path := range []string{"/media/1", "/MEDIA", "/auth/code", "/delete-account", "/ai/suggest"} {
-		assert.Equal(t, http.StatusOK, getStatus(fillSlots(t, path), "/me/entries"), path)
+		assert.Equal(t, http.StatusOK, getStatus(fillSlots(t, path, isolatedSlotCount), "/me/entries"), path)
 	}
 }
