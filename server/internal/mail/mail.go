@@ -83,10 +83,22 @@ func (m *SMTPMailer) SendSignInCode(ctx context.Context, address, code string) e
 	message.Subject(code + " is your Threefold code")
 	message.SetBodyString(gomail.TypeTextPlain, fmt.Sprintf(signInCodeBody, code))
 
-	err := m.client.DialAndSendWithContext(ctx, message)
+	err := m.sendMessage(ctx, message)
 	// A SendError's text lists the recipient, which must not reach the log.
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
 		return fmt.Errorf("send sign-in code: failed %s with SMTP code %d", sendError.Reason, sendError.ErrorCode())
 	}
 	return err
+}
+
+// sendMessage returns when ctx ends. go-mail applies ctx only to the dial, and sendTimeout to each step.
+func (m *SMTPMailer) sendMessage(ctx context.Context, message *gomail.Msg) error {
+	result := make(chan error, 1)
+	go func() { result <- m.client.DialAndSendWithContext(ctx, message) }()
+	select {
+	case err := <-result:
+		return err
+	case <-ctx.Done():
+		return ctx.Err()
+	}
 }

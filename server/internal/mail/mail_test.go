@@ -1,9 +1,11 @@
 package mail_test
 
 import (
+	"context"
 	"io"
 	"net"
 	"testing"
+	"time"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
@@ -73,4 +75,16 @@ func TestAMalformedURLIsRefusedWithoutItsPassword(t *testing.T) {
 		require.ErrorContains(t, err, "SMTP_URL must be")
 		require.NotContains(t, err.Error(), "secret")
 	}
+}
+
+func TestAServerThatHangsIsAbandonedWhenTheRequestEnds(t *testing.T) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer listener.Close()
+	mailer, err := mail.NewSMTPMailer("smtp://"+listener.Addr().String(), fromAddress)
+	require.NoError(t, err)
+	ctx, cancel := context.WithTimeout(t.Context(), 100*time.Millisecond)
+	defer cancel()
+
+	require.ErrorIs(t, mailer.SendSignInCode(ctx, "maya@example.com", "482913"), context.DeadlineExceeded)
 }
