@@ -5,8 +5,10 @@ import (
 	"encoding/json"
 	"fmt"
 	"log"
+	"maps"
 	"net/http"
 	"os"
+	"slices"
 	"strings"
 	"time"
 
@@ -27,7 +29,7 @@ func (s *suite) checkFinalState(ctx context.Context) {
 	s.report.addCheck(s.workload.stopWriters(), "no retry is refused")
 
 	streamsByName := lo.GroupBy(s.workload.streams, func(stream *writeStream) string { return stream.name })
-	for _, name := range lo.UniqMap(s.workload.streams, func(stream *writeStream, _ int) string { return stream.name }) {
+	for _, name := range slices.Sorted(maps.Keys(streamsByName)) {
 		writeCount := lo.SumBy(streamsByName[name], func(stream *writeStream) int64 { return stream.acknowledgedCount.Load() })
 		s.report.addCheck(requireStoredOnce(ctx, streamsByName[name]), "%d acknowledged %s exist exactly once, in order", writeCount, name)
 	}

@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"net/http"
-	"sync"
 
 	"github.com/google/uuid"
 
@@ -52,12 +51,11 @@ func (s *suite) checkServiceOutage(ctx context.Context, requestCount int) {
 	uploads := serviceRequest{"uploads", func(int) request { return buildChunkRequest(uuid.New(), 0) }}
 	kinds := append(s.listServiceRequests(), uploads)
 	results := make([]outcomes, len(kinds))
-	var bursts sync.WaitGroup
-	for index, kind := range kinds {
-		bursts.Go(func() { results[index] = s.sendBurst(ctx, requestCount, kind.build) })
-	}
-	s.checkJournal(ctx, outageDuration)
-	bursts.Wait()
+	s.checkJournal(ctx, func() {
+		for index, kind := range kinds {
+			results[index] = s.sendBurst(ctx, requestCount, kind.build)
+		}
+	})
 	for index, kind := range kinds {
 		s.report.addCheck(results[index].requireStatus(http.StatusServiceUnavailable), "%s get 503 (%s)", kind.name, results[index])
 	}

@@ -40,10 +40,15 @@ func (s *suite) sendBurst(ctx context.Context, requestCount int, buildRequest fu
 	})
 }
 
-// checkJournal saves and reads entries through each process for the given duration.
-func (s *suite) checkJournal(ctx context.Context, duration time.Duration) {
+// checkJournal saves and reads entries through each process until runOutage returns.
+func (s *suite) checkJournal(ctx context.Context, runOutage func()) {
+	outage, endOutage := context.WithCancel(context.Background())
+	go func() {
+		defer endOutage()
+		runOutage()
+	}()
 	var results outcomes
-	for endTime := time.Now().Add(duration); time.Now().Before(endTime) && ctx.Err() == nil; sleep(ctx, pollInterval) {
+	for ; outage.Err() == nil; sleep(outage, pollInterval) {
 		for _, target := range s.cluster.processes {
 			s.probeEntryCount++
 			author := lo.Sample(s.idleDevices)

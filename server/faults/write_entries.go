@@ -14,8 +14,9 @@ import (
 
 // A user has one entry per date, so each kind of entry has its own range of dates.
 const (
-	firstTextEntryYear  = 1990
-	firstPhotoEntryYear = 2010
+	firstOverloadEntryYear = 1970
+	firstTextEntryYear     = 1990
+	firstPhotoEntryYear    = 2010
 )
 
 // entryWriter creates an entry and then edits it, so that replays of both kinds of save occur.
