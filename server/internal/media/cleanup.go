@@ -3,6 +3,7 @@ package media
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,6 +22,9 @@ const (
 	JobDeleteFiles      outbox.Kind = "media:delete-files"
 	JobDeleteChunks     outbox.Kind = "media:delete-chunks"
 )
+
+// lockedDeletionTimeout ends a deletion before PostgreSQL's idle timeout releases its lock.
+const lockedDeletionTimeout = 15 * time.Second
 
 // DeleteExpiredUploads queues the deletion of uploads that were not attached within 7 days.
 func (s *Service) DeleteExpiredUploads(ctx context.Context) error {
@@ -59,6 +63,24 @@ func (s *Service) DeleteFiles(ctx context.Context, mediaID uuid.UUID) error {
 
 // DeleteChunks deletes the chunks of a ready or failed upload, unless it has been started again.
 func (s *Service) DeleteChunks(ctx context.Context, mediaID uuid.UUID) error {
+	var row model.Media
+	if err := s.DB.WithContext(ctx).Find(&row, "id = ?", mediaID).Error; err != nil {
+		return fmt.Errorf("load media id=%s: %w", mediaID, err)
+	}
+	// A ready upload never starts again, and its lock would make the entry that attaches it wait for the store.
+	if row.Status == api.MediaStatusReady {
+		return s.Store.DeleteDirectory(ctx, formatChunkDirectory(mediaID))
+	}
+	return s.deleteChunksUnderLock(ctx, mediaID)
+}
+
+func (s *Service) deleteChunksUnderLock(ctx context.Context, mediaID uuid.UUID) error {
+	ctx, cancel := context.WithTimeout(ctx, lockedDeletionTimeout)
+	defer cancel()
+	if err := s.StoreSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer s.StoreSlots.Release(1)
 	return s.runWithLockedRow(ctx, mediaID, func(_ *gorm.DB, row model.Media) error {
 		if row.Status == api.MediaStatusUploading {
 			return nil

@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -26,19 +25,15 @@ const (
 	videoAssemblyTimeout = 2 * time.Minute
 )
 
-// uploadSlots limits concurrent chunks. Each holds a row lock, and so a database connection, while
-// it writes to the store; without the limit, a slow store would exhaust the pool.
-var uploadSlots = semaphore.NewWeighted(6)
-
 // UploadChunk appends a chunk to the user's upload, and processes the file after the last one.
 func (s *Service) UploadChunk(ctx context.Context, userID uuid.UUID, chunk Chunk) (api.Media, error) {
 	if err := chunk.validateFields(); err != nil {
 		return api.Media{}, err
 	}
-	if err := uploadSlots.Acquire(ctx, 1); err != nil {
+	if err := s.StoreSlots.Acquire(ctx, 1); err != nil {
 		return api.Media{}, problem.NewUnavailable(err, "too many uploads are in progress")
 	}
-	defer uploadSlots.Release(1)
+	defer s.StoreSlots.Release(1)
 
 	// The row is committed before any object is written, so that cleanup can find every object.
 	if err := s.createUploadIfAbsent(ctx, userID, chunk); err != nil {
