@@ -29,13 +29,13 @@ async function submitNote(note = 'A long day') {
 const listPrompts = () => within(screen.getByLabelText('Writing prompts')).getAllByRole('button');
 
 describe('requesting', () => {
-  test('only the note goes to the AI, as the sheet says', async () => {
+  test('only the note is sent, as the sheet says', async () => {
     await openSheet();
 
     await submitNote(' A long day ');
 
     expect(listRequests(SUGGEST_ROUTE)[0].body).toEqual({ note: 'A long day' });
-    expect(screen.getByText(/Only this note is sent/)).toBeOnTheScreen();
+    expect(screen.getByText(/Only this note goes to the AI/)).toBeOnTheScreen();
   });
 
   test.each([
