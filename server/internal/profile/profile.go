@@ -18,21 +18,20 @@ import (
 	"threefold/server/internal/visibility"
 )
 
-// A locked profile has no lists, so its counts are NULL and scan as 0.
+// The entries of a locked profile are not counted, so its entry_count is NULL and scans as 0.
 var profileStatement = `
-	SELECT ` + userlist.Columns + `, listed.bio, counts.*, counts.entry_count IS NULL AS is_locked,
+	SELECT ` + userlist.Columns + `, listed.bio, journal.entry_count, journal.entry_count IS NULL AS is_locked,
 		` + visibility.IsFollower("listed.id", "@viewerID") + ` AS is_follower,
-		` + visibility.CanMessage("@viewerID", "listed") + ` AS can_message
+		` + visibility.CanMessage("@viewerID", "listed") + ` AS can_message,
+		(SELECT count(*) FROM follows WHERE followee_id = listed.id AND status = 'accepted'
+			AND ` + visibility.CanSeeUserID("@viewerID", "follows.follower_id") + `) AS follower_count,
+		(SELECT count(*) FROM follows WHERE follower_id = listed.id AND status = 'accepted'
+			AND ` + visibility.CanSeeUserID("@viewerID", "follows.followee_id") + `) AS following_count
 	FROM users listed LEFT JOIN LATERAL (
-		SELECT
-			(SELECT count(*) FROM entries WHERE author_id = listed.id
-				AND ` + visibility.CanSeeEntryOfAuthor("@viewerID", "entries", "listed") + `) AS entry_count,
-			(SELECT count(*) FROM follows WHERE followee_id = listed.id AND status = 'accepted'
-				AND ` + visibility.CanSeeUserID("@viewerID", "follows.follower_id") + `) AS follower_count,
-			(SELECT count(*) FROM follows WHERE follower_id = listed.id AND status = 'accepted'
-				AND ` + visibility.CanSeeUserID("@viewerID", "follows.followee_id") + `) AS following_count
+		SELECT (SELECT count(*) FROM entries WHERE author_id = listed.id
+			AND ` + visibility.CanSeeEntryOfAuthor("@viewerID", "entries", "listed") + `) AS entry_count
 		WHERE ` + visibility.CanSeeProfileLists("@viewerID", "listed") + ` LIMIT 1
-	) counts ON true
+	) journal ON true
 	WHERE listed.id = @userID`
 
 var (
@@ -57,7 +56,8 @@ type Service struct {
 	Entries *entry.Service
 }
 
-// GetProfile returns a user's profile. Each count is the length of the list that the viewer gets.
+// GetProfile returns a user's profile. Each count is the length of the list that the viewer gets,
+// except that a locked profile shows its follow counts without their lists.
 func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (api.Profile, error) {
 	db := s.DB.WithContext(ctx)
 	if err := visibility.Require(db, viewerID, visibility.CanSeeUser, "users", userID); err != nil {

@@ -27,15 +27,17 @@ func TestAProfileDescribesTheRelationToTheViewer(t *testing.T) {
 	}, daniel.GetProfile(maya))
 }
 
-func TestALockedProfileHasNeitherEntriesNorCounts(t *testing.T) {
+func TestALockedProfileShowsFollowCountsButNoEntries(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	maya, stranger := server.CreatePrivateUser("maya"), server.CreateUser("stranger")
 	server.CreateUser("daniel").FollowApproved(maya)
+	maya.Follow(server.CreateUser("priya"))
 	maya.CreateEntry(apitest.Today, api.VisibilityPublic)
 
 	require.Equal(t, api.Profile{
 		ID: maya.ID, Handle: "maya", DisplayName: "Maya", IsPrivate: true, FollowStatus: api.FollowStatusNone, IsLocked: true,
+		FollowerCount: 1, FollowingCount: 1,
 	}, stranger.GetProfile(maya))
 	stranger.Get(apitest.FormatUserPath(maya) + "/entries").RequireStatus(http.StatusForbidden)
 }
