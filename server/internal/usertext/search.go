@@ -4,6 +4,7 @@ import (
 	"strings"
 	"sync/atomic"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/cases"
 	"golang.org/x/text/unicode/norm"
@@ -20,6 +21,8 @@ type foldedCharacter struct {
 	text string
 	// canCompose is set if text can join the character before it, as a Korean jamo does.
 	canCompose bool
+	// isInert is set if no following character can join text, as holds for most Indic consonants.
+	isInert bool
 	// combiningClass is the canonical order of the marks on one letter, and 0 for a letter.
 	combiningClass uint8
 }
@@ -39,11 +42,11 @@ func Fold(text string) string {
 func AppendFolded(result []byte, text string) []byte {
 	// A segment is one letter with the marks and jamo that follow it. Only these can interact.
 	segmentStart := len(result)
-	isNormalized := true
+	isNormalized, isLetterInert := true, false
 	var previousClass uint8
 	for _, character := range text {
 		if character <= unicode.MaxASCII && isNormalized {
-			segmentStart, previousClass = len(result), 0
+			segmentStart, isLetterInert, previousClass = len(result), false, 0
 			result = append(result, lowerASCII(byte(character)))
 			continue
 		}
@@ -51,13 +54,13 @@ func AppendFolded(result []byte, text string) []byte {
 		switch {
 		case folded.text == "":
 			continue
-		case folded.canCompose || (0 < folded.combiningClass && folded.combiningClass < previousClass):
+		case folded.canCompose && !isLetterInert, 0 < folded.combiningClass && folded.combiningClass < previousClass:
 			isNormalized = false
 		case folded.combiningClass == 0:
 			if !isNormalized {
 				result = normalizeSuffix(result, segmentStart)
 			}
-			segmentStart, isNormalized = len(result), true
+			segmentStart, isLetterInert, isNormalized = len(result), folded.isInert, true
 		}
 		previousClass = folded.combiningClass
 		// For one to three bytes, this loop is faster than one append of the string.
@@ -104,9 +107,11 @@ func foldCharacter(character rune) foldedCharacter {
 	if text == "" {
 		return foldedCharacter{}
 	}
+	_, lastLength := utf8.DecodeLastRuneInString(text)
 	return foldedCharacter{
 		text:           text,
 		canCompose:     norm.NFC.QuickSpanString(text) < len(text),
+		isInert:        norm.NFC.PropertiesString(text[len(text)-lastLength:]).BoundaryAfter(),
 		combiningClass: norm.NFC.PropertiesString(text).CCC(),
 	}
 }

@@ -35,7 +35,7 @@ func TestRequireTextRefusesInvisibleText(t *testing.T) {
 }
 
 func TestFoldComposesSeparatelyEncodedLetters(t *testing.T) {
-	for text, expected := range map[string]string{"\u1100\u1161\u11b7": "감", "か\u3099": "が", "ｶﾞ": "ガ", "ｶﾞ Aｷﾞ": "ガ aギ"} {
+	for text, expected := range map[string]string{"\u1100\u1161\u11b7": "감", "か\u3099": "が", "ｶﾞ": "ガ", "ｶﾞ Aｷﾞ": "ガ aギ", "\u0995\u09c7\u09be": "\u0995\u09cb"} {
 		require.Equal(t, expected, usertext.Fold(text))
 	}
 }
