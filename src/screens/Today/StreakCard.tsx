@@ -66,7 +66,11 @@ function LoadedStreakCard({
           >
             {current === 0 ? 'Start a streak' : `${current.toLocaleString('en-US')}-day streak`}
           </AppText>
-          <AppText variant="metadata" color="textSubtle">
+          <AppText
+            variant="metadata"
+            color="textSubtle"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {longest === 0 ? 'One day at a time' : `Longest: ${formatCount(longest, 'day')}`}
           </AppText>
         </View>
