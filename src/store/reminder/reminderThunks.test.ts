@@ -108,6 +108,16 @@ test('a background start leaves a reminder that is due but has not fired', async
   expect(notifications.reminders[0].data.reminderDate).toBe(TODAY);
 });
 
+test('opening the app leaves a reminder that is due but has not fired', async () => {
+  const { notifications } = await startWithReminder();
+  jest.setSystemTime(new Date(`${TODAY}T20:05:00-08:00`));
+
+  emitAppState('active');
+  await flushEffects();
+
+  expect(notifications.reminders[0].data.reminderDate).toBe(TODAY);
+});
+
 describe('after travel, the reminder keeps its local time', () => {
   const expectedFireAt = new Date(`${TODAY}T20:00:00-05:00`);
 

@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import type { Reminder } from '../../platform/localNotifications';
 import { generatedApi } from '../../services/api/generated';
 import { createSerialQueue } from '../../utils/createSerialQueue';
@@ -20,11 +18,10 @@ import {
 /** How late Android may fire an inexact alarm. */
 const MAX_ALARM_DELAY_MS = 60 * 60 * 1000;
 
-const SCHEDULE_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
+const SETTING_SELECTORS: ((state: RootState) => unknown)[] = [
   selectNotificationPermission,
   selectReminderStatus,
   selectReminderTime,
-  selectWrittenDates,
 ];
 
 const { listEntryDates } = generatedApi.endpoints;
@@ -56,12 +53,16 @@ function storeRecentEntryDates(): AppThunk {
   };
 }
 
-function rescheduleReminders(): AppThunk<Promise<void>> {
+function hasSettingChanged(state: RootState, previousState: RootState): boolean {
+  return SETTING_SELECTORS.some(select => select(state) !== select(previousState));
+}
+
+/** A due reminder may not have fired yet. Only `isForced` cancels it while its date is unwritten. */
+function rescheduleReminders({ isForced = false } = {}): AppThunk<Promise<void>> {
   return (dispatch, getState, { services: { notifications } }) => {
     dispatch(storeRecentEntryDates());
     return enqueueScheduleUpdate(async () => {
-      // A due reminder may not have fired yet, and a user who is elsewhere still needs it.
-      if (AppState.currentState !== 'active' && selectIsReminderDue(getState(), new Date())) {
+      if (!isForced && selectIsReminderDue(getState(), new Date())) {
         return;
       }
       await notifications.cancelReminders();
@@ -92,7 +93,11 @@ export function addReminderListener(startListening: StartAppListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       appForegrounded.match(action) ||
-      SCHEDULE_INPUT_SELECTORS.some(select => select(state) !== select(previousState)),
-    effect: (_action, { dispatch }) => dispatch(rescheduleReminders()),
+      hasSettingChanged(state, previousState) ||
+      selectWrittenDates(state) !== selectWrittenDates(previousState),
+    effect: (_action, { dispatch, getOriginalState, getState }) =>
+      dispatch(
+        rescheduleReminders({ isForced: hasSettingChanged(getState(), getOriginalState()) }),
+      ),
   });
 }
