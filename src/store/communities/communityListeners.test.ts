@@ -136,3 +136,11 @@ test("leaving loads the new revision of the user's own post", async () => {
 
   await waitFor(() => expect(getRecentEntries(device)).toEqual([privateEntry]));
 });
+
+test('an ended membership clears the image cache', async () => {
+  const { store, services } = await startWithCachedContent();
+
+  await store.dispatch(endpoints.leaveCommunity.initiate({ id }));
+
+  expect(services.imageCache.clear).toHaveBeenCalled();
+});

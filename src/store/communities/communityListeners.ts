@@ -5,7 +5,7 @@ import { commentsApi } from '../../services/api/commentsApi';
 import { communitiesApi } from '../../services/api/communitiesApi';
 import { socketConnected } from '../realtime/socketSlice';
 import { selectCurrentUser } from '../sessionSlice';
-import { evictRecords, type CachedRecord } from '../social/cachedRecords';
+import { evictImages, evictRecords, type CachedRecord } from '../social/cachedRecords';
 import type { AppThunk, StartAppListening } from '../types';
 
 const { endpoints, util } = communitiesApi;
@@ -37,6 +37,7 @@ function evictCommunityContent(communityId: string, chatId: string): AppThunk {
         (record: CachedRecord & { chatId?: string }) => record.chatId === chatId,
       ),
     );
+    dispatch(evictImages());
     // A comment does not name its community, so every stored page of that endpoint is removed.
     pageCache
       .removePagesContaining(commentsApi.endpoints.listCommentPages.name)

@@ -120,3 +120,10 @@ export function evictRecords(
 export function evictRecord(id: string): AppThunk {
   return evictRecords(id, record => record.id === id);
 }
+
+/** The image cache cannot remove single pictures, so it is cleared when some become hidden. */
+export function evictImages(): AppThunk {
+  return (_dispatch, _getState, { services }) => {
+    services.imageCache.clear().catch(services.crashReporter.reportError);
+  };
+}

@@ -94,3 +94,12 @@ test('a server error evicts nothing', async () => {
   const expectedCopy = expect.stringContaining(hiddenPost.id);
   expect(await readCopies(store, query)).toEqual([expectedCopy, expectedCopy]);
 });
+
+test('a block clears the image cache', async () => {
+  const { store, services } = await startTestStore();
+  stubApi({ 'PUT /users/:id/block': null });
+
+  await store.dispatch(endpoints.blockUser.initiate({ id: rosa.id }));
+
+  expect(services.imageCache.clear).toHaveBeenCalled();
+});

@@ -5,7 +5,7 @@ import { feedApi } from '../../services/api/feedApi';
 import type { ListedUser } from '../../services/api/generated';
 import { usersApi } from '../../services/api/usersApi';
 import type { AppThunk, StartAppListening } from '../types';
-import { evictRecord, evictRecords } from './cachedRecords';
+import { evictImages, evictRecord, evictRecords } from './cachedRecords';
 
 const { endpoints, util } = usersApi;
 
@@ -43,7 +43,10 @@ export function evictUnfollowedContent(user: ListedUser): AppThunk {
 export function addHiddenContentListeners(startListening: StartAppListening): void {
   startListening({
     matcher: endpoints.blockUser.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => dispatch(evictUser(meta.arg.originalArgs.id)),
+    effect: ({ meta }, { dispatch }) => {
+      dispatch(evictUser(meta.arg.originalArgs.id));
+      dispatch(evictImages());
+    },
   });
 
   startListening({
