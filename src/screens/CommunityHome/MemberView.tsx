@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useRemovePostAction } from '../../components/communities/useRemovePostAction';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { PostCard } from '../../components/social/PostCard';
@@ -10,7 +11,6 @@ import { createStyles } from '../../theme/createStyles';
 import { isModerator } from '../../utils/membership';
 import { MemberActionsCard } from './MemberActionsCard';
 import { PromptCard } from './PromptCard';
-import { useRemovePostAction } from './useRemovePostAction';
 
 interface MemberViewProps {
   community: Community;
@@ -28,9 +28,7 @@ export function MemberView({ community, onEditPrompt, onRefresh }: MemberViewPro
       query={entriesQuery}
       onRefresh={onRefresh}
       keyExtractor={entry => entry.id}
-      renderItem={({ item }) => (
-        <PostCard entry={item} getExtraAction={canModerate ? getRemoveAction : undefined} />
-      )}
+      renderItem={({ item }) => <PostCard entry={item} getExtraAction={getRemoveAction} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <MemberActionsCard community={community} />

@@ -14,10 +14,16 @@ import { createUuid } from '../../utils/createUuid';
 interface CommentComposerProps {
   ref: Ref<TextInput>;
   entryId: string;
+  isEntryAvailable: boolean;
   onSent(comment: Comment): void;
 }
 
-export function CommentComposer({ ref, entryId, onSent }: CommentComposerProps): ReactElement {
+export function CommentComposer({
+  ref,
+  entryId,
+  isEntryAvailable,
+  onSent,
+}: CommentComposerProps): ReactElement | null {
   const { random } = useServices();
   const isOffline = useIsOffline();
   const [value, setValue] = useState('');
@@ -37,6 +43,10 @@ export function CommentComposer({ ref, entryId, onSent }: CommentComposerProps):
     }
   }
 
+  // Typed text outlasts its post, until the user clears it.
+  if (!isEntryAvailable && value === '') {
+    return null;
+  }
   return (
     <Composer
       ref={ref}

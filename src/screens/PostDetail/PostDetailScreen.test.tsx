@@ -5,6 +5,7 @@ import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { buildComment, buildPost } from '../../../test/socialBuilders';
 import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
+import { stubCommunity } from '../../../test/stubCommunity';
 import type { Comment } from '../../services/api/generated';
 import { PostDetailScreen } from './PostDetailScreen';
 
@@ -122,3 +123,29 @@ test('a post whose like is refused becomes not available', async () => {
 
   expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
 });
+
+test('a comment keeps its text when the post becomes not available', async () => {
+  await renderPost();
+  stubApi({ '(GET|POST) /entries/.*': buildProblem(404, 'not_found') });
+
+  await sendComment('Recipe, please');
+
+  await screen.findByText("This isn't available");
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Recipe, please');
+});
+
+test.each([
+  ['coleader', 1],
+  ['member', 0],
+] as const)(
+  "a %s's menu of a community post has %i removal actions",
+  async (role, expectedCount) => {
+    const communityId = stubCommunity(role).id;
+    await renderPost(buildPost('Soup', { visibility: 'community', communityId }));
+
+    await pressButton('Post options');
+
+    await screen.findByText('Report');
+    expect(screen.queryAllByText('Remove from community')).toHaveLength(expectedCount);
+  },
+);

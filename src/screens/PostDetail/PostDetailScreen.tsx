@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -8,20 +9,37 @@ import { StackHeader } from '../../components/StackHeader';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDayTitle } from '../../utils/dates';
-import { PostThread } from './PostThread';
+import { CommentComposer } from './CommentComposer';
+import { PostThread, type PostThreadHandle } from './PostThread';
 import { useEntryQuery } from './useEntryQuery';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
+  const { entryId } = route.params;
   const today = useToday();
-  const entryQuery = useEntryQuery(route.params.entryId);
+  const threadRef = useRef<PostThreadHandle>(null);
+  const inputRef = useRef<TextInput>(null);
+  const entryQuery = useEntryQuery(entryId);
   const date = entryQuery.currentData?.date;
   return (
-    <Screen avoidsKeyboard>
+    <Screen key={entryId} avoidsKeyboard>
       <StackHeader title="Post" subtitle={date && formatDayTitle(date, today)} />
       <OfflineBanner />
       <QueryView query={entryQuery} skeleton={<CardsSkeleton count={1} />}>
-        {entry => <PostThread key={entry.id} entry={entry} onRefresh={entryQuery.refetch} />}
+        {entry => (
+          <PostThread
+            ref={threadRef}
+            entry={entry}
+            onCommentPress={() => inputRef.current?.focus()}
+            onRefresh={entryQuery.refetch}
+          />
+        )}
       </QueryView>
+      <CommentComposer
+        ref={inputRef}
+        entryId={entryId}
+        isEntryAvailable={entryQuery.currentData !== undefined}
+        onSent={comment => threadRef.current?.appendComment(comment)}
+      />
     </Screen>
   );
 }

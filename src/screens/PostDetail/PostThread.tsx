@@ -1,9 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { useRemovePostAction } from '../../components/communities/useRemovePostAction';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -16,11 +25,16 @@ import type { Comment, Entry } from '../../services/api/generated';
 import { useAppDispatch } from '../../store/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
-import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 
+export interface PostThreadHandle {
+  appendComment(comment: Comment): void;
+}
+
 interface PostThreadProps {
+  ref: Ref<PostThreadHandle>;
   entry: Entry;
+  onCommentPress(): void;
   onRefresh(): unknown;
 }
 
@@ -32,12 +46,17 @@ function sortUniqueComments(comments: Comment[]): Comment[] {
   );
 }
 
-export function PostThread({ entry, onRefresh }: PostThreadProps): ReactElement {
+export function PostThread({
+  ref,
+  entry,
+  onCommentPress,
+  onRefresh,
+}: PostThreadProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<Comment>>(null);
-  const inputRef = useRef<TextInput>(null);
+  const getRemoveAction = useRemovePostAction(entry.communityId);
   const [sentCommentId, setSentCommentId] = useState<string>();
   const thread = { entryId: entry.id, entryAuthorId: entry.authorId };
   const commentsQuery = useListCommentPagesInfiniteQuery(thread);
@@ -50,7 +69,7 @@ export function PostThread({ entry, onRefresh }: PostThreadProps): ReactElement 
     }
   }, [sentCommentId]);
 
-  function handleSent(comment: Comment): void {
+  function appendComment(comment: Comment): void {
     dispatch(
       currentData && !commentsQuery.isFetching
         ? commentsApi.util.updateQueryData('listCommentPages', thread, ({ pages }) => {
@@ -61,9 +80,16 @@ export function PostThread({ entry, onRefresh }: PostThreadProps): ReactElement 
     setSentCommentId(comment.id);
   }
 
+  useImperativeHandle(ref, () => ({ appendComment }));
+
   const header = (
     <>
-      <PostCard entry={entry} variant="full" onCommentPress={() => inputRef.current?.focus()} />
+      <PostCard
+        entry={entry}
+        variant="full"
+        getExtraAction={getRemoveAction}
+        onCommentPress={onCommentPress}
+      />
       <View style={styles.counts}>
         <SectionLabel
           title={entry.commentCount > 0 ? formatCount(entry.commentCount, 'comment') : 'Comments'}
@@ -81,30 +107,27 @@ export function PostThread({ entry, onRefresh }: PostThreadProps): ReactElement 
   );
 
   return (
-    <>
-      <PagedList
-        ref={listRef}
-        variant="group"
-        query={commentsQuery}
-        items={comments}
-        keyboardDismissMode="on-drag"
-        keyExtractor={comment => comment.id}
-        renderItem={({ item }) => <CommentRow comment={item} entryAuthorId={entry.authorId} />}
-        onRefresh={onRefresh}
-        ListHeaderComponent={header}
-        skeleton={<RowsSkeleton count={2} />}
-        emptyState={
-          <Card>
-            <EmptyState
-              icon="chat-outline"
-              title="No comments yet"
-              message="A few kind words go a long way."
-            />
-          </Card>
-        }
-      />
-      <CommentComposer ref={inputRef} entryId={entry.id} onSent={handleSent} />
-    </>
+    <PagedList
+      ref={listRef}
+      variant="group"
+      query={commentsQuery}
+      items={comments}
+      keyboardDismissMode="on-drag"
+      keyExtractor={comment => comment.id}
+      renderItem={({ item }) => <CommentRow comment={item} entryAuthorId={entry.authorId} />}
+      onRefresh={onRefresh}
+      ListHeaderComponent={header}
+      skeleton={<RowsSkeleton count={2} />}
+      emptyState={
+        <Card>
+          <EmptyState
+            icon="chat-outline"
+            title="No comments yet"
+            message="A few kind words go a long way."
+          />
+        </Card>
+      }
+    />
   );
 }
 
