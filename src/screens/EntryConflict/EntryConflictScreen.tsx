@@ -80,7 +80,7 @@ function ConflictChoices({ draft }: { draft: Draft }): ReactElement {
     <>
       <ScreenScrollView>
         <AppText color="textMuted" align="center">
-          You wrote this day on two devices. Keep one version, or combine them.
+          This entry changed elsewhere while you were writing. Keep one version, or combine them.
         </AppText>
         <VersionCard
           {...localCardProps}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useConfirm } from '../../hooks/useConfirm';
@@ -42,9 +42,9 @@ export function useEditorActions(
   );
   const [pendingAction, setPendingAction] = useState<ActionName>();
 
-  function closeEditor(): void {
+  function closeEditor(screenCount = 1): void {
     allowLeaving();
-    runIfFocused(navigation.goBack);
+    runIfFocused(() => navigation.dispatch(StackActions.pop(screenCount)));
   }
 
   function showFailure(message: string): void {
@@ -90,7 +90,9 @@ export function useEditorActions(
       return showFailure(getErrorMessage(error));
     }
     showToast('Entry deleted');
-    closeEditor();
+    // The entry's post would only show as not available, so it closes too.
+    const isAbovePost = navigation.getState()?.routes.at(-2)?.name === 'PostDetail';
+    closeEditor(isAbovePost ? 2 : 1);
   }
 
   return { pendingAction, handleSave, handleDelete };

@@ -22,7 +22,7 @@ const MESSAGES_BY_CODE: Record<ApiErrorCode, string> = {
   profile_required: 'Finish setting up your profile first.',
   handle_taken: 'That handle is taken. Try another.',
   future_date: "That day hasn't started yet. Check the date on your phone.",
-  revision_conflict: 'This entry was changed on another device.',
+  revision_conflict: 'This entry was changed elsewhere.',
   entry_deleted: 'This entry was deleted on another device.',
   offset_mismatch: 'The upload was interrupted. Please try again.',
   media_unavailable: 'A photo or video is no longer available. Remove it and try again.',
