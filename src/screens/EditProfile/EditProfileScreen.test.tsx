@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/builders';
+import { pressButton } from '../../../test/pressButton';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../../test/render';
 import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
 import { EditProfileScreen } from './EditProfileScreen';
@@ -11,10 +12,6 @@ async function renderWithEditedBio(bio: string) {
   const view = await renderScreen('EditProfile', EditProfileScreen);
   await fireEventAsync.changeText(screen.getByLabelText('Bio'), bio);
   return view;
-}
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 test('Save is disabled until something changes', async () => {

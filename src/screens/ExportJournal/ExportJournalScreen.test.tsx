@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { stubApi } from '../../../test/stubApi';
 import type { DownloadRequest } from '../../platform/fileStore';
@@ -9,10 +10,6 @@ async function renderExport() {
   const { services } = await renderScreen('ExportJournal', ExportJournalScreen);
   services.files.deleteDownload.mockClear();
   return services;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function downloadUntilAborted({ signal, onProgress }: DownloadRequest) {

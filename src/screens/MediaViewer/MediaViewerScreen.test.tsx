@@ -7,6 +7,7 @@ import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { stubApi } from '../../../test/stubApi';
 import type { EntryMedia } from '../../services/sync/draft';
+import { appLockToggled } from '../../store/appLockSlice';
 import { uploadsReset, uploadUpdated } from '../../store/uploads/uploadsSlice';
 import { MediaViewerScreen } from './MediaViewerScreen';
 
@@ -36,6 +37,14 @@ test('a video reached by paging waits for a tap', async () => {
   await pressButton('Play video');
 
   expect(getPlayer().props.uri).toContain(VIDEO.url);
+});
+
+test('a video pauses behind the app lock', async () => {
+  const { store } = await renderViewer([VIDEO]);
+
+  await act(async () => store.dispatch(appLockToggled(true)));
+
+  expect(getPlayer().props.isPaused).toBe(true);
 });
 
 test('paging away stops a video', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildUserSummary } from '../../../test/builders';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
 import type { RouteParamList } from '../../navigation/routes';
@@ -16,10 +17,6 @@ async function fillReport(
   await renderScreen('Report', ReportScreen, { params });
   await userEvent.press(screen.getByRole('radio', { name: 'Spam or a scam' }));
   fireEvent.changeText(screen.getByLabelText('Details (optional)'), details);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('a report cannot be sent without a reason', async () => {
