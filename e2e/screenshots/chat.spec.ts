@@ -160,13 +160,14 @@ test('an older page that fails to load', async ({ openApp }) => {
   const page = await openApp(user);
   await openConversation(page, friend);
   const messageList = page.getByTestId('message-list');
+  const retryButton = messageList.getByRole('button', { name: 'Retry' });
   await expect(messageList.getByText('Hello').first()).toBeVisible();
   await failRoute(page, 'GET /chats/*/messages');
 
   // The list is inverted, and grows as it renders more rows.
   await expect(async () => {
     await messageList.evaluate(list => (list.scrollTop = list.scrollHeight));
-    await expect(page.getByText("We couldn't load earlier")).toBeInViewport({ timeout: 1000 });
+    await expect(retryButton).toBeInViewport({ timeout: 1000 });
   }).toPass({ timeout: 30_000 });
-  await captureScreen(page, 'chat-older-page-error');
+  await captureScreen(page, 'chat-older-page-error', retryButton);
 });

@@ -1,5 +1,5 @@
 import type { Community } from '../../src/services/api/generated';
-import { captureScreen, captureWithText } from '../support/captureScreen';
+import { captureScreen } from '../support/captureScreen';
 import { fillItems, pressSave, startEntry } from '../support/editor';
 import { getPastDate, saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
@@ -81,8 +81,7 @@ test('Today and Calendar with a month of entries', async ({ openApp }) => {
   await captureScreen(page, 'calendar-month-picker');
 
   await page.reload();
-  await page.getByRole('button', { name: 'Fix' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'today-earlier-draft');
+  await captureScreen(page, 'today-earlier-draft', page.getByRole('button', { name: 'Fix' }));
 });
 
 test('the longest entry, in a community', async ({ openApp }) => {
@@ -128,7 +127,7 @@ for (const [name, items] of [
         );
       },
     });
-    await captureWithText(page, name, '9,876');
+    await captureScreen(page, name, page.getByText('9,876'));
   });
 }
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -30,13 +30,19 @@ const ACCESSIBILITY_RULES = [
 
 /**
  * Writes `screenshots/<name>-<light|dark>-<390|320>.png` of the page's current state, and marks
- * the test as failed if a control has no label or a text lacks contrast.
+ * the test as failed if a control has no label or a text lacks contrast. `scrollTarget` is
+ * scrolled into view at both sizes.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   for (const { viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+    await scrollTarget?.evaluate(element => element.scrollIntoView({ block: 'center' }));
     await page.evaluate(waitForStableDocument);
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
     if (viewport === REGULAR_VIEWPORT) {

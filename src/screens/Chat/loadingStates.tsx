@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Spinner } from '../../components/Spinner';
 import { TextButton } from '../../components/TextButton';
@@ -35,13 +35,23 @@ interface OlderMessagesStatusProps {
 
 export function OlderMessagesStatus({ request, onLoad }: OlderMessagesStatusProps): ReactElement {
   const styles = useStyles();
+  if (request.isError) {
+    // One line, as high as the spinner that it replaces: more would start above the visible rows.
+    return (
+      <Banner
+        variant="inset"
+        icon="alert-circle-outline"
+        message="We couldn't load more."
+        action={{ label: 'Retry', onPress: onLoad }}
+      />
+    );
+  }
   return (
     <View style={styles.status}>
-      {request.isError && <AppText color="textMuted">We couldn't load earlier messages.</AppText>}
       {request.isLoading ? (
         <Spinner />
       ) : (
-        <TextButton label={request.isError ? 'Retry' : 'Show earlier messages'} onPress={onLoad} />
+        <TextButton label="Show earlier messages" onPress={onLoad} />
       )}
     </View>
   );
