@@ -23,7 +23,7 @@ import { Spinner } from '../Spinner';
 const NO_SUGGESTIONS: EmptyStateProps = {
   icon: 'account-search-outline',
   title: "Who's it for?",
-  message: 'Search for someone by name or handle. People you follow will show up here.',
+  message: 'Search by name or handle. People you follow will show up here.',
 };
 const NO_MATCHES: EmptyStateProps = {
   icon: 'magnify',

@@ -59,7 +59,7 @@ export function PromptSheet({ community, isOpen, onClose }: PromptSheetProps): R
       <TextField
         label="Prompt"
         placeholder="Who helped you this week?"
-        hint="Members see it here, and when they write a post."
+        hint="Members see it here, and when they post."
         multiline
         value={text}
         maxLength={maxLength}
