@@ -7,7 +7,7 @@ import { usersApi } from '../../services/api/usersApi';
 import type { AppThunk, StartAppListening } from '../types';
 import { evictImages, evictRecord, evictRecords } from './cachedRecords';
 
-const { endpoints, util } = usersApi;
+const { endpoints } = usersApi;
 
 const isEntryRejection = isAnyOf(
   endpoints.createComment.matchRejected,
