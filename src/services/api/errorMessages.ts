@@ -47,7 +47,7 @@ function describeLength(label: string, limit: { minLength: number; maxLength: nu
 }
 
 const MESSAGES_BY_FIELD: Record<string, string | undefined> = {
-  email: "That email address doesn't look right. Check it for typos.",
+  email: 'Enter an email address like name@example.com.',
   code: 'Enter the 6 digits from the email.',
   handle: `A handle needs ${limits.handle.minLength} to ${limits.handle.maxLength} letters, numbers or underscores.`,
   displayName: describeLength('Your name', limits.displayName),
