@@ -29,6 +29,11 @@ var (
 	}
 )
 
+// entryColumns selects an entryRow without its media and counts, from the aliases entry and author.
+var entryColumns = `entry.id, entry.date, entry.content_ciphertext, entry.visibility, entry.community_id,
+	entry.revision, entry.shared_at, entry.created_at, entry.updated_at, ` + usersummary.SelectColumns("author") + `,
+	CASE WHEN entry.visibility = 'community' THEN (SELECT name FROM communities WHERE id = entry.community_id) END AS community_name`
+
 // Query is one statement that reads a page of entries with their authors, media and counts.
 type Query struct {
 	statement string
@@ -40,10 +45,7 @@ type Query struct {
 // own named parameters, selection can use @viewerID, @cursorTime, @cursorID and @rowLimit.
 func NewQuery(selection string, order Order) Query {
 	return Query{order: order, statement: `
-		SELECT entry.id, entry.date, entry.content_ciphertext, entry.visibility, entry.community_id,
-			entry.revision, entry.shared_at, entry.created_at, entry.updated_at,
-			` + usersummary.SelectColumns("author") + `,
-			CASE WHEN entry.visibility = 'community' THEN (SELECT name FROM communities WHERE id = entry.community_id) END AS community_name,
+		SELECT ` + entryColumns + `,
 			(` + selectMediaJSON + `) AS media,
 			` + visibility.SelectCommentCount("@viewerID", "entry") + ` AS comment_count,
 			like_state.*

@@ -2,6 +2,7 @@ package entry
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -14,15 +15,21 @@ import (
 	"threefold/server/internal/model"
 )
 
+var errNotInserted = errors.New("the save is an edit, a replay or in conflict with a stored entry")
+
 // The tombstone keeps a replay of the save that created an entry from restoring it once it is deleted.
-const insertStatement = `
-	INSERT INTO entries (id, author_id, date, content_ciphertext, visibility, community_id,
-		idempotency_key, first_idempotency_key, shared_at, created_at, updated_at)
-	SELECT @ID, @AuthorID, @Date, @ContentCiphertext, @Visibility, @CommunityID,
-		@IdempotencyKey, @IdempotencyKey, @SharedAt, @UpdatedAt, @UpdatedAt
-	WHERE NOT EXISTS (
-		SELECT FROM deleted_entries WHERE author_id = @AuthorID AND date = @Date AND first_idempotency_key = @IdempotencyKey)
-	ON CONFLICT (author_id, date) DO NOTHING`
+var insertStatement = `
+	WITH entry AS (
+		INSERT INTO entries (id, author_id, date, content_ciphertext, visibility, community_id,
+			idempotency_key, first_idempotency_key, shared_at, created_at, updated_at)
+		SELECT @ID, @AuthorID, @Date, @ContentCiphertext, @Visibility, @CommunityID,
+			@IdempotencyKey, @IdempotencyKey, @SharedAt, @UpdatedAt, @UpdatedAt
+		WHERE NOT EXISTS (
+			SELECT FROM deleted_entries WHERE author_id = @AuthorID AND date = @Date AND first_idempotency_key = @IdempotencyKey)
+		ON CONFLICT (author_id, date) DO NOTHING
+		RETURNING *
+	)
+	SELECT ` + entryColumns + ` FROM entry JOIN users author ON author.id = entry.author_id`
 
 const updateStatement = `
 	UPDATE entries
@@ -45,40 +52,72 @@ func (s *Service) SaveEntry(ctx context.Context, userID uuid.UUID, date time.Tim
 	}
 	var saved api.Entry
 	err = database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := s.applySave(tx, userID, date, request, content); err != nil {
+		if err := authorizeAudience(tx, userID, request); err != nil {
 			return err
 		}
-		// Read under the locks, so that the response holds this save's revision.
-		saved, err = s.readOwnEntry(tx, userID, date)
+		saved, err = s.insertEntry(tx, userID, date, request, content)
+		if errors.Is(err, errNotInserted) {
+			saved, err = s.updateEntry(tx, userID, date, request, content)
+		}
 		return err
 	})
 	return saved, err
 }
 
-func (s *Service) applySave(tx *gorm.DB, userID uuid.UUID, date time.Time, request api.SaveEntryRequest, content Content) error {
-	if err := authorizeAudience(tx, userID, request); err != nil {
-		return err
+func (s *Service) insertEntry(tx *gorm.DB, userID uuid.UUID, date time.Time, request api.SaveEntryRequest, content Content) (api.Entry, error) {
+	if lo.FromPtr(request.BaseRevision) > 0 {
+		return api.Entry{}, errNotInserted
 	}
-	if lo.FromPtr(request.BaseRevision) == 0 {
-		created := s.buildRevision(model.Entry{ID: database.NewID(), AuthorID: userID, Date: date}, request, content)
-		if isInserted, err := insertEntry(tx, created, lo.FromPtr(request.MediaIds)); isInserted || err != nil {
-			return err
-		}
+	if _, err := lockAuthors(tx, userID); err != nil {
+		return api.Entry{}, err
 	}
+	created := s.buildRevision(model.Entry{ID: database.NewID(), AuthorID: userID, Date: date}, request, content)
+	var rows []entryRow
+	if err := tx.Raw(insertStatement, created).Scan(&rows).Error; err != nil {
+		return api.Entry{}, fmt.Errorf("insert entry id=%s: %w", created.ID, err)
+	}
+	if len(rows) == 0 {
+		return api.Entry{}, errNotInserted
+	}
+	if err := updateLastSharedAt(tx, userID); err != nil {
+		return api.Entry{}, err
+	}
+	// A new entry has no likes or comments, so without media the inserted row is complete.
+	if len(lo.FromPtr(request.MediaIds)) == 0 {
+		return s.buildEntry(rows[0])
+	}
+	return s.replaceMediaAndRead(tx, created, request)
+}
 
+func (s *Service) updateEntry(tx *gorm.DB, userID uuid.UUID, date time.Time, request api.SaveEntryRequest, content Content) (api.Entry, error) {
 	stored, err := lockOwnEntry(tx, userID, date)
-	switch {
-	case err != nil:
-		return err
-	case stored == nil:
-		return newEntryDeleted()
-	case stored.IdempotencyKey != nil && *stored.IdempotencyKey == request.IdempotencyKey:
-		return nil
-	case lo.FromPtr(request.BaseRevision) != stored.Revision:
-		return s.newRevisionConflict(tx, *stored)
-	default:
-		return updateEntry(tx, s.buildRevision(*stored, request, content), lo.FromPtr(request.MediaIds))
+	if err != nil {
+		return api.Entry{}, err
 	}
+	if stored == nil {
+		return api.Entry{}, newEntryDeleted()
+	}
+	if isReplay := stored.IdempotencyKey != nil && *stored.IdempotencyKey == request.IdempotencyKey; isReplay {
+		return s.readOwnEntry(tx, userID, date)
+	}
+	if lo.FromPtr(request.BaseRevision) != stored.Revision {
+		return api.Entry{}, s.newRevisionConflict(tx, *stored)
+	}
+	if err := tx.Exec(updateStatement, s.buildRevision(*stored, request, content)).Error; err != nil {
+		return api.Entry{}, fmt.Errorf("update entry id=%s: %w", stored.ID, err)
+	}
+	if err := updateLastSharedAt(tx, userID); err != nil {
+		return api.Entry{}, err
+	}
+	return s.replaceMediaAndRead(tx, *stored, request)
+}
+
+// replaceMediaAndRead reads under the save's locks, so that the response holds the save's revision.
+func (s *Service) replaceMediaAndRead(tx *gorm.DB, row model.Entry, request api.SaveEntryRequest) (api.Entry, error) {
+	if err := replaceMedia(tx, row, lo.FromPtr(request.MediaIds)); err != nil {
+		return api.Entry{}, err
+	}
+	return s.readOwnEntry(tx, row.AuthorID, row.Date)
 }
 
 func (s *Service) buildRevision(row model.Entry, request api.SaveEntryRequest, content Content) model.Entry {
@@ -91,34 +130,4 @@ func (s *Service) buildRevision(row model.Entry, request api.SaveEntryRequest, c
 		row.SharedAt = new(row.UpdatedAt)
 	}
 	return row
-}
-
-// insertEntry inserts nothing if the date has an entry, or if the same save created one that is deleted.
-func insertEntry(tx *gorm.DB, row model.Entry, mediaIDs []uuid.UUID) (isInserted bool, err error) {
-	if _, err := lockAuthors(tx, row.AuthorID); err != nil {
-		return false, err
-	}
-	inserted := tx.Exec(insertStatement, row)
-	if inserted.Error != nil {
-		return false, fmt.Errorf("insert entry id=%s: %w", row.ID, inserted.Error)
-	}
-	if inserted.RowsAffected == 0 {
-		return false, nil
-	}
-	if len(mediaIDs) > 0 {
-		if err := replaceMedia(tx, row, mediaIDs); err != nil {
-			return false, err
-		}
-	}
-	return true, updateLastSharedAt(tx, row.AuthorID)
-}
-
-func updateEntry(tx *gorm.DB, row model.Entry, mediaIDs []uuid.UUID) error {
-	if err := tx.Exec(updateStatement, row).Error; err != nil {
-		return fmt.Errorf("update entry id=%s: %w", row.ID, err)
-	}
-	if err := replaceMedia(tx, row, mediaIDs); err != nil {
-		return err
-	}
-	return updateLastSharedAt(tx, row.AuthorID)
 }
