@@ -9,7 +9,7 @@ import (
 	"path/filepath"
 	"strings"
 
-	"github.com/redis/go-redis/v9"
+	"threefold/server/internal/redisclient"
 )
 
 // IsolateStorage points variables at a new database name, Redis prefix and media directory, and
@@ -33,17 +33,16 @@ func IsolateStorage(variables map[string]string) (removeStorage func() error, er
 
 // DeleteRedisKeys deletes every key that holds prefix, which includes the job queue's keys.
 func DeleteRedisKeys(ctx context.Context, redisURL, prefix string) error {
-	options, err := redis.ParseURL(redisURL)
+	client, err := redisclient.Open(redisURL)
 	if err != nil {
-		return fmt.Errorf("parse REDIS_URL: %w", err)
+		return err
 	}
-	client := redis.NewClient(options)
 	defer client.Close()
 
 	keys := client.Scan(ctx, 0, "*"+prefix+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
-			return fmt.Errorf("delete Redis key %s: %w", keys.Val(), err)
+	for key := range keys.Vals(ctx) {
+		if err := client.Del(ctx, key).Err(); err != nil {
+			return fmt.Errorf("delete Redis key %s: %w", key, err)
 		}
 	}
 	return keys.Err()
