@@ -31,7 +31,8 @@ func fillSlots(t *testing.T, path string, slotCount int) *fiber.App {
 }
 
 func getStatus(server *fiber.App, path string) int {
-	response := lo.Must(server.Test(httptest.NewRequest(http.MethodGet, path, nil), -1))
+	response, err := server.Test(httptest.NewRequest(http.MethodGet, path, nil), -1)
+	lo.Must0(err)
 	defer response.Body.Close()
 	return response.StatusCode
 }
