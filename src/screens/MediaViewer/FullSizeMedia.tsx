@@ -96,8 +96,9 @@ function MediaContent({
         </ZoomView>
       ) : (
         <>
-          {!hasFailed && (
-            <VideoPlayer key={attemptKey} isPaused={!isFocused || isLocked} {...contentProps} />
+          {/* The iOS full-screen player is above the lock screen, so pausing would not hide it. */}
+          {!hasFailed && !isLocked && (
+            <VideoPlayer key={attemptKey} isPaused={!isFocused} {...contentProps} />
           )}
           {preview}
         </>

@@ -39,12 +39,12 @@ test('a video reached by paging waits for a tap', async () => {
   expect(getPlayer().props.uri).toContain(VIDEO.url);
 });
 
-test('a video pauses behind the app lock', async () => {
+test('the app lock unloads a video', async () => {
   const { store } = await renderViewer([VIDEO]);
 
   await act(async () => store.dispatch(appLockToggled(true)));
 
-  expect(getPlayer().props.isPaused).toBe(true);
+  expect(screen.queryByTestId('video-player')).toBeNull();
 });
 
 test('paging away stops a video', async () => {
