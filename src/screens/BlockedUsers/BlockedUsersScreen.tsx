@@ -29,7 +29,7 @@ export function BlockedUsersScreen(): ReactElement {
           <EmptyState
             icon="account-cancel-outline"
             title="You haven't blocked anyone"
-            message="You can block someone from the menu on their profile, post or comment."
+            message="You can block someone from the menu on their profile or post."
           />
         }
       />

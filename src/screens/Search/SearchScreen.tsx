@@ -26,7 +26,7 @@ const INITIAL_STATES: Record<SearchScope, EmptyStateProps> = {
   users: {
     icon: 'account-search-outline',
     title: 'Find your people',
-    message: 'Look for a friend by their name or their @handle.',
+    message: 'Search by name or @handle.',
   },
   communities: {
     icon: 'account-group-outline',
