@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactElement {
       <OfflineBanner message="Offline. Some settings need a connection." />
       <ScreenScrollView>
         <NotificationsSection />
-        <NotificationPermissionBanner consequence="These only show up inside the app for now." />
+        <NotificationPermissionBanner consequence="These only show in the app." />
         <PrivacySection />
         <JournalSection />
         <AppearanceSection />
