@@ -18,7 +18,7 @@ test('a new account has an empty journal and a streak of 0', async ({ openApp })
   const page = await openApp(await createUser());
 
   await expect(page.getByText('Write your three gratitudes')).toBeVisible();
-  await expect(page.getByText('Start a streak')).toBeVisible();
+  await expect(page.getByText('0-day streak')).toBeVisible();
 });
 
 test('a saved entry shows on Today, as a heart and as a streak of 1', async ({ openApp }) => {

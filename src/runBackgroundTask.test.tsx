@@ -56,6 +56,6 @@ test('the task and a remounted app share one token refresh', async () => {
   await renderAsync(<App services={services} />);
   await act(() => task);
 
-  expect(await screen.findByText('Start a streak')).toBeOnTheScreen();
+  expect(await screen.findByText('0-day streak')).toBeOnTheScreen();
   expect(listRequests('POST /auth/refresh')).toHaveLength(1);
 });

@@ -22,7 +22,7 @@ const ITEMS = [
 
 test('Today and the editor, from empty to draft', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await expect(page.getByText('Start a streak')).toBeVisible();
+  await expect(page.getByText('0-day streak')).toBeVisible();
   await captureScreen(page, 'today-empty');
 
   await page.getByRole('radio', { name: 'Calm' }).click();

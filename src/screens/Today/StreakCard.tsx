@@ -64,14 +64,14 @@ function LoadedStreakCard({
             variant="cardTitle"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {current === 0 ? 'Start a streak' : `${current.toLocaleString('en-US')}-day streak`}
+            {`${current.toLocaleString('en-US')}-day streak`}
           </AppText>
           <AppText
             variant="metadata"
             color="textSubtle"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {longest === 0 ? 'One day at a time' : `Longest: ${formatCount(longest, 'day')}`}
+            {longest === 0 ? 'Start one today' : `Longest: ${formatCount(longest, 'day')}`}
           </AppText>
         </View>
         <TextButton label="Calendar" hasChevron onPress={() => navigation.navigate('Calendar')} />
