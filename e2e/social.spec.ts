@@ -128,7 +128,7 @@ test('the block that is offered after a report hides the posts', async ({ openAp
 test('a removed follower leaves the list and the count', async ({ openApp }) => {
   const page = await openApp((await createFollowedAuthor()).author);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, 'Followers: 1').click();
+  await getButton(page, 'Follower: 1').click();
 
   await getButton(page, 'Remove Sam Lee').click();
   await getButton(page, 'Remove').click();

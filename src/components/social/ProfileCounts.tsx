@@ -23,11 +23,13 @@ export function ProfileCounts({
 }: ProfileCountsProps): ReactElement {
   const styles = useStyles();
   const { navigate } = useNavigation();
+  const entryLabel = profile?.entryCount === 1 ? 'Entry' : 'Entries';
+  const followerLabel = profile?.followerCount === 1 ? 'Follower' : 'Followers';
   // A locked profile has no entries to count and no lists to open.
   if (profile?.isLocked) {
     return (
       <Card style={styles.card}>
-        <Count label="Followers" count={profile.followerCount} />
+        <Count label={followerLabel} count={profile.followerCount} />
         <View style={styles.divider} />
         <Count label="Following" count={profile.followingCount} />
       </Card>
@@ -35,10 +37,10 @@ export function ProfileCounts({
   }
   return (
     <Card style={styles.card}>
-      <Count label="Entries" count={profile?.entryCount} onPress={onEntriesPress} />
+      <Count label={entryLabel} count={profile?.entryCount} onPress={onEntriesPress} />
       <View style={styles.divider} />
       <Count
-        label="Followers"
+        label={followerLabel}
         count={profile?.followerCount}
         onPress={() => navigate('FollowList', { userId, kind: 'followers' })}
       />
