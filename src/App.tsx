@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { CrashFallback } from './components/CrashFallback';
+import { CrashFallback } from './components/states/CrashFallback';
 import { UiProvider } from './components/UiProvider';
 import { useAppLock } from './hooks/useAppLock';
 import { useUiKey } from './hooks/useUiKey';

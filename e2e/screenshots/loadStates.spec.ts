@@ -4,9 +4,24 @@ import { failRoute, holdRoute } from '../support/routes';
 import { createUser } from '../support/users';
 
 const SCREENS = [
-  { name: 'followers', endpoint: 'GET /users/*/followers', tab: 'Profile', buttons: [/^Followers/] },
-  { name: 'blocked-users', endpoint: 'GET /me/blocks', tab: 'Profile', buttons: [/^Settings/, /^Blocked users/] },
-  { name: 'notifications', endpoint: 'GET /notifications', tab: 'Today', buttons: [/^Notifications/] },
+  {
+    name: 'followers',
+    endpoint: 'GET /users/*/followers',
+    tab: 'Profile',
+    buttons: [/^Followers/],
+  },
+  {
+    name: 'blocked-users',
+    endpoint: 'GET /me/blocks',
+    tab: 'Profile',
+    buttons: [/^Settings/, /^Blocked users/],
+  },
+  {
+    name: 'notifications',
+    endpoint: 'GET /notifications',
+    tab: 'Today',
+    buttons: [/^Notifications/],
+  },
 ] as const;
 
 for (const { name, endpoint, tab, buttons } of SCREENS) {

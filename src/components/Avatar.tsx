@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { UserSummary } from '../services/api/generated';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
-import { MediaImage } from './MediaImage';
+import { MediaImage } from './media/MediaImage';
 
 interface AvatarProps {
   user: Pick<UserSummary, 'id' | 'displayName' | 'avatarUrl'>;

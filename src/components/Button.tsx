@@ -5,7 +5,7 @@ import { createStyles } from '../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Spinner } from './Spinner';
+import { Spinner } from './states/Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'tonal' | 'secondary' | 'destructive';

@@ -4,7 +4,7 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useContentPadding } from '../hooks/useContentPadding';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createStyles } from '../theme/createStyles';
-import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
+import { ScrollToTopOnTabPress } from './lists/ScrollToTopOnTabPress';
 
 interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;

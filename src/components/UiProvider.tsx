@@ -5,9 +5,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider, type ThemePreference } from '../theme/ThemeProvider';
-import { DialogProvider } from './DialogProvider';
-import { SheetProvider } from './SheetProvider';
-import { ToastProvider } from './ToastProvider';
+import { DialogProvider } from './overlays/DialogProvider';
+import { SheetProvider } from './overlays/SheetProvider';
+import { ToastProvider } from './overlays/ToastProvider';
 
 interface UiProviderProps {
   themePreference: ThemePreference;

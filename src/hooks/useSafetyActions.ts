@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { MenuAction } from '../components/ActionMenu';
+import type { MenuAction } from '../components/overlays/ActionMenu';
 import type { RouteParamList } from '../navigation/routes';
 import { useBlockUserMutation } from '../services/api/usersApi';
 import { useConfirmedRequest } from './useConfirmedRequest';

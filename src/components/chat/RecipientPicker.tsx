@@ -13,12 +13,12 @@ import {
   useSearchUserPagesInfiniteQuery,
 } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
-import { EmptyState, type EmptyStateProps } from '../EmptyState';
-import { PagedList } from '../PagedList';
-import { SearchField } from '../SearchField';
-import { SectionLabel } from '../SectionLabel';
+import { SearchField } from '../forms/SearchField';
+import { PagedList } from '../lists/PagedList';
+import { SectionLabel } from '../lists/SectionLabel';
 import { UserRow } from '../social/UserRow';
-import { Spinner } from '../Spinner';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import { Spinner } from '../states/Spinner';
 
 const NO_SUGGESTIONS: EmptyStateProps = {
   icon: 'account-search-outline',

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { CardHeader } from '../Card';
-import { ItemNumber } from '../ItemNumber';
-import { ListRow } from '../ListRow';
+import { ItemNumber } from '../journal/ItemNumber';
+import { ListRow } from '../lists/ListRow';
+import { Sheet } from '../overlays/Sheet';
 import { PillButton } from '../Pill';
-import { Sheet } from '../Sheet';
 
 /** Opens SendThanks for one of the user's own `items`, and asks which if there are several. */
 export function SendThanksButton({ items }: { items: readonly string[] }): ReactElement {

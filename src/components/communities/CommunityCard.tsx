@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconLabel } from '../IconLabel';
 import { Pill } from '../Pill';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 import { CommunityCover } from './CommunityCover';
 
 type CardVariant = 'summary' | 'full';

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-na
 
 import type { Community } from '../../services/api/generated';
 import { useTheme } from '../../theme/useTheme';
-import { MediaImage } from '../MediaImage';
+import { MediaImage } from '../media/MediaImage';
 import { buildLandscape, LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from './buildLandscape';
 
 interface CommunityCoverProps {

@@ -5,9 +5,9 @@ import type { PhotoField } from '../../hooks/usePhotoField';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { MediaPreview } from '../MediaPreview';
-import { PhotoMenu } from '../PhotoMenu';
-import { Spinner } from '../Spinner';
+import { MediaPreview } from '../media/MediaPreview';
+import { PhotoMenu } from '../media/PhotoMenu';
+import { Spinner } from '../states/Spinner';
 import { Touchable } from '../Touchable';
 import { CommunityCover } from './CommunityCover';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { ScreenScrollView } from '../ScreenScrollView';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
 
 /** For a user who has lost their role since a screen, or the notification for it, appeared. */
 export function RoleRequiredState(texts: Pick<EmptyStateProps, 'title' | 'message'>): ReactElement {

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback } from 'react';
 
-import { isModerator } from '../../utils/membership';
-import type { MenuAction } from '../ActionMenu';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useRemoveCommunityEntryMutation } from '../../services/api/communitiesApi';
 import { useGetCommunityQuery, type Entry } from '../../services/api/generated';
+import { isModerator } from '../../utils/membership';
+import type { MenuAction } from '../overlays/ActionMenu';
 
 /** Returns `getExtraAction` for the community's post cards, if the user is its moderator. */
 export function useRemovePostAction(

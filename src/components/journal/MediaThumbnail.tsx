@@ -8,7 +8,7 @@ import { selectUploadProgress } from '../../store/uploads/uploadsSlice';
 import { createStyles } from '../../theme/createStyles';
 import { MEDIA_KIND_LABELS } from '../../utils/mediaLabels';
 import { IconCircle } from '../IconCircle';
-import { MediaPreview } from '../MediaPreview';
+import { MediaPreview } from '../media/MediaPreview';
 
 interface MediaThumbnailProps {
   media: EntryMedia;

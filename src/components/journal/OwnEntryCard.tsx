@@ -10,13 +10,13 @@ import { selectHasAutosave } from '../../store/journal/autosavesSlice';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Card, CardHeader } from '../Card';
 import { SendThanksButton } from '../chat/SendThanksButton';
-import { EmotionChip } from '../EmotionChip';
-import { ItemList } from '../ItemList';
-import { MediaCarousel } from '../MediaCarousel';
+import { MediaCarousel } from '../media/MediaCarousel';
 import { Pill, PillButton } from '../Pill';
+import { Banner } from '../states/Banner';
+import { EmotionChip } from './EmotionChip';
+import { ItemList } from './ItemList';
 import { useDraftPresentation } from './useDraftPresentation';
 import { VisibilityLabel } from './VisibilityLabel';
 

@@ -5,9 +5,9 @@ import { useCurrentUser } from '../../hooks/useSession';
 import { useListUserEntryPagesInfiniteQuery } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
 import { Card } from '../Card';
-import { EmptyState, type EmptyStateProps } from '../EmptyState';
-import { PagedList } from '../PagedList';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { PagedList } from '../lists/PagedList';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 import { EntryTile } from './EntryTile';
 
 interface EntryGridProps {

@@ -11,9 +11,9 @@ import { formatMonthDay } from '../../utils/formatRelativeTime';
 import { VISIBILITY_ICONS, VISIBILITY_LABELS } from '../../utils/visibility';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { EmotionFace } from '../EmotionFace';
 import { Icon } from '../Icon';
 import { IconCircle } from '../IconCircle';
+import { EmotionFace } from '../journal/EmotionFace';
 import { MediaThumbnail } from '../journal/MediaThumbnail';
 import { Touchable } from '../Touchable';
 

@@ -7,7 +7,7 @@ import type { Entry } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
-import { EmotionChip } from '../EmotionChip';
+import { EmotionChip } from '../journal/EmotionChip';
 import { Touchable } from '../Touchable';
 import { UserIdentity } from './UserIdentity';
 

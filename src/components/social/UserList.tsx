@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ListedUser } from '../../services/api/generated';
-import { EmptyState, type EmptyStateProps } from '../EmptyState';
-import { PagedList, type PagedQuery } from '../PagedList';
+import { PagedList, type PagedQuery } from '../lists/PagedList';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
 import { FollowButton } from './FollowButton';
 import { UserRow } from './UserRow';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { UserRow } from '../../components/social/UserRow';
 import { StackHeader } from '../../components/StackHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import type { ListedUser } from '../../services/api/generated';
 import {

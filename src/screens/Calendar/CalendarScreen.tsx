@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
-import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { ErrorState } from '../../components/states/ErrorState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useStreaks } from '../../hooks/useStreaks';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';

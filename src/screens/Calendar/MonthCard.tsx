@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/overlays/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
 import { createStyles } from '../../theme/createStyles';

@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, CardHeader } from '../../components/Card';
 import { OwnEntryCard } from '../../components/journal/OwnEntryCard';
-import { QueryView } from '../../components/QueryView';
-import { CardsSkeleton } from '../../components/Skeleton';
+import { QueryView } from '../../components/states/QueryView';
+import { CardsSkeleton } from '../../components/states/Skeleton';
 import { useOwnEntry } from '../../hooks/useOwnEntry';
 import { formatDayTitle, type LocalDate } from '../../utils/dates';
 

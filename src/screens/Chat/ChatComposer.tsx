@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Composer } from '../../components/Composer';
+import { Composer } from '../../components/forms/Composer';
 import { IconButton } from '../../components/IconButton';
-import { PhotoMenu } from '../../components/PhotoMenu';
+import { PhotoMenu } from '../../components/media/PhotoMenu';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { limits } from '../../services/api/limits.generated';
 import { queueMessage } from '../../store/chat/chatThunks';

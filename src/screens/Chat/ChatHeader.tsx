@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { MenuAction } from '../../components/ActionMenu';
-import { MenuButton } from '../../components/MenuButton';
+import type { MenuAction } from '../../components/overlays/ActionMenu';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { StackHeader } from '../../components/StackHeader';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSafetyActions } from '../../hooks/useSafetyActions';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { EmptyState } from '../../components/states/EmptyState';
+import { ErrorState } from '../../components/states/ErrorState';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ChatHistory } from '../../services/realtime/chatHistory';
 import { useLoadOlderMessagesMutation } from '../../store/chat/chatHistoryApi';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { ConnectionBanner } from '../../components/chat/ConnectionBanner';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { Banner } from '../../components/states/Banner';
 import type { ScreenProps } from '../../navigation/routes';
 import { isMissingContentError } from '../../services/api/apiError';
 import { useGetChatHistoryQuery } from '../../store/chat/chatHistoryApi';

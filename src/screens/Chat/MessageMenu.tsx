@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { ActionMenu, type MenuAction } from '../../components/overlays/ActionMenu';
 import { useClockContext } from '../../hooks/useClockContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast } from '../../hooks/useErrorToast';

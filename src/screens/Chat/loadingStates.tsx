@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { Spinner } from '../../components/Spinner';
+import { Banner } from '../../components/states/Banner';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
+import { Spinner } from '../../components/states/Spinner';
 import { TextButton } from '../../components/TextButton';
 import { createStyles } from '../../theme/createStyles';
 

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FieldMessage } from '../../components/FieldMessage';
-import { SignInStep } from '../../components/SignInStep';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { SignInStep } from '../../components/forms/SignInStep';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Spinner } from '../../components/Spinner';
+import { Spinner } from '../../components/states/Spinner';
 import { TextButton } from '../../components/TextButton';
 import { useToast } from '../../hooks/useToast';
 import { useRequestCodeMutation } from '../../services/api/generated';

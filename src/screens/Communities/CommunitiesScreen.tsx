@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CommunityCardsSkeleton } from '../../components/communities/CommunityCard';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { CommunityCardsSkeleton } from '../../components/communities/CommunityCard';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryView } from '../../components/states/QueryView';
 import { useCommunity } from '../../hooks/useCommunity';
 import type { ScreenProps } from '../../navigation/routes';
 import { isMissingContentError } from '../../services/api/apiError';

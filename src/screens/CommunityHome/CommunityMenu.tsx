@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { MenuButton } from '../../components/MenuButton';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import type { Community } from '../../services/api/generated';
 import { isLeader, isMember, isModerator } from '../../utils/membership';
 import { useLeaveCommunity } from './useLeaveCommunity';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRemovePostAction } from '../../components/communities/useRemovePostAction';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { PostCard } from '../../components/social/PostCard';
+import { EmptyState } from '../../components/states/EmptyState';
 import { useListCommunityEntryPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import type { Community } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CardHeader } from '../../components/Card';
-import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/forms/TextField';
+import { Sheet } from '../../components/overlays/Sheet';
 import { TextButton } from '../../components/TextButton';
-import { TextField } from '../../components/TextField';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import {

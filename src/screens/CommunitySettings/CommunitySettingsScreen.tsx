@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { RoleRequiredState } from '../../components/communities/RoleRequiredState';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { TextSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { QueryView } from '../../components/states/QueryView';
+import { TextSkeleton } from '../../components/states/Skeleton';
 import { useCommunity } from '../../hooks/useCommunity';
 import type { ScreenProps } from '../../navigation/routes';
 import { isMissingContentError } from '../../services/api/apiError';

@@ -7,13 +7,13 @@ import {
   useCommunityForm,
   type CommunitySettings,
 } from '../../components/communities/useCommunityForm';
-import { FormScrollView } from '../../components/FormScrollView';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { RequestBanner } from '../../components/RequestBanner';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/Screen';
-import { Spinner } from '../../components/Spinner';
 import { StackHeader } from '../../components/StackHeader';
+import { RequestBanner } from '../../components/states/RequestBanner';
+import { Spinner } from '../../components/states/Spinner';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useFocusGuard } from '../../hooks/useFocusGuard';

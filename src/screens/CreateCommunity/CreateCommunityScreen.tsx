@@ -6,11 +6,11 @@ import {
   useCommunityForm,
   type CommunitySettings,
 } from '../../components/communities/useCommunityForm';
-import { FormBottomBar } from '../../components/FormBottomBar';
-import { FormScrollView } from '../../components/FormScrollView';
-import { RequestBanner } from '../../components/RequestBanner';
+import { FormBottomBar } from '../../components/forms/FormBottomBar';
+import { FormScrollView } from '../../components/forms/FormScrollView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { RequestBanner } from '../../components/states/RequestBanner';
 import { useFocusGuard } from '../../hooks/useFocusGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesProvider';

@@ -4,13 +4,13 @@ import { useForm } from 'react-hook-form';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, CardHeader } from '../../components/Card';
-import { FormScrollView } from '../../components/FormScrollView';
-import { FormTextField } from '../../components/FormTextField';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { RequestBanner } from '../../components/RequestBanner';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { RequestBanner } from '../../components/states/RequestBanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDeleteAccount } from './useDeleteAccount';
 

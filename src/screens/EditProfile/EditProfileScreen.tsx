@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { AvatarPicker } from '../../components/AvatarPicker';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormScrollView } from '../../components/FormScrollView';
-import { FormTextField } from '../../components/FormTextField';
-import { ProfileNameFields } from '../../components/ProfileNameFields';
-import { RequestBanner } from '../../components/RequestBanner';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { ProfileNameFields } from '../../components/forms/ProfileNameFields';
+import { AvatarPicker } from '../../components/media/AvatarPicker';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { RequestBanner } from '../../components/states/RequestBanner';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFocusGuard } from '../../hooks/useFocusGuard';
 import { usePhotoField } from '../../hooks/usePhotoField';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
-import { SignInStep } from '../../components/SignInStep';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { SignInStep } from '../../components/forms/SignInStep';
 import type { ScreenProps } from '../../navigation/routes';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useRequestCodeMutation } from '../../services/api/generated';

@@ -2,9 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardHeader } from '../../components/Card';
-import { EmotionChip } from '../../components/EmotionChip';
 import type { IconName } from '../../components/Icon';
-import { ItemList } from '../../components/ItemList';
+import { EmotionChip } from '../../components/journal/EmotionChip';
+import { ItemList } from '../../components/journal/ItemList';
 import { MediaThumbnailRow } from '../../components/journal/MediaThumbnail';
 import { VisibilityLabel } from '../../components/journal/VisibilityLabel';
 import { PillButton } from '../../components/Pill';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
+import { RadioRow } from '../../components/forms/RadioRow';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { IconLabel } from '../../components/IconLabel';
-import { RadioRow } from '../../components/RadioRow';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/overlays/Sheet';
 import { useCurrentUser } from '../../hooks/useSession';
 import {
   useListCommunitiesQuery,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/states/Banner';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useGetCommunityQuery } from '../../services/api/generated';

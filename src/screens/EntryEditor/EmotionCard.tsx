@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmotionPicker } from '../../components/EmotionPicker';
+import { EmotionPicker } from '../../components/journal/EmotionPicker';
 import type { Emotion } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { EMOTION_LABELS } from '../../utils/emotions';

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { FormScrollView } from '../../components/FormScrollView';
+import { FormScrollView } from '../../components/forms/FormScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { TextButton } from '../../components/TextButton';
 import { useMediaPicker } from '../../hooks/useMediaPicker';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { QueryView } from '../../components/states/QueryView';
 import { useOwnEntry } from '../../hooks/useOwnEntry';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { ItemNumber } from '../../components/ItemNumber';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/forms/TextField';
+import { ItemNumber } from '../../components/journal/ItemNumber';
 import { limits } from '../../services/api/limits.generated';
 
 const PLACEHOLDERS = ['A small moment', 'Someone who helped', 'What made you smile'];

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ActionMenu } from '../../components/ActionMenu';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FieldMessage } from '../../components/FieldMessage';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { MediaPickerControl } from '../../hooks/useMediaPicker';
 import { MAX_VIDEO_DURATION_SEC } from '../../platform/mediaLimits';

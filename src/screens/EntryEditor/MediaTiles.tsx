@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { MediaThumbnail } from '../../components/journal/MediaThumbnail';
-import { Spinner } from '../../components/Spinner';
+import { Spinner } from '../../components/states/Spinner';
 import { Touchable } from '../../components/Touchable';
 import type { EntryMedia } from '../../services/sync/draft';
 import { createStyles } from '../../theme/createStyles';

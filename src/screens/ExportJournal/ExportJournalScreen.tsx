@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { Spinner } from '../../components/Spinner';
 import { StackHeader } from '../../components/StackHeader';
+import { Banner } from '../../components/states/Banner';
+import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { Spinner } from '../../components/states/Spinner';
 import type { ApiError } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useAppSelector } from '../../store/hooks';

@@ -7,12 +7,12 @@ import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { buildPost } from '../../../test/socialBuilders';
 import { buildProblem, setServerReachable, stubApi, type StubRequest } from '../../../test/stubApi';
-import { ItemList } from '../../components/ItemList';
+import { ItemList } from '../../components/journal/ItemList';
 import type { Entry } from '../../services/api/generated';
 import { FeedScreen } from './FeedScreen';
 
 // Each card renders one ItemList, so its calls count the cards' renders.
-jest.mock('../../components/ItemList', () => ({
+jest.mock('../../components/journal/ItemList', () => ({
   ItemList: jest.fn(jest.requireActual('../../components/ItemList').ItemList),
 }));
 

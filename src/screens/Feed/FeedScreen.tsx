@@ -3,14 +3,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/lists/PagedList';
 import { NotificationsButton } from '../../components/NotificationsButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { PagedList } from '../../components/PagedList';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { PostCard } from '../../components/social/PostCard';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { TabHeader } from '../../components/TabHeader';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { flattenPages } from '../../services/api/cursorPaging';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useCurrentUser } from '../../hooks/useSession';

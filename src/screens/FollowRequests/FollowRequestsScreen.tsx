@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ApprovalButtons } from '../../components/ApprovalButtons';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToast } from '../../hooks/useToast';
 import type { ListedUser } from '../../services/api/generated';

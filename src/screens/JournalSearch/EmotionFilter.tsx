@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EmotionFace } from '../../components/EmotionFace';
+import { EmotionFace } from '../../components/journal/EmotionFace';
 import { Touchable } from '../../components/Touchable';
 import type { Emotion } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { SearchField } from '../../components/forms/SearchField';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Emotion } from '../../services/api/generated';

@@ -4,8 +4,8 @@ import { Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmotionChip } from '../../components/EmotionChip';
-import { ItemList } from '../../components/ItemList';
+import { EmotionChip } from '../../components/journal/EmotionChip';
+import { ItemList } from '../../components/journal/ItemList';
 import { MediaThumbnail } from '../../components/journal/MediaThumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { Entry } from '../../services/api/generated';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { EmptyState } from '../../components/states/EmptyState';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useToday } from '../../hooks/useToday';
 import type { Emotion } from '../../services/api/generated';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Card, CardHeader } from '../../components/Card';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { TextSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { QueryView } from '../../components/states/QueryView';
+import { TextSkeleton } from '../../components/states/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetLegalDocumentQuery, type LegalDocumentName } from '../../services/api/generated';
 import { formatLocalDate } from '../../utils/dates';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { useListLikerPagesInfiniteQuery } from '../../services/api/usersApi';
 

@@ -2,12 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
 import { LogoMark } from '../../components/LogoMark';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Banner } from '../../components/states/Banner';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { AuthenticationResult } from '../../platform/deviceAuthentication';
 import { createStyles } from '../../theme/createStyles';

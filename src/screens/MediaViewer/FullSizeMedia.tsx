@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
-import { MediaPreview } from '../../components/MediaPreview';
-import { Spinner } from '../../components/Spinner';
+import { MediaPreview } from '../../components/media/MediaPreview';
+import { Banner } from '../../components/states/Banner';
+import { Spinner } from '../../components/states/Spinner';
 import { useMediaSource, type MediaSource } from '../../hooks/useMediaSource';
 import type { CachedImageProps } from '../../platform/cachedImage';
 import { useServices } from '../../platform/ServicesProvider';

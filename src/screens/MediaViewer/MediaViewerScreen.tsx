@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
-import { MediaPager, type MediaPagerHandle } from '../../components/MediaPager';
-import { PageDots } from '../../components/PageDots';
+import { MediaPager, type MediaPagerHandle } from '../../components/media/MediaPager';
+import { PageDots } from '../../components/media/PageDots';
 import { StackHeader } from '../../components/StackHeader';
 import type { RouteParamList, ScreenProps } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';

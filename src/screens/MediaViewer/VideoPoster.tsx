@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconCircle } from '../../components/IconCircle';
-import { MediaPreview } from '../../components/MediaPreview';
+import { MediaPreview } from '../../components/media/MediaPreview';
 import { Touchable } from '../../components/Touchable';
 import type { EntryMedia } from '../../services/sync/draft';
 

@@ -1,11 +1,11 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { ListGroupItem } from '../../components/ListGroup';
-import { NotAvailableState } from '../../components/NotAvailableState';
-import { PagedList } from '../../components/PagedList';
-import { SectionLabel } from '../../components/SectionLabel';
+import { ListGroupItem } from '../../components/lists/ListGroup';
+import { PagedList } from '../../components/lists/PagedList';
+import { SectionLabel } from '../../components/lists/SectionLabel';
 import { UserRow } from '../../components/social/UserRow';
+import { NotAvailableState } from '../../components/states/NotAvailableState';
 import { useListMemberPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import { flattenPages } from '../../services/api/cursorPaging';
 import type { Community, Member, Role } from '../../services/api/generated';

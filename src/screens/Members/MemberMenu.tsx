@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MenuButton } from '../../components/MenuButton';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { Pill } from '../../components/Pill';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useErrorToast } from '../../hooks/useErrorToast';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { RoleRequiredState } from '../../components/communities/RoleRequiredState';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { RowsSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryView } from '../../components/states/QueryView';
+import { RowsSkeleton } from '../../components/states/Skeleton';
 import { useCommunity } from '../../hooks/useCommunity';
 import type { ScreenProps } from '../../navigation/routes';
 import { isModerator } from '../../utils/membership';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { ConnectionBanner } from '../../components/chat/ConnectionBanner';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { Screen } from '../../components/Screen';
+import { Banner } from '../../components/states/Banner';
+import { EmptyState } from '../../components/states/EmptyState';
 import { TabHeader } from '../../components/TabHeader';
 import { useListConversationPagesInfiniteQuery } from '../../services/api/chatApi';
 import { selectFirstRefusedMessage } from '../../store/chat/messageQueueSlice';

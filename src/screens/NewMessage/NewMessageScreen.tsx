@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { RecipientPicker } from '../../components/chat/RecipientPicker';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): ReactElement {

@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListGroupItem } from '../../components/ListGroup';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { PagedList } from '../../components/PagedList';
+import { ListGroupItem } from '../../components/lists/ListGroup';
+import { PagedList } from '../../components/lists/PagedList';
+import { SectionLabel } from '../../components/lists/SectionLabel';
 import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToday } from '../../hooks/useToday';
 import { flattenPages } from '../../services/api/cursorPaging';

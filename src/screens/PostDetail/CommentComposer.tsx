@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Composer } from '../../components/Composer';
+import { Composer } from '../../components/forms/Composer';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServices } from '../../platform/ServicesProvider';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { MenuButton } from '../../components/MenuButton';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';

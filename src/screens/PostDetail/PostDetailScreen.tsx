@@ -1,11 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { CardsSkeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryView } from '../../components/states/QueryView';
+import { CardsSkeleton } from '../../components/states/Skeleton';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDayTitle } from '../../utils/dates';

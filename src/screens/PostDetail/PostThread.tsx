@@ -13,11 +13,11 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { useRemovePostAction } from '../../components/communities/useRemovePostAction';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { SectionLabel } from '../../components/SectionLabel';
-import { RowsSkeleton } from '../../components/Skeleton';
+import { PagedList } from '../../components/lists/PagedList';
+import { SectionLabel } from '../../components/lists/SectionLabel';
 import { PostCard } from '../../components/social/PostCard';
+import { EmptyState } from '../../components/states/EmptyState';
+import { RowsSkeleton } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { commentsApi, useListCommentPagesInfiniteQuery } from '../../services/api/commentsApi';
 import { flattenPages } from '../../services/api/cursorPaging';

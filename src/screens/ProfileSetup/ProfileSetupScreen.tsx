@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 
-import { AvatarPicker } from '../../components/AvatarPicker';
 import { Button } from '../../components/Button';
-import { FieldMessage } from '../../components/FieldMessage';
-import { ProfileNameFields } from '../../components/ProfileNameFields';
-import { SignInStep } from '../../components/SignInStep';
-import { SwitchRow } from '../../components/SwitchRow';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { ProfileNameFields } from '../../components/forms/ProfileNameFields';
+import { SignInStep } from '../../components/forms/SignInStep';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { AvatarPicker } from '../../components/media/AvatarPicker';
 import { useConfirm } from '../../hooks/useConfirm';
 import { usePhotoField } from '../../hooks/usePhotoField';
 import { getErrorMessage } from '../../services/api/errorMessages';

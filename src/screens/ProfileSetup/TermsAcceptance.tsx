@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FieldMessage } from '../../components/FieldMessage';
-import { ListRow } from '../../components/ListRow';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { ListRow } from '../../components/lists/ListRow';
 import { TextButton } from '../../components/TextButton';
 import type { CreateProfileRequest } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
-import { SwitchRow } from '../../components/SwitchRow';
+import { NotificationPermissionBanner } from '../../components/states/NotificationPermissionBanner';
 import { useReminderTimeLabel } from '../../hooks/useReminderTimeLabel';
 import { useServices } from '../../platform/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FormBottomBar } from '../../components/FormBottomBar';
-import { FormScrollView } from '../../components/FormScrollView';
-import { FormTextField } from '../../components/FormTextField';
-import { ListGroup } from '../../components/ListGroup';
-import { RadioRow } from '../../components/RadioRow';
-import { RequestBanner } from '../../components/RequestBanner';
+import { FormBottomBar } from '../../components/forms/FormBottomBar';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { RadioRow } from '../../components/forms/RadioRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { Banner } from '../../components/states/Banner';
+import { RequestBanner } from '../../components/states/RequestBanner';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../platform/ServicesProvider';
 import {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CommunityCover } from '../../components/communities/CommunityCover';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
+import { ListRow } from '../../components/lists/ListRow';
+import { PagedList } from '../../components/lists/PagedList';
+import { EmptyState } from '../../components/states/EmptyState';
 import { useSearchCommunityPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import type { Community } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';

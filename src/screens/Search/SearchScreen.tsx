@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { SearchField } from '../../components/forms/SearchField';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SearchField } from '../../components/SearchField';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
+import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSearchUserPagesInfiniteQuery } from '../../services/api/usersApi';

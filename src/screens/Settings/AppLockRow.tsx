@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../platform/ServicesProvider';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceRow, type ChoiceOption } from '../../components/ChoiceRow';
-import { ListGroup } from '../../components/ListGroup';
+import { ChoiceRow, type ChoiceOption } from '../../components/forms/ChoiceRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectThemePreference, themePreferenceChanged } from '../../store/settingsSlice';
 import type { ThemePreference } from '../../theme/ThemeProvider';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
-import { Spinner } from '../../components/Spinner';
+import { ListRow } from '../../components/lists/ListRow';
+import { Spinner } from '../../components/states/Spinner';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../platform/ServicesProvider';
 import { getErrorMessage } from '../../services/api/errorMessages';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceRow, type ChoiceOption } from '../../components/ChoiceRow';
+import { ChoiceRow, type ChoiceOption } from '../../components/forms/ChoiceRow';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { DefaultVisibility } from '../../services/api/generated';

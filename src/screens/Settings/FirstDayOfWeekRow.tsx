@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceRow, type ChoiceOption } from '../../components/ChoiceRow';
+import { ChoiceRow, type ChoiceOption } from '../../components/forms/ChoiceRow';
 import type { Weekday } from '../../platform/locale';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { firstDayOfWeekChanged, selectFirstDayOfWeekOverride } from '../../store/settingsSlice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '../../components/ListGroup';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { DefaultVisibilityRow } from './DefaultVisibilityRow';
 import { FirstDayOfWeekRow } from './FirstDayOfWeekRow';
 import { MemoriesRow } from './MemoriesRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { memoriesToggled, selectAreMemoriesEnabled } from '../../store/settingsSlice';
 

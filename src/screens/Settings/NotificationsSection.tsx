@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import type { IconName } from '../../components/Icon';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { SwitchRow } from '../../components/SwitchRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOffline } from '../../hooks/useIsOffline';

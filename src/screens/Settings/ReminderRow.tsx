@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { useReminderTimeLabel } from '../../hooks/useReminderTimeLabel';
 import { useAppSelector } from '../../store/hooks';
 import { selectReminderStatus } from '../../store/reminder/reminderSlice';

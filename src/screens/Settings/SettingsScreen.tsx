@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
+import { NotificationPermissionBanner } from '../../components/states/NotificationPermissionBanner';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';

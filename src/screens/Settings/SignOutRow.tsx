@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { ListRow } from '../../components/ListRow';
-import { Spinner } from '../../components/Spinner';
+import { ListRow } from '../../components/lists/ListRow';
+import { Spinner } from '../../components/states/Spinner';
 import { useConfirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnsentDates } from '../../store/journal/selectUnsentDates';

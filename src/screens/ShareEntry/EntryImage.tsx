@@ -2,9 +2,9 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EmotionFace } from '../../components/EmotionFace';
 import { Icon } from '../../components/Icon';
-import { ItemList } from '../../components/ItemList';
+import { EmotionFace } from '../../components/journal/EmotionFace';
+import { ItemList } from '../../components/journal/ItemList';
 import { LogoMark } from '../../components/LogoMark';
 import type { Emotion } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { NotAvailableState } from '../../components/NotAvailableState';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { NotAvailableState } from '../../components/states/NotAvailableState';
+import { QueryView } from '../../components/states/QueryView';
 import { useOwnEntry } from '../../hooks/useOwnEntry';
 import type { ScreenProps } from '../../navigation/routes';
 import { ShareForm } from './ShareForm';

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { Card, CardHeader } from '../../components/Card';
-import { EmotionFace } from '../../components/EmotionFace';
+import { EmotionFace } from '../../components/journal/EmotionFace';
 import type { EmotionCount } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';

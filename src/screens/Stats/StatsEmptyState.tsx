@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { ButtonProps } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/states/EmptyState';
 import type { LocalDate } from '../../utils/dates';
 import { RANGE_LABELS, type StatsRange } from './statsPeriod';
 

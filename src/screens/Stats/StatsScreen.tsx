@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryView } from '../../components/states/QueryView';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
 import { useToday } from '../../hooks/useToday';
 import { useGetStatsQuery, useListEntryDatesQuery } from '../../services/api/generated';

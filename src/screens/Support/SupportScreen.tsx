@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Card, CardHeader } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
+import { Banner } from '../../components/states/Banner';
 import { useToast } from '../../hooks/useToast';
 import { createStyles } from '../../theme/createStyles';
 

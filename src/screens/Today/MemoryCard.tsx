@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
-import { ItemList } from '../../components/ItemList';
+import { ItemList } from '../../components/journal/ItemList';
 import { MediaThumbnailRow } from '../../components/journal/MediaThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useOwnEntry } from '../../hooks/useOwnEntry';

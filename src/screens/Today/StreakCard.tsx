@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Banner } from '../../components/states/Banner';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useStreaks, type StreakSummary } from '../../hooks/useStreaks';
 import { createStyles } from '../../theme/createStyles';

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Card, CardHeader } from '../../components/Card';
 import { useDraftPresentation } from '../../components/journal/useDraftPresentation';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { Pill } from '../../components/Pill';
 import type { Draft } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';

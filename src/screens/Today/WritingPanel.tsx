@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmotionPicker } from '../../components/EmotionPicker';
+import { EmotionPicker } from '../../components/journal/EmotionPicker';
 import { LogoMark } from '../../components/LogoMark';
 import type { Emotion } from '../../services/api/generated';
 import { useAppSelector } from '../../store/hooks';

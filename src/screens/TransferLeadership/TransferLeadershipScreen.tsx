@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { UserRow } from '../../components/social/UserRow';
 import { StackHeader } from '../../components/StackHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import type { ScreenProps } from '../../navigation/routes';
 import {

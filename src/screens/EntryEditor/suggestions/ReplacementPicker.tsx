@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CardHeader } from '../../../components/Card';
-import { ItemNumber } from '../../../components/ItemNumber';
+import { ItemNumber } from '../../../components/journal/ItemNumber';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/createStyles';
 

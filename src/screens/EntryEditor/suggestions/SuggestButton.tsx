@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { PillButton } from '../../../components/Pill';
-import { Sheet } from '../../../components/Sheet';
 import { TextButton } from '../../../components/TextButton';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useServices } from '../../../platform/ServicesProvider';

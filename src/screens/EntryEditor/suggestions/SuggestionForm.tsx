@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CardHeader } from '../../../components/Card';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/forms/TextField';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { limits } from '../../../services/api/limits.generated';
 import { createStyles } from '../../../theme/createStyles';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../../components/states/Skeleton';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/createStyles';
 import { useTheme } from '../../../theme/useTheme';

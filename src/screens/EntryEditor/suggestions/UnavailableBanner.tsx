@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/states/Banner';
 import { useClockContext } from '../../../hooks/useClockContext';
 import { useScreenReaderAnnouncement } from '../../../hooks/useScreenReaderAnnouncement';
 import { formatTime, type ClockContext } from '../../../utils/messageTimes';

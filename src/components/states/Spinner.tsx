@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/useTheme';
+
+export function Spinner({ color = 'primaryText' }: { color?: ColorName }): ReactElement {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label="Loading" color={colors[color]} />;
+}
