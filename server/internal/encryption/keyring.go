@@ -94,12 +94,17 @@ func (k *Keyring) Encrypt(column Column, rowID uuid.UUID, plaintext []byte) []by
 
 // Decrypt reverses Encrypt.
 func (k *Keyring) Decrypt(column Column, rowID uuid.UUID, ciphertext []byte) ([]byte, error) {
+	return k.AppendDecrypted(nil, column, rowID, ciphertext)
+}
+
+// AppendDecrypted appends the result of Decrypt to buffer.
+func (k *Keyring) AppendDecrypted(buffer []byte, column Column, rowID uuid.UUID, ciphertext []byte) ([]byte, error) {
 	keyID, sealed, _ := bytes.Cut(ciphertext, []byte(keyIDSeparator))
 	aead, ok := k.ciphers[string(keyID)]
 	if !ok {
 		return nil, fmt.Errorf("decrypt %s id=%s: key id=%.32q is not in ENCRYPTION_KEYS", column, rowID, keyID)
 	}
-	plaintext, err := aead.Open(nil, nil, sealed, buildAssociatedData(column, rowID))
+	plaintext, err := aead.Open(buffer, nil, sealed, buildAssociatedData(column, rowID))
 	if err != nil {
 		return nil, fmt.Errorf("decrypt %s id=%s: %w", column, rowID, err)
 	}

@@ -10,6 +10,8 @@ import (
 	"github.com/samber/lo"
 
 	"threefold/server/api"
+	"threefold/server/internal/encryption"
+	"threefold/server/internal/model"
 	"threefold/server/internal/paging"
 	"threefold/server/internal/usertext"
 )
@@ -25,23 +27,23 @@ var (
 type contentFilter struct {
 	foldedWords [][]byte
 	emotion     *api.Emotion
-	// foldedText is reused for each entry.
-	foldedText []byte
+	// These buffers serve every entry, since garbage collection would otherwise dominate a search.
+	plaintext, foldedText []byte
 }
 
-// matchesContent looks for substrings, since some scripts put no spaces between words.
-func (f *contentFilter) matchesContent(content Content) bool {
-	if f.emotion != nil && *f.emotion != lo.FromPtr(content.Emotion) {
-		return false
+// matchesEntry looks for substrings, since some scripts put no spaces between words.
+func (f *contentFilter) matchesEntry(keyring *encryption.Keyring, entryID uuid.UUID, ciphertext []byte) (isMatch bool, err error) {
+	if f.plaintext, err = keyring.AppendDecrypted(f.plaintext[:0], model.EntryContentColumn, entryID, ciphertext); err != nil {
+		return false, err
 	}
-	if len(f.foldedWords) == 0 {
-		return true
+	emotion, items, _ := bytes.Cut(f.plaintext, []byte(fieldSeparator))
+	if f.emotion != nil && string(*f.emotion) != string(emotion) {
+		return false, nil
 	}
-	f.foldedText = f.foldedText[:0]
-	for _, item := range content.Items {
-		f.foldedText = append(usertext.AppendFolded(f.foldedText, item), '\n')
+	if len(f.foldedWords) > 0 {
+		f.foldedText = usertext.AppendFolded(f.foldedText[:0], items)
 	}
-	return lo.EveryBy(f.foldedWords, func(word []byte) bool { return bytes.Contains(f.foldedText, word) })
+	return lo.EveryBy(f.foldedWords, func(word []byte) bool { return bytes.Contains(f.foldedText, word) }), nil
 }
 
 // ListOwnEntries lists or searches the user's journal, newest date first.
@@ -53,7 +55,7 @@ func (s *Service) ListOwnEntries(ctx context.Context, userID uuid.UUID, params a
 		"to":       lo.FromPtrOr(params.To, api.EntryDate{Time: paging.NewestFirst.Time}).Time,
 	}
 	filter := contentFilter{
-		foldedWords: bytes.Fields(usertext.AppendFolded(nil, usertext.Trim(lo.FromPtr(params.Query)))),
+		foldedWords: bytes.Fields([]byte(usertext.Fold(usertext.Trim(lo.FromPtr(params.Query))))),
 		emotion:     params.Emotion,
 	}
 	if len(filter.foldedWords) == 0 && filter.emotion == nil {
@@ -89,11 +91,11 @@ func (s *Service) findMatchingIDs(
 		if err := rows.Scan(&entryID, &ciphertext); err != nil {
 			return nil, err
 		}
-		content, err := DecryptContent(s.Keyring, entryID, ciphertext)
+		isMatch, err := filter.matchesEntry(s.Keyring, entryID, ciphertext)
 		if err != nil {
 			return nil, err
 		}
-		if filter.matchesContent(content) {
+		if isMatch {
 			matchingIDs = append(matchingIDs, entryID)
 		}
 	}

@@ -35,16 +35,18 @@ var foldedBlocks [0x20000 / blockSize]atomic.Pointer[[blockSize]foldedCharacter]
 
 // Fold removes case and accents, so that "Café" and "cafe" compare equal.
 func Fold(text string) string {
-	return string(AppendFolded(make([]byte, 0, len(text)), text))
+	return string(AppendFolded(make([]byte, 0, len(text)), []byte(text)))
 }
 
 // AppendFolded appends Fold(text) to result.
-func AppendFolded(result []byte, text string) []byte {
+func AppendFolded(result, text []byte) []byte {
 	// A segment is one letter with the marks and jamo that follow it. Only these can interact.
 	segmentStart := len(result)
 	isNormalized, isLetterInert := true, false
 	var previousClass uint8
-	for _, character := range text {
+	for len(text) > 0 {
+		character, length := utf8.DecodeRune(text)
+		text = text[length:]
 		if character <= unicode.MaxASCII && isNormalized {
 			segmentStart, isLetterInert, previousClass = len(result), false, 0
 			result = append(result, lowerASCII(byte(character)))
