@@ -13,6 +13,7 @@ import (
 
 	"github.com/kovidgoyal/imaging"
 	_ "golang.org/x/image/webp"
+	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
 
 	"threefold/server/api"
@@ -97,17 +98,20 @@ func checkDecodingCost(content []byte, contentType string) (int64, error) {
 }
 
 func encodePhoto(pixels image.Image, colorProfile []byte) (Photo, error) {
-	content, err := encodeJPEG(pixels, photoQuality, colorProfile)
-	if err != nil {
-		return Photo{}, err
-	}
+	size := pixels.Bounds().Size()
+	photo := Photo{Width: size.X, Height: size.Y}
+	var contentEncoder errgroup.Group
+	contentEncoder.Go(func() (err error) {
+		photo.Content, err = encodeJPEG(pixels, photoQuality, colorProfile)
+		return err
+	})
 	scaled := imaging.Fit(pixels, thumbnailEdgePixels, thumbnailEdgePixels, imaging.Hamming)
 	thumbnail, err := encodeJPEG(scaled, thumbnailQuality, colorProfile)
-	if err != nil {
+	if err := errors.Join(err, contentEncoder.Wait()); err != nil {
 		return Photo{}, err
 	}
-	size := pixels.Bounds().Size()
-	return Photo{Content: content, Thumbnail: thumbnail, Width: size.X, Height: size.Y}, nil
+	photo.Thumbnail = thumbnail
+	return photo, nil
 }
 
 // encodeJPEG keeps the color profile, because converting Display P3 to sRGB takes many seconds.
