@@ -13,7 +13,7 @@ import { FeedScreen } from './FeedScreen';
 
 // Each card renders one ItemList, so its calls count the cards' renders.
 jest.mock('../../components/journal/ItemList', () => ({
-  ItemList: jest.fn(jest.requireActual('../../components/ItemList').ItemList),
+  ItemList: jest.fn(jest.requireActual('../../components/journal/ItemList').ItemList),
 }));
 
 const newPost = buildPost('Fresh bread', { sharedAt: '2026-01-17T12:00:00Z' });
