@@ -2,49 +2,28 @@ package apitest
 
 import (
 	"context"
-	"database/sql"
-	"errors"
-	"net/url"
-	"strconv"
+	"crypto/rand"
+	"strings"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
-	"github.com/peterldowns/pgtestdb"
-	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"threefold/server/dev/localenv"
 	"threefold/server/internal/database"
-	"threefold/server/migrations"
 )
 
-// createDatabase clones a migrated template on the server of serverURL and returns the clone's URL.
+// createDatabase returns the URL of a new, migrated database on the server of serverURL. It needs
+// only the CREATEDB privilege, and drops the database when the test ends.
 func createDatabase(t testing.TB, serverURL string) string {
-	server, err := pgx.ParseConfig(serverURL)
+	databaseURL, err := localenv.ReplaceDatabaseName(serverURL, "threefold_test_"+strings.ToLower(rand.Text()))
 	require.NoError(t, err)
-	// pgtestdb formats URLs without escaping, so a socket directory and a password go in the query.
-	options := url.Values{"host": {server.Host}, "password": {server.Password}}
-	return pgtestdb.Custom(t, pgtestdb.Config{
-		DriverName:                "pgx",
-		Host:                      "localhost",
-		Port:                      strconv.Itoa(int(server.Port)),
-		User:                      server.User,
-		Database:                  "postgres",
-		Options:                   options.Encode(),
-		TestRole:                  &pgtestdb.Role{Username: server.User},
-		ForceTerminateConnections: true,
-	}, templateMigrator{}).URL()
-}
+	require.NoError(t, localenv.CreateDatabase(t.Context(), databaseURL))
+	t.Cleanup(func() { assert.NoError(t, localenv.DropDatabase(context.Background(), databaseURL)) })
 
-type templateMigrator struct{}
-
-func (templateMigrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
-}
-
-func (templateMigrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config) error {
-	db, err := database.Open(template.URL(), 1)
-	if err != nil {
-		return err
-	}
-	return errors.Join(database.Migrate(ctx, db), database.Close(db))
+	db, err := database.Open(databaseURL, 1)
+	require.NoError(t, err)
+	require.NoError(t, database.Migrate(t.Context(), db))
+	require.NoError(t, database.Close(db))
+	return databaseURL
 }
