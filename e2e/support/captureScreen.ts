@@ -6,6 +6,9 @@ const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
+/** The duration in `ToastProvider`, which this process cannot import. */
+const TOAST_DURATION_MS = 3000;
+
 // Each variant differs from the one before in one setting, because each change renders the app again.
 const VARIANTS = [
   { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
@@ -31,13 +34,42 @@ const ACCESSIBILITY_RULES = [
 /**
  * Writes `screenshots/<name>-<light|dark>-<390|320>.png` of the page's current state, and marks
  * the test as failed if a control has no label or a text lacks contrast. `scrollTarget` is
- * scrolled into view at both sizes.
+ * scrolled into view at both sizes. A toast expires first, so that the pictures agree.
  */
 export async function captureScreen(
   page: Page,
   name: string,
   scrollTarget?: Locator,
 ): Promise<void> {
+  await page.getByTestId('toast').waitFor({ state: 'detached' });
+  await captureVariants(page, name, scrollTarget);
+}
+
+/** Calls `captureScreen` once `expectedText` is visible. */
+export async function captureWithText(
+  page: Page,
+  name: string,
+  expectedText: string,
+): Promise<void> {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Like `captureScreen`, but keeps the toast that `triggerToast` causes in every picture. */
+export async function captureToast(
+  page: Page,
+  name: string,
+  triggerToast: () => Promise<unknown>,
+): Promise<void> {
+  await page.getByTestId('toast').waitFor({ state: 'detached' });
+  const heldTimers = await page.evaluateHandle(holdTimers, TOAST_DURATION_MS);
+  await triggerToast();
+  await page.getByTestId('toast').waitFor();
+  await captureVariants(page, name);
+  await heldTimers.evaluate(timers => timers.release());
+}
+
+async function captureVariants(page: Page, name: string, scrollTarget?: Locator): Promise<void> {
   for (const { viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
@@ -52,14 +84,22 @@ export async function captureScreen(
   await page.setViewportSize(REGULAR_VIEWPORT);
 }
 
-/** Calls `captureScreen` once `expectedText` is visible. */
-export async function captureWithText(
-  page: Page,
-  name: string,
-  expectedText: string,
-): Promise<void> {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
+/** Runs in the page. New timers of `heldDelayMs` wait for `release`; `page.clock` would stop all. */
+function holdTimers(heldDelayMs: number): { release(): void } {
+  const startTimer = window.setTimeout.bind(window);
+  const callbacks: (() => void)[] = [];
+  function startOrHoldTimer(callback: () => void, delayMs?: number, ...args: unknown[]): number {
+    return delayMs === heldDelayMs
+      ? startTimer(() => callbacks.push(callback))
+      : startTimer(callback, delayMs, ...args);
+  }
+  Object.assign(window, { setTimeout: startOrHoldTimer });
+  return {
+    release() {
+      Object.assign(window, { setTimeout: startTimer });
+      callbacks.forEach(callback => callback());
+    },
+  };
 }
 
 /** Runs in the page. The wait is bounded, because a spinner never stops changing. */
@@ -83,8 +123,12 @@ async function waitForStableDocument(): Promise<void> {
 }
 
 async function listViolations(page: Page): Promise<string[]> {
-  // Legacy mode runs in the page itself, instead of opening a second one.
-  const axe = new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES);
+  // By default, each analysis evaluates axe's megabyte of source twice.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axe = new AxeBuilder({ page, axeSource: isAxeLoaded ? 'undefined' : undefined })
+    // Legacy mode runs in the page itself, instead of opening a second one.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], runOnly: ACCESSIBILITY_RULES });
   // The status bar belongs to the preview, not to the app.
   const { violations } = await axe.exclude('.status-bar').analyze();
   return violations.flatMap(({ id, nodes }) =>

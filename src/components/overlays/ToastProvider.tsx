@@ -54,7 +54,7 @@ function Toast({ message, tone }: ToastProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={[styles.container, { top }]}>
-      <Card style={styles.toast}>
+      <Card testID="toast" style={styles.toast}>
         <Icon {...TONE_ICONS[tone]} size={22} />
         <AppText weight="semiBold" style={styles.message}>
           {message}
