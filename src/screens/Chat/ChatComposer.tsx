@@ -24,7 +24,7 @@ export function ChatComposer({ chatId, isChatAvailable }: ChatComposerProps): Re
   );
 
   function setText(text: string): void {
-    dispatch(composerTextChanged({ chatId, text }));
+    dispatch(composerTextChanged({ threadId: chatId, text }));
   }
 
   function sendText(text: string): void {

@@ -1,20 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** What is typed in each chat's composer, by chat id. */
+/** What is typed in each composer, by the id of its chat or post. */
 export const composerTextsSlice = createSlice({
   name: 'composerTexts',
   initialState: {} as Record<string, string | undefined>,
   reducers: {
-    composerTextChanged(state, { payload }: PayloadAction<{ chatId: string; text: string }>) {
+    composerTextChanged(state, { payload }: PayloadAction<{ threadId: string; text: string }>) {
       if (payload.text === '') {
-        delete state[payload.chatId];
+        delete state[payload.threadId];
       } else {
-        state[payload.chatId] = payload.text;
+        state[payload.threadId] = payload.text;
       }
     },
   },
   selectors: {
-    selectComposerText: (state, chatId: string) => state[chatId] ?? '',
+    selectComposerText: (state, threadId: string) => state[threadId] ?? '',
   },
 });
 
