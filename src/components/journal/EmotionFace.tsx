@@ -13,7 +13,7 @@ interface EmotionFaceProps {
 /** Decorative: the caller names the emotion in text or in an accessible label. */
 export function EmotionFace({ emotion, size = 22 }: EmotionFaceProps): ReactElement {
   return (
-    <View aria-hidden>
+    <View aria-hidden testID="emotion-face">
       <SvgXml xml={faces[emotion]} width={size} height={size} />
     </View>
   );

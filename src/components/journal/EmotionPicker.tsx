@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Emotion } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { EMOTION_LABELS, EMOTIONS } from '../../utils/emotions';
@@ -15,6 +16,7 @@ interface EmotionPickerProps {
 
 export function EmotionPicker({ value, onChange }: EmotionPickerProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View role="radiogroup" aria-label="Mood" style={styles.row}>
       {EMOTIONS.map(emotion => {
@@ -28,8 +30,14 @@ export function EmotionPicker({ value, onChange }: EmotionPickerProps): ReactEle
             onPress={() => onChange(isSelected ? undefined : emotion)}
             style={styles.target}
           >
-            <View style={[styles.tile, isSelected && styles.selectedTile]}>
-              <EmotionFace emotion={emotion} size={28} />
+            <View
+              style={[
+                styles.tile,
+                isNarrow && styles.narrowTile,
+                isSelected && styles.selectedTile,
+              ]}
+            >
+              <EmotionFace emotion={emotion} size={isNarrow ? 24 : 28} />
             </View>
           </Touchable>
         );
@@ -51,5 +59,6 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderRadius: radius.input,
     backgroundColor: colors.surface,
   },
+  narrowTile: { height: 44, borderRadius: radius.image },
   selectedTile: { borderColor: colors.primary },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { OwnEntry } from '../../hooks/useOwnEntry';
 import type { Entry } from '../../services/api/generated';
 import type { Draft, EntryContent } from '../../services/sync/draft';
@@ -12,6 +13,7 @@ import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';
 import { Card, CardHeader } from '../Card';
 import { SendThanksButton } from '../chat/SendThanksButton';
+import { IconButton } from '../IconButton';
 import { MediaCarousel } from '../media/MediaCarousel';
 import { Pill, PillButton } from '../Pill';
 import { Banner } from '../states/Banner';
@@ -39,7 +41,12 @@ export function OwnEntryCard({
   const navigation = useNavigation();
   const hasAutosave = useAppSelector(state => selectHasAutosave(state, date));
   const openEditor = (): void => navigation.navigate('EntryEditor', { date });
-  const editButton = <PillButton label="Edit" icon="pencil-outline" onPress={openEditor} />;
+  const editProps = { label: 'Edit', icon: 'pencil-outline', onPress: openEditor } as const;
+  const editButton = useIsNarrowScreen() ? (
+    <IconButton {...editProps} variant="tonal" color="primaryText" />
+  ) : (
+    <PillButton {...editProps} />
+  );
 
   return (
     <Card>
@@ -83,14 +90,17 @@ function DraftFooter({ draft, children }: { draft: Draft; children: ReactNode })
       {presentation.action && <Banner variant="inset" {...presentation} />}
       <View style={styles.footer}>
         <View style={styles.details}>
-          <Pill label="Draft" icon="cloud-upload-outline" tone="warning" />
-          {presentation.action ? (
+          <View style={styles.status}>
+            <Pill label="Draft" icon="cloud-upload-outline" tone="warning" />
+          </View>
+          <View style={styles.statusTexts}>
+            {!presentation.action && (
+              <AppText variant="metadata" color="textSubtle">
+                {presentation.message}
+              </AppText>
+            )}
             <VisibilityLabel audience={draft.content} />
-          ) : (
-            <AppText variant="metadata" color="textSubtle" style={styles.message}>
-              {presentation.message}
-            </AppText>
-          )}
+          </View>
         </View>
         {children}
       </View>
@@ -145,7 +155,9 @@ const useStyles = createStyles(({ colors, minTouchSize, spacing }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  message: { flex: 1 },
+  status: { justifyContent: 'center', minHeight: minTouchSize },
+  // They move below the pill when the rest of the line is too short for them.
+  statusTexts: { flexShrink: 1 },
   details: {
     flex: 1,
     flexDirection: 'row',
