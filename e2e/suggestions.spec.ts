@@ -46,3 +46,17 @@ test('Support opens offline and returns to the entry', async ({ openApp }) => {
     'Frost on the hills',
   );
 });
+
+test('after a writing prompt, typing finishes its sentence', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startEntry(page, ['Frost on the hills']);
+  await setOffline(page, true);
+  await openSuggestions(page);
+  const input = page.getByRole('textbox', { name: 'Gratitude 2' });
+
+  await page.getByRole('group', { name: 'Writing prompts' }).getByRole('button').first().click();
+  await expect(input).toBeFocused();
+  await page.keyboard.type('Ana');
+
+  await expect(input).toHaveValue(/\w Ana$/);
+});

@@ -15,3 +15,9 @@ export async function startEntry(page: Page, items: string[]): Promise<void> {
 export function pressSave(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Save', exact: true }).click();
 }
+
+/** Closes the editor and keeps its unsaved changes. */
+export async function finishLater(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Finish later' }).click();
+}

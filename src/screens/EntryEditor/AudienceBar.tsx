@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
+import { CardHeader } from '../../components/Card';
 import { RadioRow } from '../../components/forms/RadioRow';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { IconLabel } from '../../components/IconLabel';
@@ -82,14 +82,11 @@ export function AudienceBar({ audience, updateContent }: AudienceBarProps): Reac
         />
       </View>
       <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
-        <AppText role="heading" variant="sectionTitle">
-          Share with a community
-        </AppText>
+        <CardHeader icon={VISIBILITY_ICONS.community} title="Share with a community" />
         <View role="radiogroup" aria-label="Your communities">
           {communities.map(community => (
             <RadioRow
               key={community.id}
-              icon={VISIBILITY_ICONS.community}
               title={community.name}
               subtitle={formatCount(community.memberCount, 'member')}
               isSelected={community.id === audience.communityId}

@@ -1,10 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { FormScrollView } from '../../components/forms/FormScrollView';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { TextButton } from '../../components/TextButton';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import type { OwnEntry } from '../../hooks/useOwnEntry';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -14,8 +16,9 @@ import type { Audience } from '../../utils/visibility';
 import { AudienceBar } from './AudienceBar';
 import { CommunityPromptBanner, RefusalBanner } from './EditorBanners';
 import { EmotionCard } from './EmotionCard';
-import { ItemsCard } from './ItemsCard';
+import { ItemsCard, type ItemsCardHandle } from './ItemsCard';
 import { MediaCard } from './MediaCard';
+import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 import { useCommunityPostConfirmation } from './useCommunityPostConfirmation';
 import { useEditorActions } from './useEditorActions';
 import { useEntryForm } from './useEntryForm';
@@ -57,11 +60,16 @@ export function EntryEditor({
   const mediaPicker = useMediaPicker(pickedMedia =>
     updateContent(({ media }) => ({ media: [...media, ...pickedMedia] })),
   );
-  const { pendingAction, handleSave, handleDelete } = useEditorActions(
-    ownEntry,
-    form,
-    mediaPicker.isPicking,
+  const itemsCardRef = useRef<ItemsCardHandle>(null);
+  const [leaveAttempt, setLeaveAttempt] = useState<{ leave(): void }>();
+  // A video that is still being compressed may be the only copy of a recording.
+  const { allowLeaving } = useLeaveGuard(form.hasChanges || mediaPicker.isPicking, leave =>
+    setLeaveAttempt({ leave }),
   );
+  const { pendingAction, handleSave, handleDelete } = useEditorActions(ownEntry, form, {
+    allowLeaving,
+    onItemsMissing: () => itemsCardRef.current?.showMissingItemError(),
+  });
   useCommunityPostConfirmation(pendingAction ? undefined : communityAudience, form);
 
   return (
@@ -80,12 +88,13 @@ export function EntryEditor({
           />
         }
       />
+      <OfflineBanner message="Offline. You can still save." />
       <FormScrollView>
         {ownEntry.draft && <RefusalBanner draft={ownEntry.draft} />}
         {content.communityId !== undefined && (
           <CommunityPromptBanner communityId={content.communityId} />
         )}
-        <ItemsCard items={content.items} updateContent={updateContent} />
+        <ItemsCard ref={itemsCardRef} items={content.items} updateContent={updateContent} />
         <EmotionCard emotion={content.emotion} updateContent={updateContent} />
         <MediaCard media={content.media} updateContent={updateContent} {...mediaPicker} />
         {ownEntry.savedVersion && pendingAction !== 'save' && (
@@ -98,6 +107,13 @@ export function EntryEditor({
         )}
       </FormScrollView>
       <AudienceBar audience={content} updateContent={updateContent} />
+      <UnsavedChangesSheet
+        date={ownEntry.date}
+        isOpen={leaveAttempt !== undefined}
+        isPickingMedia={mediaPicker.isPicking}
+        onLeave={() => leaveAttempt?.leave()}
+        onStay={() => setLeaveAttempt(undefined)}
+      />
     </>
   );
 }

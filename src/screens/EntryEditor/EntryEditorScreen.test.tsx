@@ -89,6 +89,15 @@ describe('saving', () => {
     expect(screen.getByText('Write at least one gratitude.')).toBeOnTheScreen();
   });
 
+  test('stops asking for an item once one is written', async () => {
+    await renderEditor();
+    await pressButton('Save');
+
+    await typeItem(3, 'Tea');
+
+    expect(screen.queryByText('Write at least one gratitude.')).toBeNull();
+  });
+
   test('accepts 500 emoji', async () => {
     await renderEditor();
     await typeItem(1, '🙏'.repeat(500));
@@ -171,12 +180,24 @@ describe('unsaved changes', () => {
     expect(getField(1)).toHaveDisplayValue('Tea');
   });
 
+  test('stay on the device, unsent, if the user finishes later', async () => {
+    const { navigationRef, store } = await renderEditor();
+    await typeItem(1, 'Tea');
+
+    await pressButton('Close');
+    await pressButton('Finish later');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE_NAME);
+    expect(store.getState().autosaves[DATE]?.content.items[0]).toBe('Tea');
+    expect(listRequests(SAVE_ROUTE)).toEqual([]);
+  });
+
   test('are removed once the user discards them', async () => {
     const { navigationRef, store } = await renderEditor();
     await typeItem(1, 'Tea');
 
     await pressButton('Close');
-    await pressButton('Discard');
+    await pressButton('Discard changes');
 
     expect(store.getState().autosaves).toEqual({});
     expect(navigationRef.getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE_NAME);

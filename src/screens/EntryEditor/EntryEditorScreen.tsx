@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasAutosave } from '../../store/journal/autosavesSlice';
 import { formatShortDayTitle } from '../../utils/dates';
+import { EditorSkeleton } from './EditorSkeleton';
 import { EntryEditor } from './EntryEditor';
 
 export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactElement {
@@ -22,7 +23,7 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
   return (
     <Screen>
       {currentData === undefined && <StackHeader title={title} backVariant="close" />}
-      <QueryView query={{ ...query, currentData }}>
+      <QueryView query={{ ...query, currentData }} skeleton={<EditorSkeleton />}>
         {ownEntry => (
           <EntryEditor
             key={date}

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { TextField } from '../../components/forms/TextField';
+import { TextField, type TextFieldProps } from '../../components/forms/TextField';
 import { ItemNumber } from '../../components/journal/ItemNumber';
 import { limits } from '../../services/api/limits.generated';
 
 const PLACEHOLDERS = ['A small moment', 'Someone who helped', 'What made you smile'];
 
-interface ItemFieldProps {
+interface ItemFieldProps extends Pick<TextFieldProps, 'ref' | 'autoFocus' | 'error'> {
   index: number;
   text: string;
   onChange(index: number, text: string): void;
@@ -17,10 +17,12 @@ export const ItemField = memo(function ItemField({
   index,
   text,
   onChange,
+  ...fieldProps
 }: ItemFieldProps): ReactElement {
   const isLast = index === limits.entryItems.maxItems - 1;
   return (
     <TextField
+      {...fieldProps}
       label={`Gratitude ${index + 1}`}
       isLabelHidden
       multiline

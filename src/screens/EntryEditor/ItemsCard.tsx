@@ -1,4 +1,12 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import type { TextInput } from 'react-native';
 
 import { Card, CardHeader } from '../../components/Card';
 import { LogoMark } from '../../components/LogoMark';
@@ -7,13 +15,32 @@ import { ItemField } from './ItemField';
 import { SuggestButton } from './suggestions/SuggestButton';
 import type { EntryForm } from './useEntryForm';
 
+export interface ItemsCardHandle {
+  /** Focuses the first field and flags it until an item is written. */
+  showMissingItemError(): void;
+}
+
 interface ItemsCardProps extends Pick<EntryForm, 'updateContent'> {
+  ref: Ref<ItemsCardHandle>;
   items: string[];
 }
 
-export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElement {
+export function ItemsCard({ ref, items, updateContent }: ItemsCardProps): ReactElement {
   // iOS measures an input whose value is replaced with its previous text, so a fill remounts it.
   const [fillCount, setFillCount] = useState(0);
+  const [autoFocusIndex, setAutoFocusIndex] = useState<number>();
+  const [wasEmptyOnSave, setWasEmptyOnSave] = useState(false);
+  const firstInputRef = useRef<TextInput>(null);
+  const writtenCount = listWrittenItems(items).length;
+  const error = wasEmptyOnSave && writtenCount === 0 ? 'Write at least one gratitude.' : undefined;
+
+  useImperativeHandle(ref, () => ({
+    showMissingItemError: () => {
+      setWasEmptyOnSave(true);
+      firstInputRef.current?.focus();
+    },
+  }));
+
   const setItem = useCallback(
     (itemIndex: number, text: string) =>
       updateContent(content => ({
@@ -23,6 +50,8 @@ export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElemen
   );
 
   function fillItem(index: number, text: string): void {
+    // A writing prompt ends in a space, after which the user finishes its sentence.
+    setAutoFocusIndex(text.endsWith(' ') ? index : undefined);
     setItem(index, text);
     setFillCount(count => count + 1);
   }
@@ -31,11 +60,18 @@ export function ItemsCard({ items, updateContent }: ItemsCardProps): ReactElemen
     <Card>
       <CardHeader
         title="I'm grateful for…"
-        leading={<LogoMark size={36} filledCount={listWrittenItems(items).length} />}
+        leading={<LogoMark size={36} filledCount={writtenCount} />}
         trailing={<SuggestButton items={items} onFillItem={fillItem} />}
       />
       {items.map((item, index) => (
-        <ItemField key={`${fillCount}:${index}`} index={index} text={item} onChange={setItem} />
+        <ItemField
+          key={`${fillCount}:${index}`}
+          index={index}
+          text={item}
+          autoFocus={index === autoFocusIndex}
+          onChange={setItem}
+          {...(index === 0 && { ref: firstInputRef, error })}
+        />
       ))}
     </Card>
   );

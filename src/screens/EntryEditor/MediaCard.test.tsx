@@ -125,7 +125,8 @@ describe('while a video is being compressed', () => {
     await pressButton('Library');
 
     await pressButton('Close');
-    await pressButton('Discard');
+    expect(await screen.findByText(/is still being added/)).toBeOnTheScreen();
+    await pressButton('Discard changes');
     await finishPick({ status: 'picked', media: [files.addVideo()], rejections: [] });
 
     await waitFor(() => expect(files.fileNames.size).toBe(0));

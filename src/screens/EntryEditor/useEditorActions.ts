@@ -2,20 +2,25 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useConfirm } from '../../hooks/useConfirm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFocusGuard } from '../../hooks/useFocusGuard';
 import type { OwnEntry } from '../../hooks/useOwnEntry';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../platform/ServicesProvider';
 import { getErrorMessage } from '../../services/api/errorMessages';
+import { listWrittenItems } from '../../services/sync/draft';
 import { useAppDispatch } from '../../store/hooks';
-import { autosaveDiscarded } from '../../store/journal/autosavesSlice';
 import { deleteEntry, saveDraft } from '../../store/journal/entryThunks';
 import { promptForRating } from '../../store/journal/promptForRating';
-import { getContentError } from './getContentError';
+import { getLimitError } from './getLimitError';
 import type { EntryForm } from './useEntryForm';
 
 type ActionName = 'save' | 'delete';
+
+interface EditorCallbacks {
+  allowLeaving(): void;
+  /** Called instead of saving when every item is blank. */
+  onItemsMissing(): void;
+}
 
 interface EditorActions {
   /** Stays set after success, while the editor closes. */
@@ -24,11 +29,11 @@ interface EditorActions {
   handleDelete(): Promise<void>;
 }
 
-/** The three ways to leave the editor: save, delete and discard. */
+/** Saves or deletes the entry, and then closes the editor. */
 export function useEditorActions(
   { date, entry, draft, savedVersion }: OwnEntry,
   form: EntryForm,
-  isPickingMedia: boolean,
+  { allowLeaving, onItemsMissing }: EditorCallbacks,
 ): EditorActions {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -36,10 +41,6 @@ export function useEditorActions(
   const showToast = useToast();
   const runIfFocused = useFocusGuard();
   const { haptics } = useServices();
-  // A video that is still being compressed may be the only copy of a recording.
-  const { allowLeaving } = useDiscardGuard(form.hasChanges || isPickingMedia, () =>
-    dispatch(autosaveDiscarded(date)),
-  );
   const [pendingAction, setPendingAction] = useState<ActionName>();
 
   function closeEditor(screenCount = 1): void {
@@ -54,9 +55,14 @@ export function useEditorActions(
   }
 
   async function handleSave(): Promise<void> {
-    const contentError = getContentError(form.version.content);
-    if (contentError !== undefined) {
-      return showFailure(contentError);
+    const { content } = form.version;
+    if (listWrittenItems(content.items).length === 0) {
+      haptics.trigger('error');
+      return onItemsMissing();
+    }
+    const limitError = getLimitError(content);
+    if (limitError !== undefined) {
+      return showFailure(limitError);
     }
     // A new revision with the same content could only cause a conflict on another device.
     if (entry && !draft && !form.hasChanges) {
