@@ -12,6 +12,8 @@ interface SessionState {
   user: User | null;
   /** From a request to delete the account until the server shows that it still exists. */
   isDeletionPending?: boolean;
+  /** From a sign-out that the user did not ask for until the next sign-in. */
+  hasExpired?: boolean;
 }
 
 const initialState: SessionState = { status: 'signed-out', user: null };
@@ -26,6 +28,7 @@ export const sessionSlice = createSlice({
     accountOpened(state, action: PayloadAction<{ user: User; slices: StoredSlices }>) {
       state.status = 'signed-in';
       state.user = action.payload.user;
+      delete state.hasExpired;
     },
     userUpdated(state, action: PayloadAction<User>) {
       state.user = action.payload;
@@ -35,10 +38,14 @@ export const sessionSlice = createSlice({
       state.isDeletionPending = true;
     },
     signedOut: () => initialState,
+    sessionExpired(state) {
+      state.hasExpired = true;
+    },
   },
   selectors: {
     selectSessionStatus: state => state.status,
     selectCurrentUser: state => state.user,
+    selectHasSessionExpired: state => state.hasExpired === true,
   },
 });
 
@@ -49,5 +56,7 @@ export const {
   userUpdated,
   deletionRequested,
   signedOut,
+  sessionExpired,
 } = sessionSlice.actions;
-export const { selectSessionStatus, selectCurrentUser } = sessionSlice.selectors;
+export const { selectSessionStatus, selectCurrentUser, selectHasSessionExpired } =
+  sessionSlice.selectors;

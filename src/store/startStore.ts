@@ -8,11 +8,12 @@ import { createSerialQueue } from '../utils/createSerialQueue';
 import { addListeners } from './addListeners';
 import { watchConnectivity } from './connectivityListeners';
 import { appForegrounded, reachabilityChanged } from './connectivitySlice';
+import { expireSession } from './expireSession';
 import { EncryptedStorage } from './persistence/encryptedStorage';
 import { PageCache } from './persistence/pageCache';
 import { hasPersistedChange, SlicePersistor } from './persistence/slicePersistor';
 import { rootReducer } from './rootReducer';
-import { endSession, restoreSession } from './sessionThunks';
+import { restoreSession } from './sessionThunks';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 import { deleteUnreferencedFiles } from './uploads/localFiles';
 
@@ -31,7 +32,7 @@ export async function startStore(services: Services): Promise<RunningStore> {
   const apiClient = new ApiClient({
     apiUrl: services.config.apiUrl,
     keystore: services.keystore,
-    onSessionExpired: () => store.dispatch(endSession()).catch(reportError),
+    onSessionExpired: () => store.dispatch(expireSession()).catch(reportError),
     onReachabilityChange: isReachable => store.dispatch(reachabilityChanged(isReachable)),
   });
   const extra: ThunkExtra = {
