@@ -9,12 +9,13 @@ import { CODE_LENGTH, parseCode } from './parseCode';
 
 interface CodeInputProps {
   code: string;
-  isInvalid: boolean;
+  /** The next digit then starts a new code. */
+  isRefused: boolean;
   onChange: (code: string) => void;
 }
 
 /** One transparent input over six boxes, so that paste and autofill deliver the whole code. */
-export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactElement {
+export function CodeInput({ code, isRefused, onChange }: CodeInputProps): ReactElement {
   const styles = useStyles();
   const themedInputProps = useThemedInputProps();
   const [isFocused, setIsFocused] = useState(false);
@@ -28,7 +29,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
               style={[
                 styles.box,
                 index < activeBoxCount && styles.activeBox,
-                isInvalid && styles.invalidBox,
+                isRefused && styles.invalidBox,
               ]}
             >
               <AppText variant="tabTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
@@ -48,7 +49,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
         selectionColor="transparent"
         value={code}
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={text => onChange(parseCode(text, code))}
+        onChangeText={text => onChange(parseCode(text, code, isRefused))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

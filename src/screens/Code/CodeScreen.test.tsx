@@ -54,15 +54,24 @@ test.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
-test('a seventh digit uses no further attempt', async () => {
-  stubApi({ 'POST /auth/verify': buildProblem(400, 'code_incorrect') });
-  await renderCodeScreen();
-  await enterCode('482913');
-  await screen.findByRole('alert');
+describe('after a wrong code', () => {
+  beforeEach(async () => {
+    stubApi({ 'POST /auth/verify': buildProblem(400, 'code_incorrect') });
+    await renderCodeScreen();
+    await enterCode('482913');
+    await screen.findByRole('alert');
+  });
 
-  await enterCode('4829137');
+  test('the next digit starts a new code, and uses no attempt', async () => {
+    await enterCode('4829137');
 
-  expect(listRequests('POST /auth/verify')).toHaveLength(1);
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('7');
+    expect(listRequests('POST /auth/verify')).toHaveLength(1);
+  });
+
+  test('Continue cannot spend another attempt on it', () => {
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
 });
 
 test('an expired code can be replaced before the countdown ends', async () => {

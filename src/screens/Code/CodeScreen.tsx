@@ -22,6 +22,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
   const [error, setError] = useState<unknown>();
   const [isPending, setIsPending] = useState(false);
   const isExpired = hasErrorCode(error, 'code_expired');
+  const isRefused = isExpired || hasErrorCode(error, 'code_incorrect');
 
   async function submitCode(completeCode: string): Promise<void> {
     setError(undefined);
@@ -61,15 +62,11 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
 
   return (
     <SignInStep stepNumber={2} title="Check your email" description={description}>
-      <CodeInput
-        code={code}
-        isInvalid={isExpired || hasErrorCode(error, 'code_incorrect')}
-        onChange={handleCodeChange}
-      />
+      <CodeInput code={code} isRefused={isRefused} onChange={handleCodeChange} />
       {error !== undefined && <FieldMessage error={getErrorMessage(error)} />}
       <Button
         label="Continue"
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < CODE_LENGTH || isRefused}
         isPending={isPending}
         onPress={() => submitCode(code)}
       />

@@ -1,8 +1,9 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/builders';
 import { renderScreen } from '../../../test/render';
-import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
+import { buildProblem, listRequests, setServerReachable, stubApi } from '../../../test/stubApi';
+import { generatedApi } from '../../services/api/generated';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
 jest.useFakeTimers();
@@ -97,6 +98,29 @@ test('a refusal by the server is shown and keeps the form', async () => {
   await acceptTermsAndSubmit();
 
   expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Chen');
+});
+
+test('an account that fails to load is not asked for a new profile', async () => {
+  stubApi({ 'GET /me': buildProblem(500, 'internal_error') });
+  const { store } = await renderScreen('ProfileSetup', ProfileSetupScreen);
+  await screen.findByText(/couldn't load your account/);
+  stubApi({ 'GET /me': buildUser() });
+
+  await pressControl('Retry');
+
+  await waitFor(() => expect(store.getState().session.status).toBe('signed-in'));
+});
+
+test('the form stays when a later load of the account fails', async () => {
+  const { store } = await renderFilledForm();
+  await screen.findByText('@maya is available.');
+  setServerReachable(false);
+
+  await act(() =>
+    store.dispatch(generatedApi.endpoints.getMe.initiate(undefined, { forceRefetch: true })),
+  );
+
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Chen');
 });
 

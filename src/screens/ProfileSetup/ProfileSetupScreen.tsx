@@ -15,12 +15,14 @@ import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
 import { normalizeHandle } from '../../utils/handles';
 import { TermsAcceptance } from './TermsAcceptance';
+import { useAccountLoadError } from './useAccountLoadError';
 
 export function ProfileSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [createProfile, { error: creationError, isLoading, isSuccess }] =
     useCreateProfileMutation();
+  const account = useAccountLoadError();
   const avatar = usePhotoField();
   const error = avatar.uploadError ?? creationError;
   const form = useForm<CreateProfileRequest>({
@@ -54,6 +56,25 @@ export function ProfileSetupScreen(): ReactElement {
     if (isConfirmed) {
       await dispatch(signOut());
     }
+  }
+
+  if (account.error) {
+    return (
+      <SignInStep
+        stepNumber={3}
+        title="Almost there"
+        description="Your code worked, but we couldn't load your account."
+        onBack={handleBack}
+      >
+        <FieldMessage error={getErrorMessage(account.error)} />
+        <Button
+          label="Retry"
+          icon="refresh"
+          isPending={account.isFetching}
+          onPress={account.refetch}
+        />
+      </SignInStep>
+    );
   }
 
   return (
