@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -13,6 +12,8 @@ import { hasConflict, type Draft } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';
 import { selectDraft } from '../../store/journal/draftsSlice';
 import { formatDayTitle } from '../../utils/dates';
+import { ConflictSummary } from './ConflictSummary';
+import { omitDeletedMedia } from './omitDeletedMedia';
 import { useConflictActions } from './useConflictActions';
 import { VersionCard } from './VersionCard';
 
@@ -45,19 +46,23 @@ export function EntryConflictScreen({
 function ConflictChoices({ draft }: { draft: Draft }): ReactElement {
   const { keepLocalVersion, discardLocalVersion, combineVersions } = useConflictActions(draft);
   const remoteEntry = draft.failure?.currentEntry;
+  const content = omitDeletedMedia(draft.content, remoteEntry);
   const localCardProps = {
     icon: 'cellphone',
     title: 'This phone',
-    content: draft.content,
+    content,
+    deletedMediaCount: draft.content.media.length - content.media.length,
   } as const;
 
   if (remoteEntry === undefined) {
     return (
       <>
         <ScreenScrollView>
-          <AppText color="textMuted" align="center">
-            This entry was deleted on another device. What you wrote here is still safe.
-          </AppText>
+          <ConflictSummary
+            icon="trash-can-outline"
+            title="Deleted on another device"
+            message="What you wrote here is still safe."
+          />
           <VersionCard
             {...localCardProps}
             action={{
@@ -79,9 +84,11 @@ function ConflictChoices({ draft }: { draft: Draft }): ReactElement {
   return (
     <>
       <ScreenScrollView>
-        <AppText color="textMuted" align="center">
-          This entry changed elsewhere while you were writing. Keep one version, or combine them.
-        </AppText>
+        <ConflictSummary
+          icon="call-split"
+          title="This day has two versions"
+          message="Keep one, or combine them and edit the result."
+        />
         <VersionCard
           {...localCardProps}
           action={{

@@ -8,6 +8,7 @@ import { ItemList } from '../../components/journal/ItemList';
 import { MediaThumbnailRow } from '../../components/journal/MediaThumbnail';
 import { VisibilityLabel } from '../../components/journal/VisibilityLabel';
 import { PillButton } from '../../components/Pill';
+import { Banner } from '../../components/states/Banner';
 import type { EntryContent } from '../../services/sync/draft';
 import { createStyles } from '../../theme/createStyles';
 
@@ -15,10 +16,18 @@ interface VersionCardProps {
   icon: IconName;
   title: string;
   content: EntryContent;
+  /** How many of this version's photos and videos the other device has deleted. */
+  deletedMediaCount?: number;
   action: ComponentProps<typeof PillButton>;
 }
 
-export function VersionCard({ icon, title, content, action }: VersionCardProps): ReactElement {
+export function VersionCard({
+  icon,
+  title,
+  content,
+  deletedMediaCount = 0,
+  action,
+}: VersionCardProps): ReactElement {
   const styles = useStyles();
   const { emotion, items, media } = content;
   return (
@@ -30,6 +39,17 @@ export function VersionCard({ icon, title, content, action }: VersionCardProps):
       />
       <ItemList items={items} />
       <MediaThumbnailRow media={media} />
+      {deletedMediaCount > 0 && (
+        <Banner
+          variant="inset"
+          icon="image-off-outline"
+          message={
+            deletedMediaCount === 1
+              ? 'One photo or video was deleted on the other device.'
+              : `${deletedMediaCount} photos or videos were deleted on the other device.`
+          }
+        />
+      )}
       <View style={styles.footer}>
         <VisibilityLabel audience={content} />
         <PillButton {...action} />

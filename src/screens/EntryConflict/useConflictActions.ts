@@ -4,13 +4,14 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Entry } from '../../services/api/generated';
-import type { Draft } from '../../services/sync/draft';
+import type { Draft, EntryContent, EntryVersion } from '../../services/sync/draft';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { autosaveUpdated, selectAutosave } from '../../store/journal/autosavesSlice';
 import { draftDiscarded } from '../../store/journal/draftsSlice';
 import { saveDraft } from '../../store/journal/entryThunks';
 import { cacheOwnEntry } from '../../store/journal/journalCache';
 import { combineContents } from './combineContents';
+import { omitDeletedMedia } from './omitDeletedMedia';
 
 interface ConflictActions {
   keepLocalVersion(): Promise<void>;
@@ -27,6 +28,10 @@ export function useConflictActions({ date, content, failure }: Draft): ConflictA
   const currentEntry = failure?.currentEntry;
   const baseRevision = currentEntry?.revision;
 
+  function rebaseContent(localContent: EntryContent): EntryVersion {
+    return { content: omitDeletedMedia(localContent, currentEntry), baseRevision };
+  }
+
   function confirmDiscard(title: string): Promise<boolean> {
     return confirm({
       title,
@@ -40,13 +45,13 @@ export function useConflictActions({ date, content, failure }: Draft): ConflictA
     if (currentEntry && !(await confirmDiscard("Discard the other device's version?"))) {
       return;
     }
-    const error = await dispatch(saveDraft(date, { content, baseRevision }));
+    const error = await dispatch(saveDraft(date, rebaseContent(content)));
     if (error) {
       return showToast(getErrorMessage(error), 'error');
     }
     // Saving clears the autosave, but these unsaved changes were not part of the choice.
     if (autosave) {
-      dispatch(autosaveUpdated({ date, version: { ...autosave, baseRevision } }));
+      dispatch(autosaveUpdated({ date, version: rebaseContent(autosave.content) }));
     }
     navigation.goBack();
   }
@@ -63,7 +68,7 @@ export function useConflictActions({ date, content, failure }: Draft): ConflictA
     // An autosave at the remote revision is an earlier combination that the user is still editing.
     if (autosave?.baseRevision !== baseRevision) {
       const combinedContent = combineContents(autosave?.content ?? content, remoteEntry);
-      dispatch(autosaveUpdated({ date, version: { content: combinedContent, baseRevision } }));
+      dispatch(autosaveUpdated({ date, version: rebaseContent(combinedContent) }));
     }
     navigation.dispatch(StackActions.replace('EntryEditor', { date }));
   }
