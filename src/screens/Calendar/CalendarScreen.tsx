@@ -7,12 +7,11 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useStreaks } from '../../hooks/useStreaks';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { useTheme } from '../../theme/useTheme';
 import type { LocalDate } from '../../utils/dates';
+import { CalendarSkeleton } from './CalendarSkeleton';
 import { MonthCard } from './MonthCard';
 import { SelectedDay } from './SelectedDay';
 import { StreakTiles } from './StreakTiles';
@@ -85,16 +84,5 @@ function CalendarContent({ initialDate }: { initialDate?: LocalDate }): ReactEle
       )}
       {!isLoaded && (error ? <ErrorState error={error} onRetry={refetch} /> : <CalendarSkeleton />)}
     </ScreenScrollView>
-  );
-}
-
-function CalendarSkeleton(): ReactElement {
-  const { radius } = useTheme();
-  return (
-    <Skeleton>
-      <SkeletonBlock height={80} borderRadius={radius.card} />
-      <SkeletonBlock height={336} borderRadius={radius.card} />
-      <SkeletonBlock height={160} borderRadius={radius.card} />
-    </Skeleton>
   );
 }

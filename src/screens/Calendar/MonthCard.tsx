@@ -1,54 +1,65 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/overlays/Sheet';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
-import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { addLocalDays, formatLocalDate, type LocalDate } from '../../utils/dates';
-import { DayCell } from './DayCell';
+import { MonthGrid, type MonthGridProps } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
-import { addLocalMonths, getMonth, listMonthWeeks } from './months';
+import { addLocalMonths, getMonth } from './months';
 import { PeriodStepper } from './PeriodStepper';
 
-interface MonthCardProps {
-  today: LocalDate;
-  writtenDates: ReadonlySet<LocalDate>;
-  selectedDate: LocalDate;
-  onSelect(date: LocalDate): void;
-}
+/** A drag that first travels this far vertically scrolls the screen instead. */
+const SWIPE_DISTANCE = 24;
 
-export function MonthCard({
-  today,
-  writtenDates,
-  selectedDate,
-  onSelect,
-}: MonthCardProps): ReactElement {
+export function MonthCard(gridProps: Omit<MonthGridProps, 'month'>): ReactElement {
+  const { today, writtenDates, selectedDate, onSelect } = gridProps;
   const styles = useStyles();
   const [month, setMonth] = useState(getMonth(selectedDate));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const weeks = listMonthWeeks(month, useFirstDayOfWeek());
   const title = formatLocalDate(month, 'MMMM yyyy');
   // After westward travel, the newest entry can be dated tomorrow.
   const tomorrow = addLocalDays(today, 1);
   const lastMonth = getMonth(writtenDates.has(tomorrow) ? tomorrow : today);
+
+  function stepMonth(step: -1 | 1): void {
+    const newMonth = addLocalMonths(month, step);
+    if (newMonth <= lastMonth) {
+      setMonth(newMonth);
+    }
+  }
 
   function pickMonth(pickedMonth: LocalDate): void {
     setMonth(pickedMonth);
     setIsPickerOpen(false);
   }
 
+  function showToday(): void {
+    setMonth(getMonth(today));
+    onSelect(today);
+  }
+
+  const swipe = Gesture.Pan()
+    .withTestId('month-swipe')
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) {
+        stepMonth(translationX < 0 ? 1 : -1);
+      }
+    });
+
   return (
     <Card style={styles.card}>
-      <PeriodStepper
-        period="month"
-        hasNext={month < lastMonth}
-        onStep={step => setMonth(addLocalMonths(month, step))}
-      >
+      <PeriodStepper period="month" hasNext={month < lastMonth} onStep={stepMonth}>
         <Touchable
           aria-label={`${title}, choose a month`}
           onPress={() => setIsPickerOpen(true)}
@@ -60,40 +71,21 @@ export function MonthCard({
           <Icon name="menu-down" size={20} color="textSubtle" />
         </Touchable>
       </PeriodStepper>
-      <View aria-hidden style={styles.week}>
-        {weeks[0].map(date => (
-          <AppText
-            key={date}
-            variant="metadata"
-            weight="bold"
-            color="textSubtle"
-            align="center"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.column}
-          >
-            {formatLocalDate(date, 'EEEEE')}
-          </AppText>
-        ))}
-      </View>
-      {weeks.map(week => (
-        <View key={week[0]} style={styles.week}>
-          {week.map(date => (
-            <View key={date} style={styles.column}>
-              {getMonth(date) === month && (
-                <DayCell
-                  date={date}
-                  today={today}
-                  isWritten={writtenDates.has(date)}
-                  isSelected={date === selectedDate}
-                  onPress={() => onSelect(date)}
-                />
-              )}
-            </View>
-          ))}
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false}>
+          <MonthGrid month={month} {...gridProps} />
         </View>
-      ))}
+      </GestureDetector>
+      {month !== getMonth(today) && (
+        <TextButton label="Back to today" style={styles.todayButton} onPress={showToday} />
+      )}
       <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
-        <MonthPicker value={month} lastMonth={lastMonth} onChange={pickMonth} />
+        <MonthPicker
+          value={month}
+          lastMonth={lastMonth}
+          writtenDates={writtenDates}
+          onChange={pickMonth}
+        />
       </Sheet>
     </Card>
   );
@@ -107,6 +99,5 @@ const useStyles = createStyles(({ minTouchSize, spacing }) => ({
     minHeight: minTouchSize,
     paddingLeft: spacing.md,
   },
-  week: { flexDirection: 'row' },
-  column: { flex: 1 },
+  todayButton: { alignSelf: 'center', marginTop: -spacing.xs, marginBottom: -spacing.sm },
 }));
