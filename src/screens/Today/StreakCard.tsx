@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -8,6 +8,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { Banner } from '../../components/states/Banner';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStreaks, type StreakSummary } from '../../hooks/useStreaks';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -21,23 +22,21 @@ export function StreakCard({ today }: { today: LocalDate }): ReactElement {
   if (summary.isLoaded) {
     return <LoadedStreakCard summary={summary} today={today} />;
   }
-  if (summary.error) {
-    return (
-      <Banner
-        variant="inset"
-        icon="alert-circle-outline"
-        message="We couldn't load your journal."
-        action={{ label: 'Retry', onPress: () => summary.refetch() }}
-      />
-    );
-  }
   return (
-    <Skeleton>
-      <Card>
-        <SkeletonBlock width="55%" height={44} />
-        <SkeletonBlock height={54} />
-      </Card>
-    </Skeleton>
+    <StreakCardLayout title="Your streak">
+      {summary.error ? (
+        <Banner
+          variant="inset"
+          icon="alert-circle-outline"
+          message="We couldn't load your journal."
+          action={{ label: 'Retry', onPress: () => summary.refetch() }}
+        />
+      ) : (
+        <Skeleton>
+          <SkeletonBlock height={56} />
+        </Skeleton>
+      )}
+    </StreakCardLayout>
   );
 }
 
@@ -48,35 +47,54 @@ function LoadedStreakCard({
   summary: StreakSummary;
   today: LocalDate;
 }): ReactElement {
-  const styles = useStyles();
-  const navigation = useNavigation();
   const current = useValueAfterTransition(summary.current);
   const longest = useValueAfterTransition(summary.longest);
   const writtenDates = useValueAfterTransition(summary.writtenDates);
+  return (
+    <StreakCardLayout
+      title={`${current.toLocaleString('en-US')}-day streak`}
+      subtitle={longest === 0 ? 'Start one today' : `Longest: ${formatCount(longest, 'day')}`}
+    >
+      <WeekStrip today={today} writtenDates={writtenDates} />
+    </StreakCardLayout>
+  );
+}
 
+interface StreakCardLayoutProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+function StreakCardLayout({ title, subtitle, children }: StreakCardLayoutProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconCircle icon="fire" size={40} />
+        {!isNarrow && <IconCircle icon="fire" size={40} />}
         <View style={styles.titles}>
           <AppText
             role="heading"
             variant="cardTitle"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {`${current.toLocaleString('en-US')}-day streak`}
+            {title}
           </AppText>
-          <AppText
-            variant="metadata"
-            color="textSubtle"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {longest === 0 ? 'Start one today' : `Longest: ${formatCount(longest, 'day')}`}
-          </AppText>
+          {subtitle !== undefined && (
+            <AppText
+              variant="metadata"
+              color="textSubtle"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          )}
         </View>
         <TextButton label="Calendar" hasChevron onPress={() => navigation.navigate('Calendar')} />
       </View>
-      <WeekStrip today={today} writtenDates={writtenDates} />
+      {children}
     </Card>
   );
 }

@@ -68,6 +68,27 @@ test('an offline draft counts toward the streak', async () => {
   expect(await screen.findByText('2-day streak', {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
+test('a waiting draft names its audience', async () => {
+  stubJournal();
+  const { store, services } = await renderScreen('Today', TodayScreen);
+  act(() => services.network.setOnline(false));
+
+  await act(() =>
+    store.dispatch(saveDraft(getPastDate(0), buildVersion({ visibility: 'public' }))),
+  );
+
+  expect(screen.getByText('Public')).toBeOnTheScreen();
+});
+
+test('Calendar stays reachable when the journal fails to load', async () => {
+  const { onNavigate } = await renderScreen('Today', TodayScreen);
+  await screen.findByText("We couldn't load your journal.");
+
+  await pressButton('Calendar');
+
+  expect(onNavigate).toHaveBeenCalledWith('Calendar', undefined);
+});
+
 test('Retry sends a failed draft again', async () => {
   const journal = stubJournal();
   stubApi({ [SAVE_ROUTE]: buildProblem(503, 'unavailable') });

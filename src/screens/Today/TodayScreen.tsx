@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { OwnEntryCard } from '../../components/journal/OwnEntryCard';
+import { OwnEntrySkeleton } from '../../components/journal/OwnEntrySkeleton';
 import { LogoMark } from '../../components/LogoMark';
 import { NotificationsButton } from '../../components/NotificationsButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
-import { CardsSkeleton } from '../../components/states/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOwnEntry, type OwnEntry } from '../../hooks/useOwnEntry';
@@ -58,7 +58,7 @@ export function TodayScreen(): ReactElement {
       />
       <ScreenScrollView onRefresh={query.refetch}>
         <MilestoneCard today={today} />
-        <QueryView query={query} skeleton={<CardsSkeleton count={1} />} isInline>
+        <QueryView query={query} skeleton={<OwnEntrySkeleton />} isInline>
           {ownEntry => <TodayEntry ownEntry={ownEntry} />}
         </QueryView>
         <UnfinishedEntriesCard today={today} />

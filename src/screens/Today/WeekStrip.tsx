@@ -8,11 +8,10 @@ import { Icon } from '../../components/Icon';
 import { formatDayLabel } from '../../components/journal/formatDayLabel';
 import { Touchable } from '../../components/Touchable';
 import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { formatLocalDate, listWeekDates, type LocalDate } from '../../utils/dates';
-
-const CIRCLE_SIZE = 34;
 
 interface WeekStripProps {
   today: LocalDate;
@@ -40,6 +39,8 @@ interface WeekDayProps {
 function WeekDay({ date, today, isWritten }: WeekDayProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const size = useIsNarrowScreen() ? 28 : 34;
+  const circle = { width: size, height: size, borderRadius: size / 2 };
   const isToday = date === today;
   const isFuture = date > today;
   const heartStyle = useAnimatedStyle(() => ({
@@ -54,11 +55,9 @@ function WeekDay({ date, today, isWritten }: WeekDayProps): ReactElement {
       onPress={() => navigation.navigate('Calendar', { date })}
       style={styles.day}
     >
-      <View
-        style={[styles.circle, styles.empty, isToday && styles.today, isFuture && styles.future]}
-      />
-      <Animated.View style={[styles.circle, styles.heart, heartStyle]}>
-        <Icon name="heart" size={18} color="onPrimary" />
+      <View style={[circle, styles.empty, isToday && styles.today, isFuture && styles.future]} />
+      <Animated.View style={[circle, styles.heart, heartStyle]}>
+        <Icon name="heart" size={Math.round(size * 0.53)} color="onPrimary" />
       </Animated.View>
       <AppText
         variant="metadata"
@@ -75,7 +74,6 @@ function WeekDay({ date, today, isWritten }: WeekDayProps): ReactElement {
 const useStyles = createStyles(({ colors, spacing }) => ({
   strip: { flexDirection: 'row', marginHorizontal: -spacing.xs },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  circle: { width: CIRCLE_SIZE, height: CIRCLE_SIZE, borderRadius: CIRCLE_SIZE / 2 },
   empty: { backgroundColor: colors.surfaceVariant },
   today: { borderWidth: 1.5, borderColor: colors.primary, backgroundColor: colors.surface },
   future: {
