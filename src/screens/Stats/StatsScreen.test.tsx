@@ -1,9 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
-import { buildProblem, stubApi } from '../../../test/stubApi';
+import { buildProblem, setServerReachable, stubApi } from '../../../test/stubApi';
+import { buildVersion } from '../../../test/stubJournal';
 import type { Stats } from '../../services/api/generated';
+import { saveDraft } from '../../store/journal/entryThunks';
 import { StatsScreen } from './StatsScreen';
 
 jest.useFakeTimers({ now: new Date(2027, 0, 23, 12) });
@@ -33,6 +35,16 @@ test('the three-entry threshold applies to the selected range', async () => {
   await selectRange('12 weeks');
 
   expect(screen.getByText('Entries per week')).toBeOnTheScreen();
+});
+
+test('an offline draft counts as an entry', async () => {
+  const { services, store } = await renderStats({ dates: RECENT_DATES.slice(1) });
+  await screen.findByText(/Just 1 to go/);
+  act(() => services.network.setOnline(false));
+
+  await act(() => store.dispatch(saveDraft('2027-01-23', buildVersion())));
+
+  expect(screen.getByLabelText(/Week of Jan 17: 3 entries$/)).toBeOnTheScreen();
 });
 
 test('the bars have a text equivalent that includes empty weeks', async () => {
@@ -82,5 +94,16 @@ test('a failed request offers Retry and keeps the bars', async () => {
   await renderStats({ statsResponse: buildProblem(500, 'internal_error') });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByText('Entries per week')).toBeOnTheScreen();
+});
+
+test('offline, a range that was never loaded keeps the bars and says what is missing', async () => {
+  await renderStats();
+  await screen.findByText('Top words');
+  setServerReachable(false);
+
+  await selectRange('12 weeks');
+
+  expect(await screen.findByText("They appear when you're back online.")).toBeOnTheScreen();
   expect(screen.getByText('Entries per week')).toBeOnTheScreen();
 });

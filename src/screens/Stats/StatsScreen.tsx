@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { OfflineCard } from '../../components/journal/OfflineCard';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
@@ -9,9 +10,11 @@ import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useToday } from '../../hooks/useToday';
 import { useGetStatsQuery, useListEntryDatesQuery } from '../../services/api/generated';
-import type { LocalDate } from '../../utils/dates';
+import { useAppSelector } from '../../store/hooks';
+import { selectWrittenDates } from '../../store/journal/journalCache';
 import { EmotionsCard } from './EmotionsCard';
 import { MIN_ENTRY_COUNT, StatsEmptyState } from './StatsEmptyState';
 import {
@@ -32,12 +35,15 @@ const RANGE_OPTIONS = RANGES.map(value => ({ value, label: RANGE_LABELS[value] }
 export function StatsScreen(): ReactElement {
   const today = useToday();
   const firstDayOfWeek = useFirstDayOfWeek();
+  const isOffline = useIsOffline();
   const [range, setRange] = useState<StatsRange>('days');
   const period = computePeriod(range, today, firstDayOfWeek);
   const datesQuery = useListEntryDatesQuery();
   const statsQuery = useGetStatsQuery(period);
+  // Drafts count, as they do in the calendar and the streak.
+  const entryDates = filterByPeriod([...useAppSelector(selectWrittenDates)], period);
 
-  function renderCharts(entryDates: LocalDate[]): ReactElement {
+  function renderCharts(): ReactElement {
     if (entryDates.length < MIN_ENTRY_COUNT) {
       return <StatsEmptyState entryDates={entryDates} range={range} today={today} />;
     }
@@ -46,15 +52,23 @@ export function StatsScreen(): ReactElement {
       <>
         <WeeklyEntriesCard weeks={countEntriesByWeek(entryDates, period, firstDayOfWeek)} />
         {range === 'months' && <YearGridCard entryDates={entryDates} period={period} />}
-        <QueryView query={statsQuery} skeleton={<ChartsSkeleton count={2} />} isInline>
-          {stats => (
-            <>
-              <SummaryCard stats={stats} range={range} />
-              <EmotionsCard emotionCounts={stats.emotionCounts} />
-              <TopWordsCard topWords={stats.topWords} />
-            </>
-          )}
-        </QueryView>
+        {isOffline && statsQuery.error && statsQuery.currentData === undefined ? (
+          <OfflineCard title="Moods and top words" message="They appear when you're back online." />
+        ) : (
+          <QueryView query={statsQuery} skeleton={<ChartsSkeleton count={2} />} isInline>
+            {stats => (
+              <>
+                <SummaryCard
+                  entryCount={entryDates.length}
+                  previousEntryCount={stats.previousEntryCount}
+                  range={range}
+                />
+                <EmotionsCard emotionCounts={stats.emotionCounts} />
+                <TopWordsCard topWords={stats.topWords} />
+              </>
+            )}
+          </QueryView>
+        )}
       </>
     );
   }
@@ -66,7 +80,7 @@ export function StatsScreen(): ReactElement {
       <ScreenScrollView onRefresh={() => Promise.all([datesQuery.refetch(), statsQuery.refetch()])}>
         <SegmentedControl label="Range" options={RANGE_OPTIONS} value={range} onChange={setRange} />
         <QueryView query={datesQuery} skeleton={<ChartsSkeleton count={3} />} isInline>
-          {({ results }) => renderCharts(filterByPeriod(results, period))}
+          {renderCharts}
         </QueryView>
       </ScreenScrollView>
     </Screen>

@@ -4,21 +4,19 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LogoMark } from '../../components/LogoMark';
-import type { Stats } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
-import type { StatsRange } from './statsPeriod';
-import { describeTrend } from './statsText';
+import { describeTrend, type Trend } from './statsText';
 
-export function SummaryCard({ stats, range }: { stats: Stats; range: StatsRange }): ReactElement {
+export function SummaryCard(trend: Trend): ReactElement {
   const styles = useStyles();
   return (
     <Card variant="tonal" style={styles.card}>
       <LogoMark size={40} />
       <View style={styles.texts}>
-        <AppText variant="cardTitle">{`You wrote on ${formatCount(stats.entryCount, 'day')}`}</AppText>
+        <AppText variant="cardTitle">{`You wrote on ${formatCount(trend.entryCount, 'day')}`}</AppText>
         <AppText variant="metadata" color="textMuted">
-          {describeTrend(stats, range)}
+          {describeTrend(trend)}
         </AppText>
       </View>
     </Card>

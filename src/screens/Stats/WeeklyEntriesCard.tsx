@@ -2,7 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { AppText } from '../../components/AppText';
 import { Card, CardHeader } from '../../components/Card';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/useTheme';
 import { DAYS_PER_WEEK, formatLocalDate } from '../../utils/dates';
@@ -10,9 +12,10 @@ import { ChartLabel } from './ChartLabel';
 import type { WeekCount } from './statsPeriod';
 import { formatEntryCount } from './statsText';
 
-/** The most bars whose counts still fit above them on a 320-wide screen. */
-const MAX_BARS_PER_ROW = 27;
-const MAX_FULLY_LABELED_BAR_COUNT = 6;
+/** More bars than this leave no room for a count above each. */
+const MAX_COUNTED_BAR_COUNT = 12;
+/** More bars than this leave no room for a date below each. */
+const MAX_DATED_BAR_COUNT = 6;
 const BAR_WIDTH_FRACTION = 0.76;
 const CHART_HEIGHT = 84;
 
@@ -21,33 +24,11 @@ function formatWeekLabel({ startDate }: WeekCount): string {
 }
 
 export function WeeklyEntriesCard({ weeks }: { weeks: WeekCount[] }): ReactElement {
-  const middleIndex = Math.ceil(weeks.length / 2);
-  const rows =
-    weeks.length > MAX_BARS_PER_ROW
-      ? [weeks.slice(0, middleIndex), weeks.slice(middleIndex)]
-      : [weeks];
-  return (
-    <Card>
-      <CardHeader icon="chart-bar" title="Entries per week" />
-      {rows.map(row => (
-        <BarChart key={row[0].startDate} weeks={row} cornerRadius={rows.length > 1 ? 4 : 8} />
-      ))}
-    </Card>
-  );
-}
-
-function BarChart({
-  weeks,
-  cornerRadius,
-}: {
-  weeks: WeekCount[];
-  cornerRadius: number;
-}): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const columnPercent = 100 / weeks.length;
-  const isFullyLabeled = weeks.length <= MAX_FULLY_LABELED_BAR_COUNT;
-  const labeledWeeks = isFullyLabeled
+  const isNarrow = useIsNarrowScreen();
+  const hasCounts = weeks.length <= MAX_COUNTED_BAR_COUNT;
+  const hasEveryDate = weeks.length <= MAX_DATED_BAR_COUNT && !isNarrow;
+  const datedWeeks = hasEveryDate
     ? weeks
     : [weeks[0], weeks[Math.floor(weeks.length / 2)], weeks[weeks.length - 1]];
   const description = weeks
@@ -55,43 +36,61 @@ function BarChart({
     .join('. ');
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
-      <View style={styles.labels}>
-        {weeks.map(({ startDate, entryCount }) => (
-          <ChartLabel key={startDate} style={styles.columnLabel}>
-            {entryCount}
-          </ChartLabel>
-        ))}
+    <Card>
+      <CardHeader icon="chart-bar" title="Entries per week" />
+      <View accessible role="img" aria-label={description} style={styles.chart}>
+        {hasCounts && (
+          <View style={styles.labels}>
+            {weeks.map(({ startDate, entryCount }) => (
+              <ChartLabel key={startDate} style={styles.columnLabel}>
+                {entryCount}
+              </ChartLabel>
+            ))}
+          </View>
+        )}
+        <Bars weeks={weeks} cornerRadius={hasCounts ? 8 : 2} />
+        <View style={styles.labels}>
+          {datedWeeks.map(week => (
+            <ChartLabel key={week.startDate} style={hasEveryDate && styles.columnLabel}>
+              {formatWeekLabel(week)}
+            </ChartLabel>
+          ))}
+        </View>
       </View>
-      <Svg width="100%" height={CHART_HEIGHT}>
-        {weeks.map(({ startDate, entryCount }, index) => {
-          const barHeight = (CHART_HEIGHT * entryCount) / DAYS_PER_WEEK;
-          const column = {
-            x: `${(index + (1 - BAR_WIDTH_FRACTION) / 2) * columnPercent}%`,
-            width: `${BAR_WIDTH_FRACTION * columnPercent}%`,
-            rx: cornerRadius,
-          };
-          return (
-            <Fragment key={startDate}>
-              <Rect {...column} height={CHART_HEIGHT} fill={colors.primaryContainer} />
-              <Rect
-                {...column}
-                y={CHART_HEIGHT - barHeight}
-                height={barHeight}
-                fill={colors.primary}
-              />
-            </Fragment>
-          );
-        })}
-      </Svg>
-      <View style={styles.labels}>
-        {labeledWeeks.map(week => (
-          <ChartLabel key={week.startDate} style={isFullyLabeled && styles.columnLabel}>
-            {formatWeekLabel(week)}
-          </ChartLabel>
-        ))}
-      </View>
-    </View>
+      {!hasCounts && (
+        <AppText variant="metadata" color="textMuted">
+          A full bar is all seven days.
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+function Bars({ weeks, cornerRadius }: { weeks: WeekCount[]; cornerRadius: number }): ReactElement {
+  const { colors } = useTheme();
+  const columnPercent = 100 / weeks.length;
+  return (
+    <Svg width="100%" height={CHART_HEIGHT}>
+      {weeks.map(({ startDate, entryCount }, index) => {
+        const barHeight = (CHART_HEIGHT * entryCount) / DAYS_PER_WEEK;
+        const column = {
+          x: `${(index + (1 - BAR_WIDTH_FRACTION) / 2) * columnPercent}%`,
+          width: `${BAR_WIDTH_FRACTION * columnPercent}%`,
+          rx: cornerRadius,
+        };
+        return (
+          <Fragment key={startDate}>
+            <Rect {...column} height={CHART_HEIGHT} fill={colors.primaryContainer} />
+            <Rect
+              {...column}
+              y={CHART_HEIGHT - barHeight}
+              height={barHeight}
+              fill={colors.primary}
+            />
+          </Fragment>
+        );
+      })}
+    </Svg>
   );
 }
 
