@@ -3,9 +3,7 @@ import { View } from 'react-native';
 
 import { SearchField } from '../../components/forms/SearchField';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
-import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,7 +18,6 @@ export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): Re
   const [text, setText] = useState(initialQuery);
   const [emotion, setEmotion] = useState<Emotion>();
   const query = useSearchQuery(text);
-  const hasFilter = query !== '' || emotion !== undefined;
 
   return (
     <Screen avoidsKeyboard>
@@ -36,21 +33,7 @@ export function JournalSearchScreen({ route }: ScreenProps<'JournalSearch'>): Re
         />
       </View>
       <EmotionFilter value={emotion} onChange={setEmotion} />
-      {hasFilter ? (
-        <SearchResults
-          query={query}
-          emotion={emotion}
-          onClearEmotion={() => setEmotion(undefined)}
-        />
-      ) : (
-        <ScreenScrollView>
-          <EmptyState
-            icon="book-search-outline"
-            title="Find a good moment"
-            message="Search everything you've written, private entries too, or pick a mood."
-          />
-        </ScreenScrollView>
-      )}
+      <SearchResults query={query} emotion={emotion} onClearEmotion={() => setEmotion(undefined)} />
     </Screen>
   );
 }

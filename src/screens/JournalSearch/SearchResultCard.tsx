@@ -12,6 +12,7 @@ import type { Entry } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatDayTitle, type LocalDate } from '../../utils/dates';
 import { splitByMatches } from './splitByMatches';
+import { trimToFirstMatch } from './trimToFirstMatch';
 
 interface SearchResultCardProps {
   entry: Entry;
@@ -28,7 +29,7 @@ export const SearchResultCard = memo(function SearchResultCard({
   const navigation = useNavigation();
 
   function renderHighlightedText(item: string): ReactNode {
-    return splitByMatches(item, query).map(({ text, isMatch }, index) =>
+    return trimToFirstMatch(splitByMatches(item, query)).map(({ text, isMatch }, index) =>
       isMatch ? (
         <Text key={index} testID="search-match" style={styles.match}>
           {text}
@@ -51,11 +52,16 @@ export const SearchResultCard = memo(function SearchResultCard({
           </AppText>
           {entry.emotion && <EmotionChip emotion={entry.emotion} />}
         </View>
-        <ItemList items={entry.items} renderText={renderHighlightedText} />
+        <ItemList items={entry.items} numberOfLines={3} renderText={renderHighlightedText} />
         {entry.media.length > 0 && (
           <View style={styles.row}>
             {entry.media.map(media => (
-              <MediaThumbnail key={media.id} media={media} style={styles.thumbnail} />
+              <MediaThumbnail
+                key={media.id}
+                media={media}
+                playIconSize={26}
+                style={styles.thumbnail}
+              />
             ))}
           </View>
         )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OwnEntrySkeleton } from '../../components/journal/OwnEntrySkeleton';
 import { PagedList } from '../../components/lists/PagedList';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -16,6 +17,7 @@ interface SearchResultsProps {
   onClearEmotion(): void;
 }
 
+/** Without `query` and `emotion`, it lists the whole journal. */
 export function SearchResults({
   query,
   emotion,
@@ -44,20 +46,36 @@ export function SearchResults({
       keyboardDismissMode="on-drag"
       keyExtractor={entry => entry.id}
       renderItem={({ item }) => <SearchResultCard entry={item} query={query} today={today} />}
+      skeleton={<OwnEntrySkeleton count={3} />}
       emptyState={
-        <EmptyState
-          icon="magnify"
-          title="No entries match"
-          message={
-            emotion
-              ? `Nothing turned up under ${EMOTION_LABELS[emotion]}.`
-              : 'Try fewer words, or just the start of one.'
-          }
-          action={
-            emotion && { label: 'Search any mood', variant: 'tonal', onPress: onClearEmotion }
-          }
-        />
+        <NoResultsState query={query} emotion={emotion} onClearEmotion={onClearEmotion} />
       }
+    />
+  );
+}
+
+function NoResultsState({ query, emotion, onClearEmotion }: SearchResultsProps): ReactElement {
+  if (emotion !== undefined) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="No entries match"
+        message={`Nothing turned up under ${EMOTION_LABELS[emotion]}.`}
+        action={{ label: 'Search any mood', variant: 'tonal', onPress: onClearEmotion }}
+      />
+    );
+  }
+  return query === '' ? (
+    <EmptyState
+      icon="book-search-outline"
+      title="Nothing to search yet"
+      message="Everything you write can be found here, private entries too."
+    />
+  ) : (
+    <EmptyState
+      icon="magnify"
+      title="No entries match"
+      message="Try fewer words, or just the start of one."
     />
   );
 }
