@@ -9,7 +9,7 @@ import { ShareEntryScreen } from './ShareEntryScreen';
 const DATE = '2026-01-15';
 
 function renderShareEntry(date = DATE) {
-  stubJournal([buildEntry({ date: DATE, items: ['Warm bread', 'A secret'] })]);
+  stubJournal([buildEntry({ date: DATE, items: ['Warm bread', 'A secret'], emotion: 'sad' })]);
   return renderScreen('ShareEntry', ShareEntryScreen, { params: { date } });
 }
 
@@ -35,6 +35,17 @@ test('an omitted item is not in the image', async () => {
 
   expect(screen.getByTestId('entry-image')).toHaveTextContent(/Warm bread/);
   expect(screen.getByTestId('entry-image')).not.toHaveTextContent(/A secret/);
+});
+
+test('the emotion can be left out of the image', async () => {
+  await renderShareEntry();
+  const emotionSwitch = await screen.findByRole('switch', { name: 'Mood' });
+  const queryFace = () => screen.queryByTestId('emotion-face', { includeHiddenElements: true });
+  expect(queryFace()).not.toBeNull();
+
+  await fireEventAsync.press(emotionSwitch);
+
+  expect(queryFace()).toBeNull();
 });
 
 test('the last included item cannot be omitted', async () => {

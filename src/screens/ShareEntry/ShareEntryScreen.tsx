@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OwnEntrySkeleton } from '../../components/journal/OwnEntrySkeleton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { NotAvailableState } from '../../components/states/NotAvailableState';
@@ -13,7 +14,7 @@ export function ShareEntryScreen({ route }: ScreenProps<'ShareEntry'>): ReactEle
   return (
     <Screen>
       <StackHeader title="Share as image" backVariant="close" />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<OwnEntrySkeleton />}>
         {({ date, savedVersion }) =>
           savedVersion ? (
             <ShareForm date={date} content={savedVersion.content} />

@@ -27,7 +27,9 @@ export function ShareForm({ date, content: { items, emotion } }: ShareFormProps)
   const { crashReporter, shareSheet, viewCapture } = useServices();
   const imageRef = useRef<View>(null);
   const [isOmittedByIndex, setIsOmittedByIndex] = useState<Record<number, boolean>>({});
+  const [isEmotionIncluded, setIsEmotionIncluded] = useState(true);
   const [isPending, setIsPending] = useState(false);
+  const hasSeveralItems = items.length > 1;
   const includedItems = items.filter((_item, index) => !isOmittedByIndex[index]);
 
   async function shareImage(): Promise<void> {
@@ -46,19 +48,28 @@ export function ShareForm({ date, content: { items, emotion } }: ShareFormProps)
     <>
       <ScreenScrollView>
         <View style={styles.frame}>
-          <EntryImage ref={imageRef} date={date} items={includedItems} emotion={emotion} />
+          <EntryImage
+            ref={imageRef}
+            date={date}
+            items={includedItems}
+            emotion={isEmotionIncluded ? emotion : undefined}
+          />
         </View>
-        {items.length > 1 && (
+        {(hasSeveralItems || emotion) && (
           <ListGroup title="Include">
-            {items.map((_item, index) => (
-              <SwitchRow
-                key={index}
-                title={ITEM_TITLES[index]}
-                value={!isOmittedByIndex[index]}
-                disabled={!isOmittedByIndex[index] && includedItems.length === 1}
-                onChange={isOn => setIsOmittedByIndex({ ...isOmittedByIndex, [index]: !isOn })}
-              />
-            ))}
+            {hasSeveralItems &&
+              items.map((_item, index) => (
+                <SwitchRow
+                  key={index}
+                  title={ITEM_TITLES[index]}
+                  value={!isOmittedByIndex[index]}
+                  disabled={!isOmittedByIndex[index] && includedItems.length === 1}
+                  onChange={isOn => setIsOmittedByIndex({ ...isOmittedByIndex, [index]: !isOn })}
+                />
+              ))}
+            {emotion && (
+              <SwitchRow title="Mood" value={isEmotionIncluded} onChange={setIsEmotionIncluded} />
+            )}
           </ListGroup>
         )}
         <AppText variant="metadata" color="textSubtle" align="center">
