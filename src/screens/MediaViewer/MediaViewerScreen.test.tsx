@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { buildMedia } from '../../../test/builders';
 import { FakeFileStore } from '../../../test/fakes/FakeFileStore';
 import { pressButton } from '../../../test/pressButton';
-import { renderScreen } from '../../../test/render';
+import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../../test/render';
 import { stubApi } from '../../../test/stubApi';
 import type { EntryMedia } from '../../services/sync/draft';
 import { appLockToggled } from '../../store/appLockSlice';
@@ -102,4 +102,20 @@ test('paging is off while a photo is zoomed by a pinch', async () => {
   );
 
   await waitFor(() => expect(screen.getByTestId('media-pager')).toHaveProp('scrollEnabled', false));
+});
+
+test.each([
+  [200, PREVIOUS_ROUTE_NAME],
+  [40, 'MediaViewer'],
+])('a downward drag of %d ends on %s', async (translationY, expectedRouteName) => {
+  const { navigationRef } = await renderViewer([buildMedia()]);
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('drag-to-close'), [
+      { translationY: 0 },
+      { translationY },
+    ]),
+  );
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRouteName);
 });

@@ -10,6 +10,7 @@ import type { RouteParamList, ScreenProps } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { formatMediaLabel } from '../../utils/mediaLabels';
+import { DragToClose } from './DragToClose';
 import { FullSizeMedia } from './FullSizeMedia';
 import { usePlayableMedia } from './usePlayableMedia';
 import { VideoPoster } from './VideoPoster';
@@ -38,25 +39,27 @@ function MediaViewer({ media, initialIndex }: RouteParamList['MediaViewer']): Re
   return (
     <SafeAreaView style={styles.screen}>
       <StackHeader title={formatMediaLabel(media, page.index)} backVariant="close" />
-      <MediaPager
-        ref={pagerRef}
-        media={media}
-        currentIndex={page.index}
-        isScrollEnabled={!page.isZoomed}
-        onIndexChange={handleIndexChange}
-        renderPage={(item, index) =>
-          item.kind === 'photo' || (index === page.index && page.isPlaying) ? (
-            <FullSizeMedia
-              media={item}
-              label={formatMediaLabel(media, index)}
-              isZoomed={index === page.index && page.isZoomed}
-              onZoomChange={isZoomed => setPage(current => ({ ...current, isZoomed }))}
-            />
-          ) : (
-            <VideoPoster media={item} onPlay={() => setPage({ ...page, isPlaying: true })} />
-          )
-        }
-      />
+      <DragToClose isEnabled={!page.isZoomed}>
+        <MediaPager
+          ref={pagerRef}
+          media={media}
+          currentIndex={page.index}
+          isScrollEnabled={!page.isZoomed}
+          onIndexChange={handleIndexChange}
+          renderPage={(item, index) =>
+            item.kind === 'photo' || (index === page.index && page.isPlaying) ? (
+              <FullSizeMedia
+                media={item}
+                label={formatMediaLabel(media, index)}
+                isZoomed={index === page.index && page.isZoomed}
+                onZoomChange={isZoomed => setPage(current => ({ ...current, isZoomed }))}
+              />
+            ) : (
+              <VideoPoster media={item} onPlay={() => setPage({ ...page, isPlaying: true })} />
+            )
+          }
+        />
+      </DragToClose>
       <View style={styles.footer}>
         {media.length > 1 && (
           <>
