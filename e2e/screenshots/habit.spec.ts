@@ -1,28 +1,26 @@
-import { captureScreen } from '../support/captureScreen';
-import { getPastDate, saveEntry } from '../support/entries';
+import { setAppState } from '../support/appState';
+import { captureScreen, captureWithText } from '../support/captureScreen';
+import { getPastDate, SAMPLE_ITEMS, saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { LONGEST_ITEMS } from '../support/sampleText';
 import { openSettings } from '../support/settings';
 import { setDeviceSwitch } from '../support/switches';
 import { createUser } from '../support/users';
 
-const ITEMS = [
-  'Frost on the hills during my morning walk',
-  'Mom called just to say hello',
-  'Soup that lasted two days',
-];
-
 test('Milestone, reminder offer and Share entry', async ({ openApp }) => {
   const user = await createUser();
   for (let dayCount = 0; dayCount < 7; dayCount++) {
-    await saveEntry(user, { date: getPastDate(dayCount), items: ITEMS, emotion: 'calm' });
+    await saveEntry(user, { date: getPastDate(dayCount), items: SAMPLE_ITEMS, emotion: 'calm' });
   }
   const page = await openApp(user);
   await expect(page.getByText('A whole week')).toBeVisible();
   await captureScreen(page, 'today-milestone');
 
-  await page.getByRole('button', { name: 'Remind me' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'today-reminder-offer');
+  await captureScreen(
+    page,
+    'today-reminder-offer',
+    page.getByRole('button', { name: 'Remind me' }),
+  );
 
   await page.getByRole('button', { name: 'Share as image' }).click();
   await captureScreen(page, 'share-entry');
@@ -34,6 +32,15 @@ test('Share entry with the longest items', async ({ openApp }) => {
   const page = await openApp(user);
   await page.getByRole('button', { name: 'Share as image' }).click();
   await captureScreen(page, 'share-entry-longest');
+
+  await page.getByRole('switch', { name: 'First gratitude' }).click();
+  await page.getByRole('switch', { name: 'Third gratitude' }).click();
+  await captureScreen(page, 'share-entry-one-item', page.getByRole('switch').last());
+
+  await user.api.delete(`/me/entries/${getPastDate(0)}`);
+  await setAppState(page, 'background');
+  await setAppState(page, 'active');
+  await captureWithText(page, 'share-entry-missing', "This isn't available");
 });
 
 test('Reminder', async ({ openApp }) => {

@@ -1,8 +1,9 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { getPastDate, saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { uploadPhoto } from '../support/photos';
-import { KOREAN_TEXT } from '../support/sampleText';
+import { failRoute, holdRoute } from '../support/routes';
+import { KOREAN_TEXT, LONGEST_ITEMS } from '../support/sampleText';
 import { setOffline } from '../support/switches';
 import { createUser } from '../support/users';
 
@@ -20,8 +21,7 @@ test('a memory on Today, and journal search in each state', async ({ openApp }) 
     mediaIds: [(await uploadPhoto(user)).id],
   });
   const page = await openApp(user);
-  await page.getByRole('button', { name: 'One week ago' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'today-memory');
+  await captureScreen(page, 'today-memory', page.getByRole('button', { name: 'One week ago' }));
 
   await page.getByRole('button', { name: 'Calendar' }).click();
   await page.getByRole('button', { name: 'Search your journal' }).click();
@@ -39,4 +39,32 @@ test('a memory on Today, and journal search in each state', async ({ openApp }) 
   await page.getByRole('searchbox').fill('snow');
   await expect(page.getByText('Search needs a connection')).toBeVisible();
   await captureScreen(page, 'journal-search-offline');
+});
+
+test('journal search, from loading to the longest result', async ({ openApp }) => {
+  const user = await createUser();
+  await saveEntry(user, { items: LONGEST_ITEMS, emotion: 'grateful' });
+  const page = await openApp(user);
+  await page.getByRole('button', { name: 'Calendar' }).click();
+  await page.getByRole('button', { name: 'Search your journal' }).click();
+  const restoreRoute = await failRoute(page, 'GET /me/entries');
+  const releaseRequests = await holdRoute(page, 'GET /me/entries');
+  await page.getByRole('searchbox').fill('커피');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'journal-search-loading');
+
+  releaseRequests();
+  await captureWithText(page, 'journal-search-error', 'Retry');
+
+  restoreRoute();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByTestId('search-match').first().waitFor();
+  await captureScreen(page, 'journal-search-longest');
+});
+
+test('journal search, empty', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await page.getByRole('button', { name: 'Calendar' }).click();
+  await page.getByRole('button', { name: 'Search your journal' }).click();
+  await captureWithText(page, 'journal-search-empty', 'Nothing to search yet');
 });

@@ -1,11 +1,11 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureToast } from '../support/captureScreen';
 import { pressSave, startEntry } from '../support/editor';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { pickPhoto, uploadPhoto } from '../support/photos';
 import { holdRoute } from '../support/routes';
 import { setDeviceSwitch } from '../support/switches';
-import { createEmail, createUser } from '../support/users';
+import { createUser } from '../support/users';
 import { pickVideo } from '../support/videos';
 
 test('media in the editor, the carousel and the viewer', async ({ openApp }) => {
@@ -14,14 +14,16 @@ test('media in the editor, the carousel and the viewer', async ({ openApp }) => 
   await pickPhoto(page.getByRole('button', { name: 'Library' }));
   await pickVideo(page);
   await expect(page.getByText('2 / 4')).toBeVisible();
-  await captureScreen(page, 'media-editor');
+  await captureScreen(page, 'media-editor', page.getByText('2 / 4'));
 
   await holdRoute(page, 'POST /media');
   await pressSave(page);
   await expect(page.getByText('Uploading…')).toBeVisible();
-  await captureScreen(page, 'media-carousel');
+  await captureScreen(page, 'media-carousel', page.getByText('Uploading…'));
 
   await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await captureScreen(page, 'media-viewer-photo');
+
   await page.getByRole('button', { name: 'Next' }).click();
   await captureScreen(page, 'media-viewer-poster');
 
@@ -42,27 +44,24 @@ test('a denied permission and a refused file', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Not now' }).click();
   await setDeviceSwitch(page, 'mediaDenied', false);
-  await pickVideo(page, Buffer.from('not a video'));
-  await expect(page.getByText("That video couldn't be read.")).toBeVisible();
-  await captureScreen(page, 'media-refused');
+  await captureToast(page, 'media-refused', () => pickVideo(page, Buffer.from('not a video')));
 });
 
-test('the viewer when the full-size photo fails', async ({ openApp }) => {
+test('the viewer while the full-size photo loads, and when it fails', async ({ openApp }) => {
   const user = await createUser();
   const photo = await uploadPhoto(user);
   await saveEntry(user, { mediaIds: [photo.id] });
   const page = await openApp(user);
+  await page.getByAltText('Photo').waitFor();
   await page.route(`**/api${photo.url}`, route => route.abort());
+  const releaseRequests = await holdRoute(page, `GET ${photo.url}`);
 
   await page.getByRole('button', { name: 'Photo' }).click();
+  await captureScreen(page, 'media-viewer-loading');
+
+  releaseRequests();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'media-viewer-failed');
-});
-
-test('the avatar picker in Profile setup', async ({ openApp }) => {
-  const page = await openApp({ email: createEmail() });
-  await expect(page.getByRole('button', { name: 'Add a photo' })).toBeVisible();
-  await captureScreen(page, 'media-avatar-empty');
 });
 
 test('the avatar picker in Edit profile', async ({ openApp }) => {

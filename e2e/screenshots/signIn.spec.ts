@@ -1,13 +1,28 @@
-import { captureScreen } from '../support/captureScreen';
+import { setAppState } from '../support/appState';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { pickPhoto } from '../support/photos';
 import { failRoute, holdRoute } from '../support/routes';
+import { createLongestHandle, LONGEST_DISPLAY_NAME } from '../support/sampleText';
 import { createWrongCode, requestSignInCode, signInWithCode } from '../support/signIn';
+import { setOffline } from '../support/switches';
 import { createEmail, createHandle, createUser } from '../support/users';
 
 test('Welcome', async ({ openApp }) => {
   const page = await openApp();
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   await captureScreen(page, 'welcome');
+});
+
+test('Welcome after a forced sign-out', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await page.getByRole('tablist').waitFor();
+  for (const endpoint of ['GET /me/entry-dates', 'POST /auth/refresh'] as const) {
+    await failRoute(page, endpoint, { status: 401, code: 'unauthenticated' });
+  }
+  await setAppState(page, 'background');
+  await setAppState(page, 'active');
+  await captureWithText(page, 'welcome-signed-out', 'You were signed out');
 });
 
 test('Email', async ({ openApp }) => {
@@ -24,6 +39,10 @@ test('Email', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'email-rate-limited');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await captureWithText(page, 'email-offline', "We can't reach Threefold");
 });
 
 test('Code', async ({ openApp }) => {
@@ -39,9 +58,17 @@ test('Code', async ({ openApp }) => {
   await captureScreen(page, 'code-wrong');
 
   await failRoute(page, 'POST /auth/verify', { status: 400, code: 'code_expired' });
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await codeInput.fill('135790');
   await expect(page.getByRole('alert')).toContainText('expired');
   await captureScreen(page, 'code-expired');
+});
+
+test('Code with a long address, while it is checked', async ({ openApp }) => {
+  const page = await openApp();
+  await requestSignInCode(page, `maximiliana.wolfeschlegelsteinhausen.${createEmail()}`);
+  await holdRoute(page, 'POST /auth/verify');
+  await page.getByRole('textbox', { name: '6-digit code' }).fill('482913');
+  await captureScreen(page, 'code-pending');
 });
 
 test('Profile setup', async ({ openApp }) => {
@@ -62,6 +89,22 @@ test('Profile setup', async ({ openApp }) => {
   await page.getByRole('checkbox').click();
   await expect(page.getByText('is available')).toBeVisible();
   await captureScreen(page, 'profile-setup-complete');
+
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await pickPhoto(page.getByRole('button', { name: 'Choose from library' }));
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_DISPLAY_NAME);
+  await page.getByRole('textbox', { name: 'Handle' }).fill(createLongestHandle());
+  await expect(page.getByText('is available')).toBeVisible();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Start my journal' }).click();
+  await captureScreen(page, 'profile-setup-longest-offline', page.getByRole('alert'));
+});
+
+test('an account that fails to load after the code', async ({ openApp }) => {
+  const page = await openApp();
+  await failRoute(page, 'GET /me');
+  await signInWithCode(page, (await createUser()).email);
+  await captureWithText(page, 'profile-setup-error', 'Retry');
 });
 
 test('Legal', async ({ openApp }) => {

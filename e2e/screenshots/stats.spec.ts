@@ -1,7 +1,9 @@
-import { captureScreen } from '../support/captureScreen';
+import { EMOTIONS } from '../../src/utils/emotions';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { getPastDate, saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
-import { holdRoute } from '../support/routes';
+import { failRoute, holdRoute } from '../support/routes';
+import { ARABIC_TEXT, KOREAN_TEXT } from '../support/sampleText';
 import { setOffline } from '../support/switches';
 import { createUser } from '../support/users';
 
@@ -13,7 +15,7 @@ const ITEMS = [
   'Mom sent soup',
   'The evening walk',
 ];
-const EMOTIONS = [
+const HISTORY_EMOTIONS = [
   'calm',
   'grateful',
   'joyful',
@@ -32,7 +34,7 @@ async function createUserWithHistory(dayCount: number) {
       await saveEntry(user, {
         date: getPastDate(dayIndex),
         items: [ITEMS[dayIndex % ITEMS.length]],
-        emotion: EMOTIONS[dayIndex % EMOTIONS.length],
+        emotion: HISTORY_EMOTIONS[dayIndex % HISTORY_EMOTIONS.length],
       });
     }
   }
@@ -48,17 +50,9 @@ test('Stats in each range', async ({ openApp }) => {
     await expect(page.getByText('Top words')).toBeVisible();
     await captureScreen(page, `stats-${range.replace(' ', '-')}`);
   }
-  await page
-    .getByRole('img', { name: /^\w+ \d{4}: / })
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'stats-year-grid');
-
-  await page
-    .getByRole('button', { name: / times$/ })
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'stats-top-words');
+  const monthRows = page.getByRole('img', { name: /^\w+ \d{4}: / });
+  await captureScreen(page, 'stats-year-grid', monthRows.nth(5));
+  await captureScreen(page, 'stats-top-words', page.getByText('Top words'));
 });
 
 test('Stats, empty', async ({ openApp }) => {
@@ -76,6 +70,34 @@ test('Stats, loading and offline', async ({ openApp }) => {
 
   await setOffline(page, true);
   await page.getByRole('radio', { name: '12 weeks' }).click();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'stats-offline');
+  await captureWithText(page, 'stats-offline', 'Moods and top words');
+});
+
+test('Stats, error', async ({ openApp }) => {
+  const page = await openApp(await createUser(), {
+    beforeStart: newPage => failRoute(newPage, 'GET /me/entry-dates'),
+  });
+  await page.getByRole('button', { name: 'Stats' }).click();
+  await captureWithText(page, 'stats-error', "We couldn't load this");
+});
+
+test('Stats with every mood and long words in three scripts', async ({ openApp }) => {
+  const user = await createUser();
+  const items = ['Donaudampfschifffahrtsgesellschaftskapitänsmütze', KOREAN_TEXT, ARABIC_TEXT];
+  for (const [dayIndex, emotion] of EMOTIONS.entries()) {
+    await saveEntry(user, { date: getPastDate(dayIndex), items, emotion });
+  }
+  const page = await openApp(user);
+  await page.getByRole('button', { name: 'Stats' }).click();
+  await captureScreen(page, 'stats-longest', page.getByText('Top words'));
+});
+
+test('Stats without moods or repeated words', async ({ openApp }) => {
+  const user = await createUser();
+  for (const dayIndex of [0, 1, 2]) {
+    await saveEntry(user, { date: getPastDate(dayIndex), items: ['🙏'] });
+  }
+  const page = await openApp(user);
+  await page.getByRole('button', { name: 'Stats' }).click();
+  await captureWithText(page, 'stats-sparse', 'Top words');
 });

@@ -1,8 +1,11 @@
-import { captureScreen } from '../support/captureScreen';
+import { limits } from '../../src/services/api/limits.generated';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { startEntry } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { holdRoute } from '../support/routes';
+import { fillToLimit } from '../support/sampleText';
 import { getSuggestions, openSuggestions, submitNote } from '../support/suggestions';
+import { setOffline } from '../support/switches';
 import { createUser } from '../support/users';
 
 const NOTE = 'Long day of meetings, missed lunch, got home late in the rain.';
@@ -37,4 +40,27 @@ test('a failed request, and Support', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Need support?' }).click();
   await captureScreen(page, 'suggestions-support');
+});
+
+test('a note over the limit, and offline', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startEntry(page, []);
+  await openSuggestions(page);
+  await submitNote(page, `${fillToLimit(limits.noteText)} And more.`);
+  await captureWithText(page, 'suggestions-too-long', 'over the limit');
+
+  await page.getByRole('textbox', { name: 'A note about your day' }).clear();
+  await setOffline(page, true);
+  await captureWithText(page, 'suggestions-offline', 'Finish a sentence');
+});
+
+test('an exhausted quota', async ({ openApp }) => {
+  const user = await createUser();
+  for (let requestCount = 0; requestCount < 10; requestCount++) {
+    await user.api.post('/ai/suggest', { note: NOTE });
+  }
+  const page = await openApp(user);
+  await startEntry(page, []);
+  await openSuggestions(page);
+  await captureWithText(page, 'suggestions-quota', '0 left today');
 });

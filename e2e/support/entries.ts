@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
 
 import type { Entry, SaveEntryRequest } from '../../src/services/api/generated';
 import type { TestUser } from './users';
+
+export const SAMPLE_ITEMS = [
+  'Frost on the hills during my morning walk',
+  'Mom called just to say hello',
+  'Soup that lasted two days',
+];
 
 /** The local date `dayCount` days before today, as YYYY-MM-DD. */
 export function getPastDate(dayCount: number): string {
@@ -21,4 +28,10 @@ export function saveEntry(
     visibility: 'public',
     ...fields,
   });
+}
+
+/** Reports an entry on each of the last `dayCount` dates, without saving any. */
+export async function stubStreak(page: Page, dayCount: number): Promise<void> {
+  const results = Array.from({ length: dayCount }, (_, index) => getPastDate(index)).reverse();
+  await page.route('**/api/me/entry-dates', route => route.fulfill({ json: { results } }));
 }
