@@ -71,6 +71,8 @@ func (s *Server) handleEvent(sender *session, arguments []any) {
 		reply = api.SocketError{Error: *refusal}
 	}
 	if hasAcknowledgement {
+		// An acknowledgement follows every event that was emitted before it.
+		sender.flushPackets()
 		acknowledge([]any{reply}, nil)
 	}
 }

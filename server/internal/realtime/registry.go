@@ -4,26 +4,15 @@ import (
 	"net/http"
 	"slices"
 	"sync"
-	"sync/atomic"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/zishang520/engine.io/v2/engine"
-	"github.com/zishang520/engine.io/v2/types"
 	"github.com/zishang520/socket.io-go-parser/v2/parser"
 
 	"threefold/server/api"
-	"threefold/server/internal/auth"
 	"threefold/server/internal/event"
 	"threefold/server/internal/problem"
 )
-
-// session is one authenticated socket.
-type session struct {
-	caller            auth.Caller
-	connection        engine.Socket
-	pendingEventCount atomic.Int32
-}
 
 type sessionIndex map[uuid.UUID][]*session
 
@@ -43,28 +32,26 @@ type registry struct {
 	mutex    sync.RWMutex
 	byUser   sessionIndex
 	bySignIn sessionIndex
+	flusher  flusher
 }
 
 func newRegistry() *registry {
 	return &registry{byUser: sessionIndex{}, bySignIn: sessionIndex{}}
 }
 
-// Emit encodes each event once and queues it on its recipients' sockets. It proceeds socket by
-// socket, so that a socket's packets leave in one write.
+// Emit encodes each event once and queues it on its recipients' sockets.
 func (r *registry) Emit(events ...event.Encoded) {
-	packetsByRecipient := map[*session][][]byte{}
+	var unscheduled []*session
 	for _, encoded := range events {
 		packet := &parser.Packet{Type: parser.EVENT, Data: []any{encoded.Name, encoded.Payload}}
 		packetBytes := parser.NewEncoder().Encode(packet)[0].Bytes()
 		for _, recipient := range r.findSessions(encoded.UserIDs, encoded.SignInIDs) {
-			packetsByRecipient[recipient] = append(packetsByRecipient[recipient], packetBytes)
+			if isFirst := recipient.queuePacket(packetBytes); isFirst {
+				unscheduled = append(unscheduled, recipient)
+			}
 		}
 	}
-	for recipient, packets := range packetsByRecipient {
-		for _, packetBytes := range packets {
-			recipient.connection.Write(types.NewStringBuffer(packetBytes), nil, nil)
-		}
-	}
+	r.flusher.scheduleSessions(unscheduled)
 }
 
 // CloseSignIns closes the sockets of the given sign-ins.

@@ -3,12 +3,14 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"strconv"
 	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -88,6 +90,35 @@ func TestEventWithoutRecipientsReachesNobody(t *testing.T) {
 
 	require.NoError(t, emitEcho(t, client))
 	assert.Zero(t, eventCount.Load())
+}
+
+func TestAcknowledgementFollowsEarlierEvents(t *testing.T) {
+	fixture := startTransport(t)
+	userID := uuid.New()
+	var eventCount atomic.Int64
+	client := fixture.connectUser(userID, func(string, json.RawMessage) { eventCount.Add(1) })
+	// A flusher that counts as running is never started, so only the acknowledgement can flush.
+	fixture.flusher.isRunning = true
+
+	fixture.Emit(event.Encoded{Name: event.ChatMessage, UserIDs: []uuid.UUID{userID}, Payload: []byte("{}")})
+
+	require.NoError(t, emitEcho(t, client))
+	assert.EqualValues(t, 1, eventCount.Load())
+}
+
+func TestEventsArriveInOrderWithoutAnAcknowledgement(t *testing.T) {
+	fixture := startTransport(t)
+	userID := uuid.New()
+	expectedPayloads := lo.Times(10*maxPendingPackets+1, strconv.Itoa)
+	payloads := make(chan string, len(expectedPayloads))
+	fixture.connectUser(userID, func(_ string, payload json.RawMessage) { payloads <- string(payload) })
+
+	for _, payload := range expectedPayloads {
+		fixture.Emit(event.Encoded{Name: event.ChatMessage, UserIDs: []uuid.UUID{userID}, Payload: []byte(payload)})
+	}
+
+	receivedPayloads, _, _, _ := lo.BufferWithTimeout(payloads, len(expectedPayloads), waitTimeout)
+	assert.Equal(t, expectedPayloads, receivedPayloads)
 }
 
 func TestUnknownEventIsRefused(t *testing.T) {

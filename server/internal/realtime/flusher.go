@@ -1,0 +1,48 @@
+package realtime
+
+import (
+	"runtime"
+	"sync"
+	"time"
+)
+
+const maxFlushPause = 15 * time.Millisecond
+
+// flusher writes the sessions' pending packets in the background, so that the sender of a message
+// does not wait for a system call per recipient.
+type flusher struct {
+	mutex     sync.Mutex
+	sessions  []*session
+	isRunning bool
+}
+
+func (f *flusher) scheduleSessions(sessions []*session) {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	f.sessions = append(f.sessions, sessions...)
+	if !f.isRunning && len(f.sessions) > 0 {
+		f.isRunning = true
+		go f.flushUntilIdle()
+	}
+}
+
+func (f *flusher) flushUntilIdle() {
+	for sessions := f.takeSessions(); len(sessions) > 0; sessions = f.takeSessions() {
+		startTime := time.Now()
+		for _, scheduled := range sessions {
+			scheduled.flushPackets()
+			// The library starts a goroutine per write. Hundreds at once would delay every request.
+			runtime.Gosched()
+		}
+		// The pause lets a busy group's next messages share one write. After a few sockets it is negligible.
+		time.Sleep(min(time.Since(startTime), maxFlushPause))
+	}
+}
+
+func (f *flusher) takeSessions() (sessions []*session) {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	sessions, f.sessions = f.sessions, nil
+	f.isRunning = len(sessions) > 0
+	return sessions
+}
