@@ -34,15 +34,15 @@ func (s *Service) RemoveMessage(tx *gorm.DB, messageID uuid.UUID) error {
 	if result.Error != nil {
 		return fmt.Errorf("erase message id=%s: %w", messageID, result.Error)
 	}
-	if result.RowsAffected > 0 {
-		deletion := messageEvent{
-			name:     event.ChatMessageDeleted,
-			senderID: message.SenderID,
-			payload:  api.MessageDeletedEvent{ChatID: message.ChatID, MessageID: messageID},
-		}
-		s.publishAfterCommit(tx, message.ChatID, deletion)
+	if result.RowsAffected == 0 {
+		return nil
 	}
-	return nil
+	s.publishAfterCommit(tx, message.ChatID, messageEvent{
+		name:     event.ChatMessageDeleted,
+		senderID: message.SenderID,
+		payload:  api.MessageDeletedEvent{ChatID: message.ChatID, MessageID: messageID},
+	})
+	return s.Notifications.ReplaceDeletedMessage(tx, messageID)
 }
 
 // DeleteConversations deletes a user's conversations with both sides' messages, which deleting the

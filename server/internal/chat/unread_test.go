@@ -129,6 +129,17 @@ func TestNotificationOfADeletedMessageDoesNotSuppressTheNext(t *testing.T) {
 	assert.Len(t, jon.ListNotifications(), 1)
 }
 
+func TestDeletingTheNotifiedMessageKeepsTheNotificationOfLaterOnes(t *testing.T) {
+	t.Parallel()
+	maya, jon, chatID := startConversation(t)
+	notifiedMessage := maya.socket.SendText(chatID, "First")
+	maya.socket.SendText(chatID, "Second")
+
+	maya.deleteMessage(notifiedMessage).RequireStatus(http.StatusNoContent)
+
+	assert.Len(t, jon.ListNotifications(), 1)
+}
+
 func TestMutedChatCountsUnreadMessagesWithoutNotifying(t *testing.T) {
 	t.Parallel()
 	maya, jon, chatID := startConversation(t)
