@@ -19,6 +19,8 @@ var plainEquivalents = map[rune]rune{
 // foldedCharacter is the result of folding one character.
 type foldedCharacter struct {
 	text string
+	// isPlain is set for a letter that folds to itself and cannot join the character before it.
+	isPlain bool
 	// canCompose is set if text can join the character before it, as a Korean jamo does.
 	canCompose bool
 	// isInert is set if no following character can join text, as holds for most Indic consonants.
@@ -45,13 +47,14 @@ func AppendFolded(result, text []byte) []byte {
 	isNormalized, isLetterInert := true, false
 	var previousClass uint8
 	for len(text) > 0 {
-		character, length := utf8.DecodeRune(text)
-		text = text[length:]
-		if character <= unicode.MaxASCII && isNormalized {
-			segmentStart, isLetterInert, previousClass = len(result), false, 0
-			result = append(result, lowerASCII(byte(character)))
+		if length, lastCharacter := findPlainPrefix(text); length > 0 && isNormalized {
+			result, text = append(result, text[:length]...), text[length:]
+			last := lookUpCharacter(lastCharacter)
+			segmentStart, isLetterInert, previousClass = len(result)-len(last.text), last.isInert, 0
 			continue
 		}
+		character, length := utf8.DecodeRune(text)
+		text = text[length:]
 		folded := lookUpCharacter(character)
 		switch {
 		case folded.text == "":
@@ -65,10 +68,7 @@ func AppendFolded(result, text []byte) []byte {
 			segmentStart, isLetterInert, isNormalized = len(result), folded.isInert, true
 		}
 		previousClass = folded.combiningClass
-		// For one to three bytes, this loop is faster than one append of the string.
-		for index := range len(folded.text) {
-			result = append(result, folded.text[index])
-		}
+		result = append(result, folded.text...)
 	}
 	if !isNormalized {
 		result = normalizeSuffix(result, segmentStart)
@@ -76,12 +76,21 @@ func AppendFolded(result, text []byte) []byte {
 	return result
 }
 
-// lowerASCII is inlined, unlike unicode.ToLower.
-func lowerASCII(character byte) byte {
-	if 'A' <= character && character <= 'Z' {
-		return character + 'a' - 'A'
+// findPlainPrefix measures the start of text that can be copied. It reads only blocks that are already
+// cached, because a call per character would double the time.
+func findPlainPrefix(text []byte) (length int, lastCharacter rune) {
+	for length < len(text) {
+		character, characterLength := utf8.DecodeRune(text[length:])
+		blockIndex := int(character) / blockSize
+		if blockIndex >= len(foldedBlocks) {
+			break
+		}
+		if block := foldedBlocks[blockIndex].Load(); block == nil || !block[uint8(character)].isPlain {
+			break
+		}
+		length, lastCharacter = length+characterLength, character
 	}
-	return character
+	return length, lastCharacter
 }
 
 func normalizeSuffix(text []byte, startIndex int) []byte {
@@ -110,12 +119,15 @@ func foldCharacter(character rune) foldedCharacter {
 		return foldedCharacter{}
 	}
 	_, lastLength := utf8.DecodeLastRuneInString(text)
-	return foldedCharacter{
+	folded := foldedCharacter{
 		text:           text,
 		canCompose:     norm.NFC.QuickSpanString(text) < len(text),
 		isInert:        norm.NFC.PropertiesString(text[len(text)-lastLength:]).BoundaryAfter(),
 		combiningClass: norm.NFC.PropertiesString(text).CCC(),
 	}
+	// An invalid byte decodes as utf8.RuneError, and must not be copied.
+	folded.isPlain = text == string(character) && character != utf8.RuneError && !folded.canCompose && folded.combiningClass == 0
+	return folded
 }
 
 func foldUncached(text string) string {

@@ -21,3 +21,7 @@ func TestFoldingByCharacterEqualsFoldingTheWholeText(t *testing.T) {
 		require.Equal(t, foldUncached(text), Fold(text), "%+q", text)
 	}
 }
+
+func TestFoldingReplacesEveryInvalidByte(t *testing.T) {
+	require.Equal(t, "a\ufffd\ufffdb", Fold("a\xff\xffb"))
+}
