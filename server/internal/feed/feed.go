@@ -16,11 +16,13 @@ import (
 // Each followee whose last_shared_at is before the cursor has an entry at exactly that time. The
 // newest @rowLimit of them would fill the page, so nothing older than the last of those can be on it,
 // and the entries of all other such followees are never read. The array makes the planner find the
-// followees in one index scan, where a join could scan every user.
+// followees in one index scan, where a join could scan every user. The ORDER BY costs nothing in the
+// primary key's index, and saves that scan a sort.
 var followeeEntriesQuery = entry.NewQuery(`
 	WITH followees AS (
 		SELECT id, last_shared_at FROM users
-		WHERE id = ANY (ARRAY(SELECT followee_id FROM follows WHERE follower_id = @viewerID AND status = 'accepted'))
+		WHERE id = ANY (ARRAY(
+				SELECT followee_id FROM follows WHERE follower_id = @viewerID AND status = 'accepted' ORDER BY followee_id))
 			AND `+visibility.CanSeeUser("@viewerID", "users")+`
 	), lower_bound AS MATERIALIZED (
 		SELECT COALESCE((
