@@ -51,7 +51,7 @@ func (s *Service) readPage(
 	if err != nil {
 		return api.EntryPage{}, err
 	}
-	var rows []entryRow
+	rows := make([]entryRow, 0, page.RowLimit())
 	if err := db.Raw(query.statement, parameters, pageParameters, sql.Named("viewerID", viewerID)).Scan(&rows).Error; err != nil {
 		return api.EntryPage{}, fmt.Errorf("read entries for viewerID=%s: %w", viewerID, err)
 	}
