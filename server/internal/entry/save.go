@@ -79,8 +79,10 @@ func (s *Service) insertEntry(tx *gorm.DB, userID uuid.UUID, date time.Time, req
 	if len(rows) == 0 {
 		return api.Entry{}, errNotInserted
 	}
-	if err := updateLastSharedAt(tx, userID); err != nil {
-		return api.Entry{}, err
+	if created.SharedAt != nil {
+		if err := updateLastSharedAt(tx, userID); err != nil {
+			return api.Entry{}, err
+		}
 	}
 	// A new entry has no likes or comments, so without media the inserted row is complete.
 	if len(lo.FromPtr(request.MediaIds)) == 0 {
