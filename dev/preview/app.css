@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* As in Yoga, text in a row can be narrower than its longest word. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* A multiline input grows with its text. */
 textarea {
   field-sizing: content;
