@@ -3,7 +3,7 @@ import { pressSave, startEntry } from '../support/editor';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { pickPhoto, uploadPhoto } from '../support/photos';
-import { holdRoute } from '../support/routes';
+import { failRoute, holdRoute } from '../support/routes';
 import { setDeviceSwitch } from '../support/switches';
 import { createUser } from '../support/users';
 import { pickVideo } from '../support/videos';
@@ -45,6 +45,16 @@ test('a denied permission and a refused file', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Not now' }).click();
   await setDeviceSwitch(page, 'mediaDenied', false);
   await captureToast(page, 'media-refused', () => pickVideo(page, Buffer.from('not a video')));
+});
+
+test('a photo that the server refuses', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startEntry(page, ['Frost on the hills']);
+  await pickPhoto(page.getByRole('button', { name: 'Library' }), 2);
+  await failRoute(page, 'POST /media', { status: 422, code: 'media_corrupt' });
+  await pressSave(page);
+  await page.getByRole('button', { name: 'Fix' }).click();
+  await captureScreen(page, 'media-refused-by-server', page.getByRole('alert'));
 });
 
 test('the viewer while the full-size photo loads, and when it fails', async ({ openApp }) => {

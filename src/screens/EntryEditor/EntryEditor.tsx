@@ -11,7 +11,7 @@ import { useMediaPicker } from '../../hooks/useMediaPicker';
 import type { OwnEntry } from '../../hooks/useOwnEntry';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useGetCommunityQuery, type Emotion } from '../../services/api/generated';
-import type { EntryVersion } from '../../services/sync/draft';
+import { getRefusedMediaKey, type EntryVersion } from '../../services/sync/draft';
 import type { Audience } from '../../utils/visibility';
 import { AudienceBar } from './AudienceBar';
 import { CommunityPromptBanner, RefusalBanner } from './EditorBanners';
@@ -96,7 +96,12 @@ export function EntryEditor({
         )}
         <ItemsCard ref={itemsCardRef} items={content.items} updateContent={updateContent} />
         <EmotionCard emotion={content.emotion} updateContent={updateContent} />
-        <MediaCard media={content.media} updateContent={updateContent} {...mediaPicker} />
+        <MediaCard
+          media={content.media}
+          refusedMediaKey={ownEntry.draft && getRefusedMediaKey(ownEntry.draft)}
+          updateContent={updateContent}
+          {...mediaPicker}
+        />
         {ownEntry.savedVersion && pendingAction !== 'save' && (
           <TextButton
             label={pendingAction === 'delete' ? 'Deleting…' : 'Delete entry'}

@@ -1,12 +1,13 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { buildCommunity, buildEntry, buildUser } from '../../../test/builders';
+import { buildCommunity, buildEntry, buildMedia, buildUser } from '../../../test/builders';
 import { pressButton } from '../../../test/pressButton';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../../test/render';
 import type { DeviceOptions } from '../../../test/startTestStore';
-import { listRequests, stubApi } from '../../../test/stubApi';
-import { SAVE_ROUTE, stubJournal } from '../../../test/stubJournal';
+import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
+import { buildVersion, SAVE_ROUTE, stubJournal } from '../../../test/stubJournal';
 import type { RouteParamList } from '../../navigation/routes';
+import { saveDraft } from '../../store/journal/entryThunks';
 import { EntryEditorScreen } from './EntryEditorScreen';
 
 const DATE = '2026-01-15';
@@ -87,6 +88,14 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Write at least one gratitude.')).toBeOnTheScreen();
+  });
+
+  test('drops NUL, and items of only zero-width characters', async () => {
+    await renderEditor();
+    await typeItem(1, '\u200b \u2060');
+    await typeItem(2, 'T\0ea\ufeff');
+
+    expect((await saveAndGetRequest()).body.items).toEqual(['Tea']);
   });
 
   test('stops asking for an item once one is written', async () => {
@@ -212,6 +221,17 @@ describe('unsaved changes', () => {
 
     expect(navigationRef.getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE_NAME);
   });
+});
+
+test('a draft names the file that the server refused', async () => {
+  const { services, store } = await renderEditor();
+  const body = JSON.stringify(buildProblem(422, 'media_corrupt').problem);
+  services.files.uploadChunk.mockResolvedValue({ status: 422, body });
+  const media = [buildMedia(), services.files.addPhoto()];
+
+  await act(() => store.dispatch(saveDraft(DATE, buildVersion({ media }))));
+
+  expect(await screen.findByText(/^Photo 2 of 2 can't be uploaded/)).toBeOnTheScreen();
 });
 
 test('deleting asks first', async () => {

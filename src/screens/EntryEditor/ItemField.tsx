@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TextField, type TextFieldProps } from '../../components/forms/TextField';
@@ -19,6 +19,10 @@ export const ItemField = memo(function ItemField({
   onChange,
   ...fieldProps
 }: ItemFieldProps): ReactElement {
+  // Without it, `autoFocus` can leave the caret before the text. It must not outlast the focus.
+  const [initialSelection, setInitialSelection] = useState(
+    fieldProps.autoFocus ? { start: text.length, end: text.length } : undefined,
+  );
   const isLast = index === limits.entryItems.maxItems - 1;
   return (
     <TextField
@@ -31,6 +35,8 @@ export const ItemField = memo(function ItemField({
       placeholder={PLACEHOLDERS[index]}
       maxLength={limits.itemText.maxLength}
       value={text}
+      selection={initialSelection}
+      onFocus={() => setInitialSelection(undefined)}
       onChangeText={newText => onChange(index, newText)}
       returnKeyType={isLast ? 'done' : 'next'}
       submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}

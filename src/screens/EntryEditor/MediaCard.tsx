@@ -11,6 +11,7 @@ import { MAX_VIDEO_DURATION_SEC } from '../../platform/mediaLimits';
 import { limits } from '../../services/api/limits.generated';
 import { getMediaKey, type EntryMedia } from '../../services/sync/draft';
 import { createStyles } from '../../theme/createStyles';
+import { formatMediaLabel } from '../../utils/mediaLabels';
 import { AttachmentTile, PendingTile, SourceTile } from './MediaTiles';
 import type { EntryForm } from './useEntryForm';
 
@@ -19,10 +20,12 @@ const MAX_MEDIA_COUNT = limits.entryMedia.maxItems;
 interface MediaCardProps extends Pick<EntryForm, 'updateContent'>, MediaPickerControl {
   /** Can exceed the limit after two versions of an entry are combined. */
   media: EntryMedia[];
+  refusedMediaKey?: string;
 }
 
 export function MediaCard({
   media,
+  refusedMediaKey,
   updateContent,
   isPicking,
   pickMedia,
@@ -30,6 +33,7 @@ export function MediaCard({
   const styles = useStyles();
   const confirm = useConfirm();
   const [isCameraMenuOpen, setIsCameraMenuOpen] = useState(false);
+  const refusedIndex = media.findIndex(item => getMediaKey(item) === refusedMediaKey);
   const remainingCount = MAX_MEDIA_COUNT - media.length;
 
   async function removeMedia(removedItem: EntryMedia): Promise<void> {
@@ -62,6 +66,7 @@ export function MediaCard({
             key={getMediaKey(item)}
             media={media}
             index={index}
+            isRefused={index === refusedIndex}
             onRemove={() => removeMedia(item)}
           />
         ))}
@@ -83,6 +88,11 @@ export function MediaCard({
           </>
         )}
       </View>
+      {refusedIndex !== -1 && (
+        <FieldMessage
+          error={`${formatMediaLabel(media, refusedIndex)} can't be uploaded. Remove it, then save.`}
+        />
+      )}
       {remainingCount < 0 && (
         <FieldMessage error={`Remove ${-remainingCount} to save this entry.`} />
       )}

@@ -24,10 +24,16 @@ const CAPTION_PROPS = {
 interface AttachmentTileProps {
   media: EntryMedia[];
   index: number;
+  isRefused: boolean;
   onRemove(): void;
 }
 
-export function AttachmentTile({ media, index, onRemove }: AttachmentTileProps): ReactElement {
+export function AttachmentTile({
+  media,
+  index,
+  isRefused,
+  onRemove,
+}: AttachmentTileProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const label = formatMediaLabel(media, index);
@@ -37,7 +43,11 @@ export function AttachmentTile({ media, index, onRemove }: AttachmentTileProps):
         aria-label={`View ${label.toLowerCase()}`}
         onPress={() => navigation.navigate('MediaViewer', { media, initialIndex: index })}
       >
-        <MediaThumbnail media={media[index]} playIconSize={26} style={styles.tile} />
+        <MediaThumbnail
+          media={media[index]}
+          playIconSize={26}
+          style={[styles.tile, isRefused && styles.refused]}
+        />
       </Touchable>
       <Touchable
         aria-label={`Remove ${label.toLowerCase()}`}
@@ -92,6 +102,7 @@ const useStyles = createStyles(({ colors, minTouchSize, radius, spacing }) => ({
     borderRadius: radius.image,
   },
   source: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.primary },
+  refused: { borderWidth: 3, borderColor: colors.error },
   pending: { backgroundColor: colors.primaryContainer },
   // It extends upward, so that a tap on the middle of a small tile still opens the viewer.
   removeTarget: {

@@ -3,6 +3,9 @@ import type { LocalDate } from '../../utils/dates';
 import { isTransientError, type ApiError } from '../api/apiError';
 import type { Entry, Media, SaveEntryRequest } from '../api/generated';
 
+/** White space and the zero-width characters of the server's `usertext.Trim`. */
+const OUTER_BLANKS_PATTERN = /^[\s\u0085\u200b\u2060]+|[\s\u0085\u200b\u2060]+$/g;
+
 /** A photo or video on the server, or one that is still on the device. */
 export type EntryMedia = Media | LocalMedia;
 
@@ -21,6 +24,11 @@ export interface EntryVersion {
   baseRevision?: number;
 }
 
+export type DraftFailure = ApiError & {
+  /** The `getMediaKey` of the file whose upload failed, if that was the cause. */
+  mediaKey?: string;
+};
+
 /** A saved version that the server has not accepted yet. */
 export interface Draft extends EntryVersion {
   date: LocalDate;
@@ -28,7 +36,7 @@ export interface Draft extends EntryVersion {
   /** A request that may have reached the server. It can belong to an earlier save of this date. */
   unansweredRequest?: SaveEntryRequest;
   /** Why the last attempt failed. The queue skips the draft until this is cleared. */
-  failure?: ApiError;
+  failure?: DraftFailure;
 }
 
 export type DraftStatus = 'waiting' | 'uploading' | 'failed' | 'refused' | 'conflict';
@@ -81,6 +89,14 @@ export function toPrivateReplay(request: SaveEntryRequest): SaveEntryRequest {
   return { ...request, visibility: 'private', communityId: undefined };
 }
 
+/** Returns the items as the server stores them: trimmed, not blank, and without NUL. */
 export function listWrittenItems(items: string[]): string[] {
-  return items.map(item => item.trim()).filter(item => item !== '');
+  return items
+    .map(item => item.replaceAll('\0', '').replace(OUTER_BLANKS_PATTERN, ''))
+    .filter(item => item !== '');
+}
+
+/** Returns the `getMediaKey` of the file that the server has refused, if any. */
+export function getRefusedMediaKey({ failure }: Draft): string | undefined {
+  return failure && !isTransientError(failure) ? failure.mediaKey : undefined;
 }

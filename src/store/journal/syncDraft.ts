@@ -1,6 +1,12 @@
-import { isTransientError, type ApiError, type ApiResult } from '../../services/api/apiError';
+import { isTransientError, type ApiResult } from '../../services/api/apiError';
 import type { Entry, SaveEntryRequest } from '../../services/api/generated';
-import { buildSaveRequest, isLocalMedia, type Draft } from '../../services/sync/draft';
+import {
+  buildSaveRequest,
+  getMediaKey,
+  isLocalMedia,
+  type Draft,
+  type DraftFailure,
+} from '../../services/sync/draft';
 import type { LocalDate } from '../../utils/dates';
 import type { AppThunk, RootState } from '../types';
 import { listFileNames } from '../uploads/localFiles';
@@ -10,7 +16,7 @@ import { requestAccepted, requestDropped, requestPrepared, selectDraft } from '.
 import { cacheOwnEntry, loadJournal } from './journalCache';
 
 /** Resolves to the error that stopped the step, if any. */
-type SyncStep = AppThunk<Promise<ApiError | undefined>>;
+type SyncStep = AppThunk<Promise<DraftFailure | undefined>>;
 
 /** Whether the date has been saved again, or discarded, since `draft` was read. */
 function isSuperseded(state: RootState, { date, idempotencyKey }: Draft): boolean {
@@ -60,7 +66,7 @@ function attemptSync(draft: Draft): SyncStep {
         ? await dispatch(uploadMedia(media))
         : { data: media.id };
       if (upload.error || isSuperseded(getState(), draft)) {
-        return upload.error;
+        return upload.error && { ...upload.error, mediaKey: getMediaKey(media) };
       }
       mediaIds.push(upload.data);
     }

@@ -8,6 +8,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { limits } from '../../../services/api/limits.generated';
 import { createStyles } from '../../../theme/createStyles';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { SuggestionRow, SuggestionsSkeleton } from './SuggestionRow';
 import { UnavailableBanner } from './UnavailableBanner';
 import type { SuggestionState } from './useSuggestions';
@@ -35,7 +36,11 @@ export function SuggestionForm({ state, items, onSelect }: SuggestionFormProps):
         title="Need an idea?"
         trailing={
           remainingRequestCount !== undefined && (
-            <AppText variant="metadata" color="textSubtle">
+            <AppText
+              variant="metadata"
+              color="textSubtle"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {`${remainingRequestCount} left today`}
             </AppText>
           )

@@ -24,7 +24,7 @@ export function WritingPrompts({ onSelect }: { onSelect(text: string): void }): 
   return (
     <View>
       <View style={styles.header}>
-        <AppText role="heading" variant="label" style={styles.title}>
+        <AppText role="heading" variant="label">
           Finish a sentence
         </AppText>
         <TextButton label="More prompts" onPress={() => setPromptSetIndex(promptSetIndex + 1)} />
@@ -39,7 +39,13 @@ export function WritingPrompts({ onSelect }: { onSelect(text: string): void }): 
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+  },
   list: { gap: spacing.md },
 }));
