@@ -59,11 +59,12 @@ export function SegmentedControl<Value>({
 const useStyles = createStyles(({ colors, spacing }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: 14,
     backgroundColor: colors.divider,
   },
-  // Segments grow from their label's width, so four of them fit on a 320-wide screen.
+  // Segments grow from their label's width, so four fit a 320-wide screen. Large text wraps them.
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: {
     alignItems: 'center',

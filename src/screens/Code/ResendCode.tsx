@@ -44,7 +44,7 @@ export function ResendCode({ email, isExpired, onResent, onError }: ResendCodePr
       return <TextButton label="Send a new code" onPress={resendCode} />;
     }
     return (
-      <AppText variant="metadata" color="textSubtle">
+      <AppText variant="metadata" color="textSubtle" align="center">
         Send a new code in{' '}
         <AppText variant="metadata" weight="bold" color="primaryText" style={styles.time}>
           0:{String(remainingSec).padStart(2, '0')}

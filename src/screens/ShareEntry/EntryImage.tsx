@@ -30,10 +30,12 @@ export function EntryImage({ ref, date, items, emotion }: EntryImageProps): Reac
       <View style={[styles.circle, styles.bottomCircle]} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText variant="label" color="textMuted">
+          <AppText variant="label" color="textMuted" allowFontScaling={false}>
             {formatLocalDate(date, 'MMMM d, yyyy')}
           </AppText>
-          <AppText variant="headline">Grateful for</AppText>
+          <AppText variant="headline" allowFontScaling={false}>
+            Grateful for
+          </AppText>
         </View>
         {emotion ? (
           <EmotionFace emotion={emotion} size={52} />
@@ -46,7 +48,9 @@ export function EntryImage({ ref, date, items, emotion }: EntryImageProps): Reac
       </View>
       <View style={styles.brand}>
         <LogoMark size={26} />
-        <AppText weight="extraBold">Threefold</AppText>
+        <AppText weight="extraBold" allowFontScaling={false}>
+          Threefold
+        </AppText>
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { IconCircle } from '../../components/IconCircle';
 import { Banner } from '../../components/states/Banner';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
@@ -70,10 +71,11 @@ function StreakCardLayout({ title, subtitle, children }: StreakCardLayoutProps):
   const styles = useStyles();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
+  const calendarProps = { label: 'Calendar', onPress: () => navigation.navigate('Calendar') };
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        {!isNarrow && <IconCircle icon="fire" size={40} />}
+        <IconCircle icon="fire" size={40} />
         <View style={styles.titles}>
           <AppText
             role="heading"
@@ -92,7 +94,16 @@ function StreakCardLayout({ title, subtitle, children }: StreakCardLayoutProps):
             </AppText>
           )}
         </View>
-        <TextButton label="Calendar" hasChevron onPress={() => navigation.navigate('Calendar')} />
+        {isNarrow ? (
+          <IconButton
+            {...calendarProps}
+            icon="calendar-heart"
+            variant="tonal"
+            color="primaryText"
+          />
+        ) : (
+          <TextButton {...calendarProps} hasChevron />
+        )}
       </View>
       {children}
     </Card>

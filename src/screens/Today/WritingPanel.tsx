@@ -8,8 +8,9 @@ import { Card } from '../../components/Card';
 import { EmotionPicker } from '../../components/journal/EmotionPicker';
 import { LogoMark } from '../../components/LogoMark';
 import type { Emotion } from '../../services/api/generated';
+import { listWrittenItems } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';
-import { selectHasAutosave } from '../../store/journal/autosavesSlice';
+import { selectAutosave } from '../../store/journal/autosavesSlice';
 import { createStyles } from '../../theme/createStyles';
 import type { LocalDate } from '../../utils/dates';
 
@@ -17,7 +18,11 @@ import type { LocalDate } from '../../utils/dates';
 export function WritingPanel({ date }: { date: LocalDate }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const hasAutosave = useAppSelector(state => selectHasAutosave(state, date));
+  const writtenCount = useAppSelector(state => {
+    const autosave = selectAutosave(state, date);
+    return autosave && listWrittenItems(autosave.content.items).length;
+  });
+  const hasAutosave = writtenCount !== undefined;
 
   function openEditor(emotion?: Emotion): void {
     navigation.navigate('EntryEditor', { date, emotion });
@@ -26,7 +31,7 @@ export function WritingPanel({ date }: { date: LocalDate }): ReactElement {
   return (
     <Card variant="tonal" style={styles.panel}>
       <View style={styles.introduction}>
-        <LogoMark size={92} filledCount={0} />
+        <LogoMark size={92} filledCount={writtenCount ?? 0} />
         <AppText role="heading" variant="tabTitle" align="center">
           Write your three gratitudes
         </AppText>
