@@ -3,6 +3,7 @@ import { readStoredPage } from '../../../test/readStoredPage';
 import { buildListedUser, buildPost } from '../../../test/socialBuilders';
 import { startTestStore } from '../../../test/startTestStore';
 import { buildProblem, stubApi } from '../../../test/stubApi';
+import { communitiesApi } from '../../services/api/communitiesApi';
 import { feedApi } from '../../services/api/feedApi';
 import { usersApi } from '../../services/api/usersApi';
 import type { AppStore } from '../startStore';
@@ -80,6 +81,20 @@ test('a removed follower leaves the follower list', async () => {
   const copies = (await readCopies(store, query)).join();
   expect(copies).not.toContain(rosa.id);
   expect(copies).toContain('sam');
+});
+
+test("a member whose profile is hidden stays in the Leader's member list", async () => {
+  const member = { userId: rosa.id, user: rosa, role: 'member', status: 'active' };
+  stubApi({ 'GET /communities/:id/members': { results: [member] } });
+  const { store } = await startTestStore();
+  const query = store.dispatch(communitiesApi.endpoints.listMemberPages.initiate({ id: 'choir' }));
+  await query;
+  stubApi({ 'GET /users/:id': buildProblem(403, 'forbidden') });
+
+  await store.dispatch(endpoints.getProfile.initiate({ id: rosa.id }));
+
+  const [cachedCopy] = await readCopies(store, query);
+  expect(cachedCopy).toContain(rosa.id);
 });
 
 test('a server error evicts nothing', async () => {

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { isMissingContentError } from '../../services/api/apiError';
+import { communitiesApi } from '../../services/api/communitiesApi';
 import { feedApi } from '../../services/api/feedApi';
 import type { ListedUser } from '../../services/api/generated';
 import { usersApi } from '../../services/api/usersApi';
@@ -20,11 +21,17 @@ const isUserRejection = isAnyOf(
   endpoints.getProfile.matchRejected,
 );
 
+/** The blocker manages hidden users in the first, and a community's Leaders in the second. */
+const HIDDEN_USER_LIST_NAMES: string[] = [
+  endpoints.listBlockedUserPages.name,
+  communitiesApi.endpoints.listMemberPages.name,
+];
+
 function evictUser(hiddenUserId: string): AppThunk {
   return evictRecords(
     hiddenUserId,
     ({ id, actorId, authorId, peer, senderId, userId }, endpointName) =>
-      endpointName !== endpoints.listBlockedUserPages.name &&
+      !HIDDEN_USER_LIST_NAMES.includes(endpointName) &&
       [id, actorId, authorId, peer?.id, senderId, userId].includes(hiddenUserId),
   );
 }
