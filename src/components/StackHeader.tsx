@@ -49,7 +49,13 @@ export function StackHeader({
       </View>
       <View style={styles.titles}>
         {!!title && (
-          <AppText role="heading" variant="cardTitle" {...TITLE_PROPS}>
+          <AppText
+            role="heading"
+            variant="cardTitle"
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+            {...TITLE_PROPS}
+          >
             {title}
           </AppText>
         )}

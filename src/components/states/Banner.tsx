@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { TextButton } from '../TextButton';
+
+/** From this text size, an action beside the message would leave it one word per line. */
+const MIN_STACKED_FONT_SCALE = 1.5;
 
 interface BannerProps {
   icon: IconName;
@@ -24,13 +27,17 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const color = tone === 'warning' ? 'onWarningContainer' : 'primaryText';
+  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
   return (
-    <View aria-live="polite" style={[styles.banner, styles[tone], styles[variant]]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, styles[tone], styles[variant], isStacked && styles.wrapped]}
+    >
       <Icon name={icon} size={18} color={color} />
       <AppText variant="metadata" weight="bold" color={color} style={styles.message}>
         {message}
       </AppText>
-      {action && <TextButton {...action} color={color} />}
+      {action && <TextButton {...action} color={color} style={isStacked && styles.stackedAction} />}
     </View>
   );
 }
@@ -46,5 +53,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   info: { backgroundColor: colors.primaryContainer },
   edge: { marginBottom: spacing.sm },
   inset: { borderRadius: radius.input },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { width: '100%', justifyContent: 'flex-end' },
   message: { flex: 1, paddingVertical: 10 },
 }));
