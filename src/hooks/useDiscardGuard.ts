@@ -1,40 +1,20 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
-
 import { useConfirm } from './useConfirm';
+import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
-/**
- * Asks before the screen closes while `hasUnsavedChanges` is true. Call `allowLeaving` after a
- * successful save, before navigating.
- */
-export function useDiscardGuard(
-  hasUnsavedChanges: boolean,
-  onDiscard?: () => void,
-): { allowLeaving: () => void } {
-  const navigation = useNavigation();
+/** Asks before the screen closes while `hasUnsavedChanges` is true. */
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): LeaveGuard {
   const confirm = useConfirm();
-  const isLeavingAllowed = useRef(false);
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (!isLeavingAllowed.current) {
-      const isDiscarded = await confirm({
-        title: 'Discard your changes?',
-        message: "They haven't been saved yet.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      });
-      if (!isDiscarded) {
-        return;
-      }
+  return useLeaveGuard(hasUnsavedChanges, async leave => {
+    const isDiscarded = await confirm({
+      title: 'Discard your changes?',
+      message: "They haven't been saved yet.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isDiscarded) {
       onDiscard?.();
+      leave();
     }
-    navigation.dispatch(data.action);
   });
-
-  return {
-    allowLeaving: () => {
-      isLeavingAllowed.current = true;
-    },
-  };
 }

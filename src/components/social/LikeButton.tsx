@@ -14,7 +14,7 @@ import type { Entry } from '../../services/api/generated';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPendingToggle } from '../../store/social/togglesSlice';
 import { setLike } from '../../store/social/toggleThunks';
-import { formatCount } from '../../utils/formatCount';
+import { formatCompactNumber, formatCount } from '../../utils/formatCount';
 import { PillButton } from '../Pill';
 
 export function LikeButton({ entry }: { entry: Entry }): ReactElement {
@@ -40,7 +40,7 @@ export function LikeButton({ entry }: { entry: Entry }): ReactElement {
       <PillButton
         icon={isLiked ? 'heart' : 'heart-outline'}
         tone={isLiked ? 'tonal' : 'neutral'}
-        label={likeCount.toLocaleString('en-US')}
+        label={formatCompactNumber(likeCount)}
         aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}
         disabled={isOffline}
         onPress={handlePress}

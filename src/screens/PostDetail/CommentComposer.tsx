@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Composer } from '../../components/forms/Composer';
@@ -9,26 +9,42 @@ import { useCreateCommentMutation } from '../../services/api/commentsApi';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Comment } from '../../services/api/generated';
 import { limits } from '../../services/api/limits.generated';
+import { composerTextChanged, selectComposerText } from '../../store/chat/composerTextsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { AppThunk } from '../../store/types';
 import { createUuid } from '../../utils/createUuid';
 
 interface CommentComposerProps {
   ref: Ref<TextInput>;
   entryId: string;
-  isEntryAvailable: boolean;
+  canComment: boolean;
   onSent(comment: Comment): void;
+}
+
+/** Keeps what was typed during the request. */
+function removeSentText(threadId: string, sentText: string): AppThunk {
+  return (dispatch, getState) => {
+    const text = selectComposerText(getState(), threadId).replace(sentText, '').trimStart();
+    dispatch(composerTextChanged({ threadId, text }));
+  };
 }
 
 export function CommentComposer({
   ref,
   entryId,
-  isEntryAvailable,
+  canComment,
   onSent,
 }: CommentComposerProps): ReactElement | null {
   const { random } = useServices();
   const isOffline = useIsOffline();
-  const [value, setValue] = useState('');
+  const dispatch = useAppDispatch();
+  const value = useAppSelector(state => selectComposerText(state, entryId));
   const [createComment, { error, isLoading, originalArgs }] = useCreateCommentMutation();
-  useDiscardGuard(value.trim() !== '');
+  useDiscardGuard(value.trim() !== '', () => setValue(''));
+
+  function setValue(text: string): void {
+    dispatch(composerTextChanged({ threadId: entryId, text }));
+  }
 
   async function handleSend(text: string): Promise<void> {
     // The server may have stored the failed request. Its clientId makes the retry idempotent.
@@ -37,14 +53,13 @@ export function CommentComposer({
       failedRequest?.text === text ? failedRequest : { clientId: createUuid(random), text };
     const { data: comment } = await createComment({ id: entryId, createCommentRequest });
     if (comment) {
-      // Keeps what was typed during the request.
-      setValue(currentValue => currentValue.replace(text, '').trimStart());
+      dispatch(removeSentText(entryId, text));
       onSent(comment);
     }
   }
 
   // Typed text outlasts its post, until the user clears it.
-  if (!isEntryAvailable && value === '') {
+  if (!canComment && value === '') {
     return null;
   }
   return (

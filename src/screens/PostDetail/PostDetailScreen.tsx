@@ -9,8 +9,10 @@ import { CardsSkeleton } from '../../components/states/Skeleton';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDayTitle } from '../../utils/dates';
+import { isSocialEntry } from '../../utils/isSocialEntry';
 import { CommentComposer } from './CommentComposer';
 import { PostThread, type PostThreadHandle } from './PostThread';
+import { PrivateEntry } from './PrivateEntry';
 import { useEntryQuery } from './useEntryQuery';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
@@ -19,25 +21,32 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
   const threadRef = useRef<PostThreadHandle>(null);
   const inputRef = useRef<TextInput>(null);
   const entryQuery = useEntryQuery(entryId);
-  const date = entryQuery.currentData?.date;
+  const { currentData, refetch } = entryQuery;
   return (
     <Screen key={entryId} avoidsKeyboard>
-      <StackHeader title="Post" subtitle={date && formatDayTitle(date, today)} />
+      <StackHeader
+        title={currentData?.visibility === 'private' ? 'Entry' : 'Post'}
+        subtitle={currentData && formatDayTitle(currentData.date, today)}
+      />
       <OfflineBanner />
       <QueryView query={entryQuery} skeleton={<CardsSkeleton count={1} />}>
-        {entry => (
-          <PostThread
-            ref={threadRef}
-            entry={entry}
-            onCommentPress={() => inputRef.current?.focus()}
-            onRefresh={entryQuery.refetch}
-          />
-        )}
+        {entry =>
+          isSocialEntry(entry) ? (
+            <PostThread
+              ref={threadRef}
+              entry={entry}
+              onCommentPress={() => inputRef.current?.focus()}
+              onRefresh={refetch}
+            />
+          ) : (
+            <PrivateEntry entry={entry} onRefresh={refetch} />
+          )
+        }
       </QueryView>
       <CommentComposer
         ref={inputRef}
         entryId={entryId}
-        isEntryAvailable={entryQuery.currentData !== undefined}
+        canComment={currentData !== undefined && isSocialEntry(currentData)}
         onSent={comment => threadRef.current?.appendComment(comment)}
       />
     </Screen>

@@ -3,7 +3,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -19,13 +18,11 @@ import { PostCard } from '../../components/social/PostCard';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
-import { commentsApi, useListCommentPagesInfiniteQuery } from '../../services/api/commentsApi';
-import { flattenPages } from '../../services/api/cursorPaging';
 import type { Comment, Entry } from '../../services/api/generated';
-import { useAppDispatch } from '../../store/hooks';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
 import { CommentRow } from './CommentRow';
+import { useComments } from './useComments';
 
 export interface PostThreadHandle {
   appendComment(comment: Comment): void;
@@ -38,14 +35,6 @@ interface PostThreadProps {
   onRefresh(): unknown;
 }
 
-/** A sent comment is appended to the loaded pages, and arrives again with a later page. */
-function sortUniqueComments(comments: Comment[]): Comment[] {
-  const commentsById = new Map(comments.map(comment => [comment.id, comment]));
-  return Array.from(commentsById.values()).sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
-}
-
 export function PostThread({
   ref,
   entry,
@@ -54,14 +43,10 @@ export function PostThread({
 }: PostThreadProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const getRemoveAction = useRemovePostAction(entry.communityId);
   const [sentCommentId, setSentCommentId] = useState<string>();
-  const thread = { entryId: entry.id, entryAuthorId: entry.authorId };
-  const commentsQuery = useListCommentPagesInfiniteQuery(thread);
-  const { currentData } = commentsQuery;
-  const comments = useMemo(() => sortUniqueComments(flattenPages(currentData)), [currentData]);
+  const { query, comments, cacheSentComment } = useComments(entry);
 
   useEffect(() => {
     if (sentCommentId !== undefined) {
@@ -70,13 +55,7 @@ export function PostThread({
   }, [sentCommentId]);
 
   function appendComment(comment: Comment): void {
-    dispatch(
-      currentData && !commentsQuery.isFetching
-        ? commentsApi.util.updateQueryData('listCommentPages', thread, ({ pages }) => {
-            pages.at(-1)?.results.push(comment);
-          })
-        : commentsApi.util.invalidateTags(['comments']),
-    );
+    cacheSentComment(comment);
     setSentCommentId(comment.id);
   }
 
@@ -110,7 +89,7 @@ export function PostThread({
     <PagedList
       ref={listRef}
       variant="group"
-      query={commentsQuery}
+      query={query}
       items={comments}
       keyboardDismissMode="on-drag"
       keyExtractor={comment => comment.id}

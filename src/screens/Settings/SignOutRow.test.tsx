@@ -49,7 +49,7 @@ test('the warning counts queued and half-written messages', async () => {
   await act(async () => {
     store.dispatch(autosaveUpdated({ date: '2026-01-14', version: VERSION }));
     store.dispatch(queueMessage('chat-1', { text: 'On my way' }));
-    store.dispatch(composerTextChanged({ chatId: 'chat-2', text: 'Thank you for' }));
+    store.dispatch(composerTextChanged({ threadId: 'chat-2', text: 'Thank you for' }));
   });
 
   fireEvent.press(screen.getByText('Sign out'));

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { useCurrentUser } from '../../hooks/useSession';
+import type { Entry } from '../../services/api/generated';
+import { createStyles } from '../../theme/createStyles';
+import { formatCompactNumber, formatCount } from '../../utils/formatCount';
+import { isSocialEntry } from '../../utils/isSocialEntry';
+import { VisibilityLabel } from '../journal/VisibilityLabel';
+import type { MenuAction } from '../overlays/ActionMenu';
+import { MenuButton } from '../overlays/MenuButton';
+import { PillButton } from '../Pill';
+import { LikeButton } from './LikeButton';
+
+interface PostFooterProps {
+  entry: Entry;
+  /** Names a community post's community. The author always sees the audience. */
+  showsCommunity: boolean;
+  extraAction: MenuAction | false;
+  onCommentPress: () => void;
+}
+
+export function PostFooter({
+  entry,
+  showsCommunity,
+  extraAction,
+  onCommentPress,
+}: PostFooterProps): ReactElement {
+  const { id, author, commentCount, date, visibility } = entry;
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const isOffline = useIsOffline();
+  const isOwn = useCurrentUser().id === author.id;
+  const showsAudience = isOwn || (showsCommunity && visibility === 'community');
+  const safetyActions = useSafetyActions({ targetType: 'entry', targetId: id, user: author });
+  const ownActions: MenuAction[] = [
+    {
+      label: 'Edit entry',
+      icon: 'pencil-outline',
+      onPress: () => navigate('EntryEditor', { date }),
+    },
+    {
+      label: 'Share as image',
+      icon: 'export-variant',
+      onPress: () => navigate('ShareEntry', { date }),
+    },
+  ];
+
+  return (
+    <View style={styles.footer}>
+      {isSocialEntry(entry) && (
+        <>
+          <LikeButton entry={entry} />
+          <PillButton
+            icon="chat-outline"
+            tone="neutral"
+            label={formatCompactNumber(commentCount)}
+            aria-label={formatCount(commentCount, 'comment')}
+            disabled={isOffline}
+            onPress={onCommentPress}
+          />
+        </>
+      )}
+      {showsAudience && <VisibilityLabel audience={entry} />}
+      <MenuButton
+        key={id}
+        label="Post options"
+        actions={[...(isOwn ? ownActions : []), extraAction, ...safetyActions]}
+        style={styles.menu}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+  menu: { marginLeft: 'auto', marginRight: -10 },
+}));
