@@ -19,7 +19,7 @@ const APPEARANCES = {
 } as const;
 
 interface FollowButtonProps {
-  user: ListedUser;
+  user: ListedUser & { isFollower?: boolean };
   /** `pill` suits a row, `button` a profile. */
   variant?: 'pill' | 'button';
   style?: StyleProp<ViewStyle>;
@@ -67,7 +67,8 @@ export function FollowButton({
   if (user.id === currentUser.id) {
     return null;
   }
-  const { label, icon, tone } = APPEARANCES[status];
+  const { icon, tone } = APPEARANCES[status];
+  const label = status === 'none' && user.isFollower ? 'Follow back' : APPEARANCES[status].label;
   const buttonProps = {
     label,
     style,

@@ -8,6 +8,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ListedUser } from '../../services/api/generated';
 import {
   useListBlockedUserPagesInfiniteQuery,
@@ -38,6 +39,7 @@ export function BlockedUsersScreen(): ReactElement {
 }
 
 function BlockedUserRow({ user }: { user: ListedUser }): ReactElement {
+  const isOffline = useIsOffline();
   const sendConfirmedRequest = useConfirmedRequest();
   const [unblockUser] = useUnblockUserMutation();
 
@@ -60,6 +62,7 @@ function BlockedUserRow({ user }: { user: ListedUser }): ReactElement {
         <PillButton
           label="Unblock"
           aria-label={`Unblock ${user.displayName}`}
+          disabled={isOffline}
           onPress={handleUnblock}
         />
       }

@@ -6,15 +6,15 @@ import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useRemoveFollower } from '../../hooks/useRemoveFollower';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ListedUser } from '../../services/api/generated';
 import {
   useListFolloweePagesInfiniteQuery,
   useListFollowerPagesInfiniteQuery,
-  useRemoveFollowerMutation,
 } from '../../services/api/usersApi';
 
 export function FollowListScreen({ route }: ScreenProps<'FollowList'>): ReactElement {
@@ -70,26 +70,15 @@ function FolloweeList({ userId, isOwn }: ListProps): ReactElement {
 }
 
 function RemoveButton({ follower }: { follower: ListedUser }): ReactElement {
-  const sendConfirmedRequest = useConfirmedRequest();
-  const [removeFollower] = useRemoveFollowerMutation();
-
-  function handlePress(): void {
-    sendConfirmedRequest({
-      title: `Remove ${follower.displayName}?`,
-      message: "They'll stop seeing what you share with followers. We won't tell them.",
-      confirmLabel: 'Remove',
-      isDestructive: true,
-      sendRequest: () => removeFollower({ userId: follower.id }),
-      successMessage: 'Follower removed',
-    });
-  }
-
+  const isOffline = useIsOffline();
+  const removeFollower = useRemoveFollower(follower);
   return (
     <PillButton
       label="Remove"
       aria-label={`Remove ${follower.displayName}`}
       tone="neutral"
-      onPress={handlePress}
+      disabled={isOffline}
+      onPress={removeFollower}
     />
   );
 }

@@ -9,13 +9,14 @@ import { IconLabel } from '../../components/IconLabel';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { EntryGrid } from '../../components/social/EntryGrid';
+import { FollowRequestsRow } from '../../components/social/FollowRequestsRow';
 import { ProfileCounts } from '../../components/social/ProfileCounts';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { TabHeader } from '../../components/TabHeader';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useGetProfileQuery } from '../../services/api/generated';
+import { useGetBadgesQuery, useGetProfileQuery } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 
 export function ProfileScreen(): ReactElement {
@@ -23,7 +24,10 @@ export function ProfileScreen(): ReactElement {
   const { navigate } = useNavigation();
   const user = useCurrentUser();
   const today = useToday();
-  const { currentData: profile, refetch } = useGetProfileQuery({ id: user.id });
+  const { currentData: profile, refetch: refetchProfile } = useGetProfileQuery({ id: user.id });
+  // With follow notifications off, no event announces a request.
+  const { refetch: refetchBadges } = useGetBadgesQuery();
+  const refetch = (): Promise<unknown> => Promise.all([refetchProfile(), refetchBadges()]);
   useRefetchOnReturn(refetch);
   return (
     <Screen>
@@ -75,6 +79,7 @@ export function ProfileScreen(): ReactElement {
           profile={profile}
           onEntriesPress={() => navigate('Calendar')}
         />
+        <FollowRequestsRow />
       </EntryGrid>
     </Screen>
   );

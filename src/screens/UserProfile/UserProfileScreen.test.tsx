@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/builders';
@@ -66,6 +67,34 @@ test('unfollowing a private account asks first', async () => {
 
   expect(await screen.findByText('Unfollow Rosa Diaz?')).toBeOnTheScreen();
   expect(listRequests('DELETE /users/:id/follow')).toEqual([]);
+});
+
+test("a follower's profile offers to follow back", async () => {
+  await renderProfile({ isFollower: true });
+
+  expect(screen.getByText('Follow back')).toBeOnTheScreen();
+});
+
+test("a follower is removed from their profile's menu", async () => {
+  const { profile } = await renderProfile({ isFollower: true });
+  stubApi({ 'DELETE /.*': null, 'GET /users/:id': { ...profile, isFollower: false } });
+
+  await pressButton('Profile options');
+  await pressButton('Remove follower');
+  await pressButton('Remove');
+
+  await waitFor(() => expect(screen.queryByText('Follows you')).not.toBeOnTheScreen());
+  expect(listRequests('DELETE /me/followers/:id')).toMatchObject([{ params: { id: profile.id } }]);
+});
+
+test('a request that was approved meanwhile unlocks the profile on return', async () => {
+  const { navigationRef, profile } = await renderProfile({ ...LOCKED, followStatus: 'pending' });
+  await act(async () => navigationRef.dispatch(StackActions.push(PREVIOUS_ROUTE_NAME)));
+  stubApi({ 'GET /users/:id': { ...profile, followStatus: 'accepted', isLocked: false } });
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
 });
 
 test('Message opens the chat of the conversation', async () => {

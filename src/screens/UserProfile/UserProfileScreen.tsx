@@ -11,6 +11,8 @@ import { StackHeader } from '../../components/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useRemoveFollower } from '../../hooks/useRemoveFollower';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetProfileQuery, type Profile } from '../../services/api/generated';
@@ -19,6 +21,7 @@ import { ProfileCard, ProfileCardSkeleton } from './ProfileCard';
 export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>): ReactElement {
   const profileQuery = useGetProfileQuery({ id: route.params.userId });
   const { currentData, refetch } = profileQuery;
+  useRefetchOnReturn(refetch);
   return (
     <Screen>
       <StackHeader
@@ -56,17 +59,33 @@ export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>): ReactE
 
 function ProfileMenu({ profile }: { profile: Profile }): ReactElement | null {
   const navigation = useNavigation();
-  const actions = useSafetyActions(
+  const removeFollower = useRemoveFollower(profile);
+  const safetyActions = useSafetyActions(
     { targetType: 'user', targetId: profile.id, user: profile },
     navigation.goBack,
   );
-  return actions.length > 0 ? (
-    <MenuButton label="Profile options" variant="outlined" actions={actions} />
-  ) : null;
+  if (safetyActions.length === 0) {
+    return null;
+  }
+  return (
+    <MenuButton
+      label="Profile options"
+      variant="outlined"
+      actions={[
+        profile.isFollower && {
+          label: 'Remove follower',
+          icon: 'account-minus-outline',
+          onPress: removeFollower,
+        },
+        ...safetyActions,
+      ]}
+    />
+  );
 }
 
 function LockedCard({ profile }: { profile: Profile }): ReactElement {
-  const { displayName, followStatus } = profile;
+  const { canMessage, displayName, followStatus } = profile;
+  const benefit = canMessage ? 'see their entries' : 'see their entries and send a message';
   return (
     <Card>
       <EmptyState
@@ -74,8 +93,8 @@ function LockedCard({ profile }: { profile: Profile }): ReactElement {
         title="This account is private"
         message={
           followStatus === 'pending'
-            ? `Once ${displayName} approves your request, you can see their entries.`
-            : `Ask to follow ${displayName} to see what they're grateful for.`
+            ? `Once ${displayName} approves your request, you can ${benefit}.`
+            : `Ask to follow ${displayName} to ${benefit}.`
         }
       />
     </Card>
