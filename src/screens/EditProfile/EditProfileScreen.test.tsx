@@ -30,6 +30,16 @@ test('Save updates the user and closes the screen', async () => {
   expect(store.getState().session.user?.bio).toBe('Walks and soup.');
 });
 
+test('Save sends only the edited field', async () => {
+  stubApi({ 'PATCH /me': ({ body }) => buildUser(body) });
+  await renderWithEditedBio('Walks and soup.');
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(listRequests('PATCH /me').map(({ body }) => body)).toEqual([{ bio: 'Walks and soup.' }]);
+});
+
 test('a bio over the limit is not sent', async () => {
   await renderWithEditedBio('a'.repeat(161));
 

@@ -33,7 +33,8 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     mode: 'onTouched',
     defaultValues: { displayName: user.displayName, handle: user.handle, bio: user.bio },
   });
-  const isDirty = form.formState.isDirty || avatar.hasChanged;
+  const { dirtyFields, isDirty: hasEditedText } = form.formState;
+  const isDirty = hasEditedText || avatar.hasChanged;
   const { allowLeaving } = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit(async ({ displayName, handle, bio }) => {
@@ -41,11 +42,12 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     if (upload.error) {
       return;
     }
+    // Only edited fields are sent, so that this form cannot undo another device's change.
     const result = await updateMe({
       updateMeRequest: {
-        displayName: displayName.trim(),
-        handle: normalizeHandle(handle),
-        bio: bio.trim(),
+        displayName: dirtyFields.displayName ? displayName.trim() : undefined,
+        handle: dirtyFields.handle ? normalizeHandle(handle) : undefined,
+        bio: dirtyFields.bio ? bio.trim() : undefined,
         avatarMediaId: upload.data,
       },
     });

@@ -5,6 +5,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { NotificationPermissionBanner } from '../../components/states/NotificationPermissionBanner';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useGetMeQuery } from '../../services/api/generated';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
@@ -13,6 +14,8 @@ import { NotificationsSection } from './NotificationsSection';
 import { PrivacySection } from './PrivacySection';
 
 export function SettingsScreen(): ReactElement {
+  // Another device may have changed the privacy settings, which no event announces.
+  useGetMeQuery();
   return (
     <Screen>
       <StackHeader title="Settings" />
