@@ -17,6 +17,8 @@ export type TabParamList = {
   ProfileTab: undefined;
 };
 
+export type SearchScope = 'users' | 'communities';
+
 /** Every route and its params. A `date` is a local date in the form `yyyy-MM-dd`. */
 export type RouteParamList = {
   Welcome: undefined;
@@ -46,7 +48,7 @@ export type RouteParamList = {
   UserProfile: { userId: string };
   FollowList: { userId: string; kind: 'followers' | 'following' };
   FollowRequests: undefined;
-  Search: { scope?: 'users' | 'communities' } | undefined;
+  Search: { scope?: SearchScope } | undefined;
   Notifications: undefined;
   Announcement: { announcementId: string };
 

@@ -53,6 +53,8 @@ type PagedListProps<Item> = ItemSource<Item> &
     /** `cards` spaces the items by 12, `group` joins them into a ListGroup, `plain` does neither. */
     variant?: 'cards' | 'group' | 'plain';
     skeleton?: ReactElement;
+    /** Follows the last item of the last page. */
+    endFooter?: ReactElement;
     /** Runs on pull to refresh, in addition to refetching `query`. */
     onRefresh?: () => unknown;
   };
@@ -69,6 +71,7 @@ export function PagedList<Item>({
   emptyState,
   variant = 'cards',
   skeleton = variant === 'cards' ? <CardsSkeleton /> : <RowsSkeleton />,
+  endFooter,
   onRefresh,
   contentContainerStyle,
   ...listProps
@@ -112,6 +115,13 @@ export function PagedList<Item>({
     return currentData ? emptyState : skeleton;
   }
 
+  function renderFooter(): ReactElement | undefined {
+    if (hasNextPage && !isMissing) {
+      return <NextPageFooter query={query} />;
+    }
+    return rows.length > 0 ? endFooter : undefined;
+  }
+
   function handleEndReached(): void {
     if (hasNextPage && !isFetching && !hasFailed) {
       query.fetchNextPage();
@@ -127,7 +137,7 @@ export function PagedList<Item>({
         renderItem={variant === 'group' ? renderGroupItem : renderItem}
         ItemSeparatorComponent={variant === 'cards' ? CardSeparator : undefined}
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={hasNextPage && !isMissing ? <NextPageFooter query={query} /> : null}
+        ListFooterComponent={renderFooter()}
         contentContainerStyle={[padding, rows.length === 0 && styles.filled, contentContainerStyle]}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

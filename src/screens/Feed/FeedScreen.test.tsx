@@ -41,6 +41,14 @@ test('an empty feed leads to Search', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Search', undefined);
 });
 
+test('the end of the feed leads to Search', async () => {
+  const { onNavigate } = await renderFeed();
+
+  await pressButton('Find more people');
+
+  expect(onNavigate).toHaveBeenCalledWith('Search', undefined);
+});
+
 test('the next page loads by cursor', async () => {
   stubApi({
     'GET /feed': ({ query }: StubRequest) =>

@@ -17,6 +17,7 @@ import { flattenPages } from '../../services/api/cursorPaging';
 import { useListFeedPagesInfiniteQuery } from '../../services/api/feedApi';
 import type { Entry } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
+import { FeedEnd } from './FeedEnd';
 import { useNewPosts } from './useNewPosts';
 
 // An automatic refetch would insert posts above the reader. useNewPosts covers these events.
@@ -56,6 +57,7 @@ export function FeedScreen(): ReactElement {
           keyExtractor={entry => entry.id}
           renderItem={({ item }) => <PostCard entry={item} />}
           onRefresh={dismissNewPosts}
+          endFooter={<FeedEnd onFindPeople={openSearch} />}
           emptyState={
             <EmptyState
               icon="account-heart-outline"

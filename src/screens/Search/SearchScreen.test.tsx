@@ -29,3 +29,11 @@ test('a community result opens its home', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('CommunityHome', { communityId: community.id });
 });
+
+test("the copied invitation names the user's handle", async () => {
+  const { services } = await renderScreen('Search', SearchScreen);
+
+  await pressButton('Copy an invitation');
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith(expect.stringContaining('@maya'));
+});
