@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { saveEntry } from './support/entries';
 import { expect, test } from './support/fixtures';
-import { openPostReport, openSettingsRow } from './support/accountNavigation';
+import { openSettingsRow } from './support/settings';
+import { openPostReport } from './support/social';
 import { createUser, readSignInCode } from './support/users';
 
 async function createAuthorAndFollower() {

@@ -1,8 +1,9 @@
-import { openPostReport, openSettingsRow } from '../support/accountNavigation';
-import { captureScreen, captureWithText } from '../support/captureScreen';
+import { captureScreen, captureToast, captureWithText } from '../support/captureScreen';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { failRoute, holdRoute } from '../support/routes';
+import { openSettingsRow } from '../support/settings';
+import { openPostReport } from '../support/social';
 import { setOffline } from '../support/switches';
 import { createUser, readSignInCode } from '../support/users';
 
@@ -38,11 +39,15 @@ test('delete account', async ({ openApp }) => {
   await captureWithText(page, 'delete-account-offline', 'Offline. Reconnect');
   await setOffline(page, false);
 
-  await failRoute(page, 'DELETE /me');
+  const restoreRoute = await failRoute(page, 'DELETE /me');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText(/Something went wrong/)).toBeVisible();
-  await captureScreen(page, 'delete-account-failed');
+  const deleteButton = page.getByRole('button', { name: 'Delete my account' });
+  await captureScreen(page, 'delete-account-failed', deleteButton);
+
+  restoreRoute();
+  await captureToast(page, 'delete-account-done', () => deleteButton.click());
 });
 
 test('licenses', async ({ openApp }) => {
@@ -52,6 +57,13 @@ test('licenses', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Pretendard' }).click();
   await captureScreen(page, 'licenses-text');
+});
+
+test('privacy policy', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await openSettingsRow(page, 'Privacy policy');
+  await captureWithText(page, 'privacy-policy', 'Updated');
+  await captureScreen(page, 'privacy-policy-end', page.getByText('Questions?'));
 });
 
 test('report', async ({ openApp }) => {
@@ -72,12 +84,15 @@ test('report', async ({ openApp }) => {
   await page.getByLabel('Details (optional)').fill('This is the third post like it this week.');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText(/Something went wrong/)).toBeVisible();
-  await captureScreen(page, 'report-failed');
+  await captureScreen(page, 'report-failed', page.getByLabel('Details (optional)'));
 
   restoreRoute();
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Thanks for telling us')).toBeVisible();
   await captureScreen(page, 'report-sent');
+
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await captureWithText(page, 'report-blocked', 'is blocked');
 });
 
 test('web pages', async ({ page }) => {

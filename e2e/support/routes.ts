@@ -3,7 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import type { Problem } from '../../src/services/api/generated';
 
 /** A method and an API path without its query, such as `GET /entries/*`. `*` is one segment. */
-type Endpoint = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+export type Endpoint = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 async function interceptRoute(
   page: Page,
@@ -15,6 +15,11 @@ async function interceptRoute(
   await page.route(urlPattern, route =>
     route.request().method() === method ? handleRoute(route) : route.fallback(),
   );
+}
+
+/** Answers the endpoint's requests with `json`, for data that would take too long to create. */
+export function stubRoute(page: Page, endpoint: Endpoint, json: object): Promise<void> {
+  return interceptRoute(page, endpoint, route => route.fulfill({ json }));
 }
 
 /** Keeps the endpoint's requests pending until the returned function is called. */

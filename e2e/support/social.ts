@@ -36,9 +36,20 @@ export async function openFeed(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Feed' }).click();
 }
 
+export async function openProfile(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+}
+
 export async function openUserProfile(page: Page, user: TestUser): Promise<void> {
   await openFeed(page);
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill(`@${user.handle}`);
   await page.getByRole('button', { name: `@${user.handle}` }).click();
+}
+
+/** Opens the Report screen for the feed's only post. */
+export async function openPostReport(page: Page): Promise<void> {
+  await openFeed(page);
+  await getButton(page, 'Post options').click();
+  await getButton(page, 'Report').click();
 }
