@@ -1,38 +1,29 @@
-import { useMemo, type ReactElement } from 'react';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { ListGroupItem } from '../../components/lists/ListGroup';
-import { PagedList } from '../../components/lists/PagedList';
-import { SectionLabel } from '../../components/lists/SectionLabel';
+import { SectionedList } from '../../components/lists/SectionedList';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useToday } from '../../hooks/useToday';
-import { flattenPages } from '../../services/api/cursorPaging';
 import { useGetBadgesQuery } from '../../services/api/generated';
 import {
   useListNotificationPagesInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../services/api/notificationsApi';
-import { createStyles } from '../../theme/createStyles';
+import { toLocalDate } from '../../utils/dates';
 import { FollowRequestsRow } from './FollowRequestsRow';
-import { groupNotifications, type SectionRow } from './groupNotifications';
 import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen(): ReactElement {
-  const styles = useStyles();
   const today = useToday();
   const showError = useErrorToast();
   const { data: badges, refetch: refetchBadges } = useGetBadgesQuery();
   const [markRead, { isLoading: isMarkingRead }] = useMarkNotificationsReadMutation();
   const notificationsQuery = useListNotificationPagesInfiniteQuery();
-  const { currentData } = notificationsQuery;
-  const rows = useMemo(
-    () => groupNotifications(flattenPages(currentData), today),
-    [currentData, today],
-  );
 
   return (
     <Screen>
@@ -48,19 +39,13 @@ export function NotificationsScreen(): ReactElement {
         }
       />
       <OfflineBanner />
-      <PagedList<SectionRow>
-        variant="plain"
+      <SectionedList
         query={notificationsQuery}
-        items={rows}
-        keyExtractor={row => row.notification.id}
-        renderItem={({ item: { notification, sectionTitle, isFirst, isLast }, index }) => (
-          <>
-            {isFirst && <SectionLabel title={sectionTitle} style={index > 0 && styles.nextLabel} />}
-            <ListGroupItem isFirst={isFirst} isLast={isLast}>
-              <NotificationRow notification={notification} />
-            </ListGroupItem>
-          </>
-        )}
+        getSectionTitle={({ createdAt }) =>
+          toLocalDate(parseISO(createdAt)) >= today ? 'Today' : 'Earlier'
+        }
+        keyExtractor={notification => notification.id}
+        renderRow={notification => <NotificationRow notification={notification} />}
         onRefresh={refetchBadges}
         ListHeaderComponent={<FollowRequestsRow requestCount={badges?.followRequestCount ?? 0} />}
         emptyState={
@@ -74,5 +59,3 @@ export function NotificationsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({ nextLabel: { paddingTop: spacing.lg } }));
