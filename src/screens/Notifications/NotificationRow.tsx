@@ -12,8 +12,10 @@ import { getNotificationRoute } from '../../navigation/getNotificationRoute';
 import type { Notification, NotificationType } from '../../services/api/generated';
 import { useMarkNotificationsReadMutation } from '../../services/api/notificationsApi';
 import { createStyles } from '../../theme/createStyles';
+import { isolateDirection } from '../../utils/isolateDirection';
 
 const AVATAR_SIZE = 44;
+const MAX_COMMENT_LINE_COUNT = 4;
 
 const TYPE_ICONS: Record<NotificationType, IconName> = {
   follow: 'plus-thick',
@@ -34,7 +36,10 @@ export function NotificationRow({ notification }: { notification: Notification }
   const isUnread = readAt === undefined;
   // An announcement has no actor, and its summary is its title.
   const subject = actor?.displayName ?? 'Threefold:';
-  const summary = commentText === undefined ? notification.summary : `commented: “${commentText}”`;
+  const summary =
+    commentText === undefined
+      ? notification.summary
+      : `commented: “${isolateDirection(commentText)}”`;
 
   function handlePress(): void {
     if (isUnread) {
@@ -57,8 +62,8 @@ export function NotificationRow({ notification }: { notification: Notification }
         </View>
       </View>
       <View style={styles.texts}>
-        <AppText numberOfLines={4}>
-          <AppText weight="bold">{subject}</AppText> {summary}
+        <AppText numberOfLines={commentText === undefined ? undefined : MAX_COMMENT_LINE_COUNT}>
+          <AppText weight="bold">{isolateDirection(subject)}</AppText> {summary}
         </AppText>
         <AppText variant="metadata" color="textSubtle">
           {age}
