@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTransferLeadership } from '../../components/communities/useTransferLeadership';
 import { MenuButton } from '../../components/overlays/MenuButton';
 import { Pill } from '../../components/Pill';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
@@ -30,6 +31,7 @@ export function MemberMenu({ community, member }: MemberMenuProps): ReactElement
   const sendConfirmedRequest = useConfirmedRequest();
   const [updateMember] = useUpdateMemberMutation();
   const [removeMember] = useRemoveMemberMutation();
+  const transferLeadership = useTransferLeadership(community.id);
   const otherRole = role === 'member' ? 'coleader' : 'member';
 
   function handleRoleChange(): void {
@@ -67,6 +69,11 @@ export function MemberMenu({ community, member }: MemberMenuProps): ReactElement
           label: `Make ${ROLE_LABELS[otherRole]}`,
           icon: otherRole === 'coleader' ? 'shield-account-outline' : 'account-outline',
           onPress: handleRoleChange,
+        },
+        isLeader(community) && {
+          label: 'Transfer leadership',
+          icon: 'crown-outline',
+          onPress: () => transferLeadership(member),
         },
         {
           label: 'Remove from community',

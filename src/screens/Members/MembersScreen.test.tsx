@@ -84,3 +84,20 @@ test('a Co-Leader declines a join request', async () => {
   await screen.findByText('Request declined');
   expect(listRequests(REMOVE_ROUTE)).toMatchObject([{ params: { userId: requester.userId } }]);
 });
+
+test('the Leader transfers leadership after a confirmation', async () => {
+  await renderMembers('leader', [buildMember('Grace')]);
+  await pressButton('Options for Grace');
+  await pressButton('Transfer leadership');
+
+  await pressButton('Make Leader');
+
+  await screen.findByText('Grace is now the Leader');
+  expect(listRequests(UPDATE_ROUTE)).toMatchObject([{ body: { role: 'leader' } }]);
+});
+
+test('the only member is told how others can join', async () => {
+  await renderMembers('leader', [buildMember('Priya', { role: 'leader' })]);
+
+  expect(await screen.findByText(/search for “Morning Walkers”/)).toBeOnTheScreen();
+});

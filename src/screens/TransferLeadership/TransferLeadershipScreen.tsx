@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { useTransferLeadership } from '../../components/communities/useTransferLeadership';
 import { PagedList } from '../../components/lists/PagedList';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
@@ -8,14 +9,9 @@ import { UserRow } from '../../components/social/UserRow';
 import { StackHeader } from '../../components/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  useListMemberPagesInfiniteQuery,
-  useUpdateMemberMutation,
-} from '../../services/api/communitiesApi';
+import { useListMemberPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import { flattenPages } from '../../services/api/cursorPaging';
-import type { Member } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { ROLE_LABELS } from '../../utils/membership';
 
@@ -25,22 +21,11 @@ export function TransferLeadershipScreen({
 }: ScreenProps<'TransferLeadership'>): ReactElement {
   const { communityId } = route.params;
   const styles = useStyles();
-  const sendConfirmedRequest = useConfirmedRequest();
-  const [updateMember] = useUpdateMemberMutation();
+  const transferLeadership = useTransferLeadership(communityId, () =>
+    navigation.popTo('CommunityHome', { communityId }),
+  );
   const membersQuery = useListMemberPagesInfiniteQuery({ id: communityId, status: 'active' });
   const candidates = flattenPages(membersQuery.currentData).filter(({ role }) => role !== 'leader');
-
-  function transferLeadership({ userId, user }: Member): Promise<void> {
-    return sendConfirmedRequest({
-      title: `Make ${user.displayName} the Leader?`,
-      message: 'You become a Co-Leader. Only the new Leader can give the role back.',
-      confirmLabel: 'Make Leader',
-      sendRequest: () =>
-        updateMember({ id: communityId, userId, updateMemberRequest: { role: 'leader' } }),
-      successMessage: `${user.displayName} is now the Leader`,
-      onSuccess: () => navigation.popTo('CommunityHome', { communityId }),
-    });
-  }
 
   const explanation = (
     <AppText color="textMuted" style={styles.explanation}>
