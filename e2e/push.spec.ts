@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openConversation, sendDirectMessages } from './support/chats';
 import { saveEntry } from './support/entries';
 import { expect, test } from './support/fixtures';
 import { openSettings } from './support/settings';
@@ -42,6 +43,32 @@ test('a tap on a push opens its target', async ({ openApp }) => {
   await page.getByTestId('system-notification').filter({ hasText: 'Rosa' }).click();
 
   await expect(page.getByText('So happy for you')).toBeVisible();
+});
+
+test('a tap on a push marks its notification as read', async ({ openApp }) => {
+  const [user, friend] = await Promise.all([createUser(), createUser()]);
+  const page = await openApp(user);
+  await allowNotifications(page);
+  await friend.api.put(`/users/${user.id}/follow`);
+
+  await page.getByTestId('system-notification').click();
+
+  await expect.poll(() => user.api.get('/me/badges')).toMatchObject({ unreadNotificationCount: 0 });
+});
+
+test('reading a chat dismisses its push', async ({ openApp }) => {
+  const [user, friend] = await Promise.all([createUser(), createUser({ displayName: 'Rosa' })]);
+  const page = await openApp(user, { now: new Date() });
+  await allowNotifications(page);
+  // The preview's banner would otherwise expire by itself.
+  await page.clock.pauseAt(Date.now() + 1000);
+  await sendDirectMessages(friend, user, ['Good morning']);
+  const push = page.getByTestId('system-notification');
+  await expect(push).toHaveText('Rosa sent you a message');
+
+  await openConversation(await openApp(user), friend);
+
+  await expect(push).toBeHidden();
 });
 
 test('a background fetch displays a push that the socket missed', async ({ openApp }) => {

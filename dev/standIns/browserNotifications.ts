@@ -25,11 +25,12 @@ function readPermission(): NotificationPermission {
   return localStorage.getItem(PERMISSION_REQUESTED_KEY) ? 'granted' : 'undetermined';
 }
 
-function showBanner({ title, body, data }: Omit<LocalNotification, 'channel'>): void {
+function showBanner({ id, title, body, data }: Omit<LocalNotification, 'channel'>): void {
   if (readPermission() !== 'granted') {
     return;
   }
   const banner = document.createElement('button');
+  banner.id = id;
   banner.dataset.testid = 'system-notification';
   banner.textContent = `${title}\n${body}`;
   banner.style.cssText = BANNER_STYLE;
@@ -47,6 +48,7 @@ export const browserNotifications: LocalNotifications = {
   onTap,
   getPermission: async () => readPermission(),
   display: async notification => showBanner(notification),
+  dismiss: async id => document.getElementById(id)?.remove(),
   dismissAll: async () => currentBanner?.remove(),
 
   async requestPermission() {

@@ -69,5 +69,7 @@ test('the open chat gets a notification only while the app is in the background'
     pushGateway.emitMessage(buildPushMessage({ ...CHAT_TARGET, notificationId: 'background' }));
   });
 
-  await waitFor(() => expect(notifications.displayed).toMatchObject([{ id: 'background' }]));
+  await waitFor(() =>
+    expect(notifications.displayed).toMatchObject([{ data: { notificationId: 'background' } }]),
+  );
 });

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { NotificationData } from '../platform/localNotifications';
 import { useServices } from '../platform/ServicesProvider';
 import type { NotificationAction } from '../services/api/generated';
+import { useMarkNotificationsReadMutation } from '../services/api/notificationsApi';
 import { selectIsLocked } from '../store/appLockSlice';
 import { useAppSelector } from '../store/hooks';
 import { isCurrentRoute } from './currentRoute';
@@ -21,12 +22,19 @@ function openTarget({ reminderDate, action, targetId }: NotificationData): void 
   }
 }
 
-/** Opens the target of a tapped system notification. While the app is locked, the tap waits. */
+/** Opens a tapped system notification and marks it read. While the app is locked, the tap waits. */
 export function useNotificationTaps(): void {
   const { notifications } = useServices();
   const isLocked = useAppSelector(selectIsLocked);
-  useEffect(
-    () => (isLocked ? undefined : notifications.onTap(openTarget)),
-    [isLocked, notifications],
-  );
+  const [markRead] = useMarkNotificationsReadMutation();
+
+  useEffect(() => {
+    function handleTap(data: NotificationData): void {
+      openTarget(data);
+      if (data.notificationId) {
+        void markRead({ markNotificationsReadRequest: { ids: [data.notificationId] } });
+      }
+    }
+    return isLocked ? undefined : notifications.onTap(handleTap);
+  }, [isLocked, markRead, notifications]);
 }

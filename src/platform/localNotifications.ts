@@ -28,6 +28,8 @@ export interface LocalNotifications {
   requestPermission(): Promise<'granted' | 'denied'>;
   /** Shows nothing without permission. */
   display(notification: LocalNotification): Promise<void>;
+  /** Removes the displayed notification with this id, if there is one. */
+  dismiss(id: string): Promise<void>;
   /** Removes displayed notifications. Scheduled reminders stay. */
   dismissAll(): Promise<void>;
   /**

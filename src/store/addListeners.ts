@@ -3,6 +3,7 @@ import { addCommunityListeners } from './communities/communityListeners';
 import { addReachabilityProbe } from './connectivityListeners';
 import { addDraftListeners } from './journal/draftListeners';
 import { addPageCacheListeners } from './persistence/pageCacheListeners';
+import { addDismissalListeners } from './push/dismissalListeners';
 import { addPermissionListeners } from './push/notificationPermission';
 import { addSocketListener } from './realtime/socketThunks';
 import { addReminderListener } from './reminder/reminderThunks';
@@ -15,6 +16,7 @@ import type { StartAppListening } from './types';
 export function addListeners(startListening: StartAppListening): void {
   addChatListeners(startListening);
   addCommunityListeners(startListening);
+  addDismissalListeners(startListening);
   addDraftListeners(startListening);
   addNotificationListeners(startListening);
   addPageCacheListeners(startListening);

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { generatedApi, type Tokens, type User } from '../services/api/generated';
+import { unregisterPushes } from './push/pushThunks';
 import {
   accountOpened,
   deviceStateRestored,
@@ -98,9 +99,10 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Ends the session on the server too, which deletes the device's push token. Drafts stay. */
+/** Ends the session on the server too. Drafts stay. */
 export function revokeSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
+    await dispatch(unregisterPushes());
     await apiClient.sendRequest({ url: '/auth/sign-out', method: 'POST' });
     await dispatch(endSession());
   };

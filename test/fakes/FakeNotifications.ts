@@ -10,7 +10,7 @@ export class FakeNotifications implements LocalNotifications {
   permission: NotificationPermission = 'undetermined';
   /** What the user chooses in the system's permission dialog. */
   permissionAnswer: 'granted' | 'denied' = 'granted';
-  /** Every notification shown since `dismissAll`, including repeats of an id. */
+  /** Every notification shown and not dismissed, including repeats of an id. */
   displayed: LocalNotification[] = [];
   reminders: Reminder[] = [];
 
@@ -33,6 +33,10 @@ export class FakeNotifications implements LocalNotifications {
     if (this.permission === 'granted') {
       this.displayed.push(notification);
     }
+  }
+
+  async dismiss(id: string) {
+    this.displayed = this.displayed.filter(notification => notification.id !== id);
   }
 
   async dismissAll() {

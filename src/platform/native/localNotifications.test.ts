@@ -144,3 +144,9 @@ describe('a reminder', () => {
     expect(library.cancelDisplayedNotifications).not.toHaveBeenCalled();
   });
 });
+
+test('dismiss removes only the displayed notification with that id', async () => {
+  await createLocalNotifications().dismiss('first');
+
+  expect(library.cancelDisplayedNotification.mock.calls).toEqual([['first']]);
+});

@@ -66,6 +66,7 @@ export function createLocalNotifications(): LocalNotifications {
 
   return {
     onTap,
+    dismiss: id => notifee.cancelDisplayedNotification(id),
     dismissAll: () => notifee.cancelDisplayedNotifications(),
     cancelReminders: () => notifee.cancelTriggerNotifications(),
 

@@ -3,10 +3,10 @@ import { waitFor } from '@testing-library/react-native';
 import { buildPushMessage } from '../../../test/buildPushMessage';
 import { startTestStore, type DeviceOptions } from '../../../test/startTestStore';
 import { listRequests, stubApi } from '../../../test/stubApi';
-import type { PushMessage } from '../../services/api/generated';
+import { generatedApi, type PushMessage } from '../../services/api/generated';
 import { appLockToggled } from '../appLockSlice';
 import { serverEvents, socketConnected } from '../realtime/socketSlice';
-import { endSession } from '../sessionThunks';
+import { endSession, signOut } from '../sessionThunks';
 import { MAX_HANDLED_PUSH_COUNT } from './pushSlice';
 import { displayMissedPushes, receivePushes } from './pushThunks';
 
@@ -63,7 +63,7 @@ test('a push is displayed with its target', async () => {
       channel: 'activity',
       title: 'Rosa Diaz',
       body: 'liked your entry',
-      data: { action: 'liked', targetId: 'entry-1' },
+      data: { notificationId: 'push-1', action: 'liked', targetId: 'entry-1' },
     },
   ]);
 });
@@ -145,4 +145,43 @@ test('a chat behind the lock gets its notification', async () => {
   emitPush(buildPushMessage({ action: 'messaged', targetId: OPEN_CHAT_ID }));
 
   expect(services.notifications.displayed).toHaveLength(1);
+});
+
+test('signing out unregisters the gateway while the session is valid', async () => {
+  stubApi({ [TOKEN_ROUTE]: null, 'DELETE /me/push-token': null });
+  const { store, services } = await startReceiving();
+  await waitFor(() => expect(services.pushGateway.token).not.toBeNull());
+
+  await store.dispatch(signOut());
+
+  expect(services.pushGateway.token).toBeNull();
+  expect(listRequests('DELETE /me/push-token')).toMatchObject([{ accessToken: 'access-1' }]);
+});
+
+test('reading a chat dismisses its notification only', async () => {
+  const { store, services, emitPush } = await startReceiving();
+  emitPush(buildPushMessage({ action: 'messaged', targetId: 'read-chat' }));
+  emitPush(buildPushMessage({ action: 'messaged', targetId: 'unread-chat' }));
+
+  store.dispatch(serverEvents['chat:unread']({ chatId: 'read-chat', unreadCount: 0 }));
+  store.dispatch(serverEvents['chat:unread']({ chatId: 'unread-chat', unreadCount: 2 }));
+
+  expect(services.notifications.displayed).toMatchObject([{ data: { targetId: 'unread-chat' } }]);
+});
+
+test.each([
+  { ids: ['first'], expectedIds: ['second'] },
+  { ids: undefined, expectedIds: [] },
+])('marking ids=$ids as read leaves $expectedIds displayed', async ({ ids, expectedIds }) => {
+  stubApi({ 'POST /notifications/read': null });
+  const { store, services, emitPush } = await startReceiving();
+  ['first', 'second'].forEach(notificationId => emitPush(buildPushMessage({ notificationId })));
+
+  await store.dispatch(
+    generatedApi.endpoints.markNotificationsRead.initiate({
+      markNotificationsReadRequest: { ids },
+    }),
+  );
+
+  expect(services.notifications.displayed.map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -35,13 +35,19 @@ function displayPushOnce(message: PushMessage, isChatOpen: IsChatOpen): AppThunk
     }
     dispatch(pushHandled(message));
 
-    const { notificationId: id, action, targetId, title, body } = message;
+    const { notificationId, action, targetId, title, body } = message;
     const isChatPush = CHAT_ACTIONS.includes(action);
     if (isChatPush && isChatOpen(targetId) && !selectIsLocked(getState())) {
       return;
     }
-    const channel = isChatPush ? 'messages' : 'activity';
-    await services.notifications.display({ id, channel, title, body, data: { action, targetId } });
+    await services.notifications.display({
+      // A chat's id lets its next push replace this one, and reading the chat dismiss it.
+      id: isChatPush ? targetId : notificationId,
+      channel: isChatPush ? 'messages' : 'activity',
+      title,
+      body,
+      data: { notificationId, action, targetId },
+    });
   };
 }
 
@@ -63,12 +69,23 @@ export function receivePushes(isChatOpen: IsChatOpen): AppThunk<Unsubscribe> {
     });
     registerToken();
 
-    // The gateway stays registered for the background task. Signing out deletes the token.
+    // The gateway stays registered for the background task, until `unregisterPushes`.
     return () => {
       stopRetrying();
       stopDisplaying();
     };
   };
+}
+
+/** Stops this installation's pushes. Call it while the session can still send requests. */
+export function unregisterPushes(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { services }) =>
+    services
+      .createPushGateway(createPushBackend(dispatch))
+      .unregister()
+      .catch(() => {
+        // The server also deletes the token when its sign-in ends or another one registers it.
+      });
 }
 
 /** Displays the pushes that were sent while the device had no socket, oldest first. */
