@@ -94,6 +94,50 @@ test('a pending request opens the community once it is approved', async ({ openA
   await expect(page.getByRole('button', { name: 'Group chat' })).toBeVisible();
 });
 
+test('returning to Community home shows a post that was written meanwhile', async ({ openApp }) => {
+  const { community, leader, member } = await createCommunityWithMember();
+  const page = await openApp(member);
+  await openCommunity(page, community);
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Group chat' }).click();
+  await saveEntry(leader, {
+    items: ['A solo'],
+    visibility: 'community',
+    communityId: community.id,
+  });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByTestId('post-card')).toContainText('A solo');
+});
+
+test('returning to Community home shows that a request was declined', async ({ openApp }) => {
+  const leader = await createUser();
+  const community = await createCommunity(leader);
+  const requester = await createRequester(community, 'Omar Haddad');
+  const page = await openApp(requester);
+  await openCommunity(page, community);
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await leader.api.delete(`/communities/${community.id}/members/${requester.id}`);
+
+  await openCommunities(page);
+
+  await expect(page.getByRole('button', { name: 'Ask to join' })).toBeVisible();
+});
+
+test("being blocked removes the blocker's post from the open community", async ({ openApp }) => {
+  const { community, leader, member } = await createCommunityWithMember();
+  await saveEntry(leader, { visibility: 'community', communityId: community.id });
+  const page = await openApp(member);
+  await openCommunity(page, community);
+  await expect(page.getByTestId('post-card')).toBeVisible();
+
+  await leader.api.put(`/users/${member.id}/block`);
+
+  await expect(page.getByText('No posts yet')).toBeVisible();
+});
+
 test('a post written under the pinned prompt appears in the feed', async ({ openApp }) => {
   const { community, leader } = await createCommunityWithMember();
   const page = await openApp(leader);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Community, Membership } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
@@ -11,6 +12,7 @@ import { IconLabel } from '../IconLabel';
 import { Pill } from '../Pill';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 import { CommunityCover } from './CommunityCover';
+import { CommunityDescription } from './CommunityDescription';
 
 type CardVariant = 'summary' | 'full';
 
@@ -30,12 +32,13 @@ export function CommunityCard({
   children,
 }: CommunityCardProps): ReactElement {
   const styles = useStyles();
+  const coverStyle = useCoverStyle(variant);
   const { name, description, memberCount, membership } = community;
   const isSummary = variant === 'summary';
   const numberOfLines = isSummary ? 2 : undefined;
   return (
     <Card style={styles.card}>
-      <CommunityCover community={community} style={[styles.cover, styles[variant]]} />
+      <CommunityCover community={community} style={coverStyle} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <AppText
@@ -48,11 +51,14 @@ export function CommunityCard({
           </AppText>
           {membership && <MembershipPill membership={membership} />}
         </View>
-        {description !== '' && (
-          <AppText color="textMuted" numberOfLines={numberOfLines}>
-            {description}
-          </AppText>
-        )}
+        {description !== '' &&
+          (isSummary ? (
+            <AppText color="textMuted" numberOfLines={numberOfLines}>
+              {description}
+            </AppText>
+          ) : (
+            <CommunityDescription text={description} />
+          ))}
         <View style={styles.detailRow}>
           <IconLabel icon="account-group-outline" label={formatCount(memberCount, 'member')} />
           {detail}
@@ -61,6 +67,12 @@ export function CommunityCard({
       </View>
     </Card>
   );
+}
+
+function useCoverStyle(variant: CardVariant): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
+  return [styles.cover, variant === 'summary' || isNarrow ? styles.lowCover : styles.highCover];
 }
 
 export function formatMembership({ role, status }: Membership): string {
@@ -74,11 +86,12 @@ function MembershipPill({ membership }: { membership: Membership }): ReactElemen
 
 export function CommunityCardsSkeleton({ variant }: { variant: CardVariant }): ReactElement {
   const styles = useStyles();
+  const coverStyle = useCoverStyle(variant);
   return (
     <Skeleton>
       {Array.from({ length: variant === 'summary' ? 3 : 1 }, (_, index) => (
         <Card key={index} style={styles.card}>
-          <View style={[styles.cover, styles[variant], styles.coverPlaceholder]} />
+          <View style={[coverStyle, styles.coverPlaceholder]} />
           <View style={[styles.body, styles.skeletonBody]}>
             <SkeletonBlock width="50%" height={18} />
             <SkeletonBlock width="85%" />
@@ -95,8 +108,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   card: { gap: 0, padding: 0 },
   // The radius inside the card's border.
   cover: { borderTopLeftRadius: radius.card - 1, borderTopRightRadius: radius.card - 1 },
-  summary: { aspectRatio: 3.3 },
-  full: { aspectRatio: 2.65 },
+  lowCover: { aspectRatio: 3.3 },
+  highCover: { aspectRatio: 2.65 },
   coverPlaceholder: { backgroundColor: colors.divider },
   body: { gap: spacing.xs, padding: spacing.lg, paddingTop: 14 },
   skeletonBody: { gap: spacing.md },

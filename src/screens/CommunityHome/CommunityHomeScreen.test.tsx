@@ -166,3 +166,13 @@ test('an unpinned prompt leaves the screen', async () => {
 
   await waitFor(() => expect(screen.queryByText('Pinned prompt')).not.toBeOnTheScreen());
 });
+
+test('Read more shows the whole of a long description', async () => {
+  const description = 'We walk every Sunday. '.repeat(10).trim();
+  await renderHome(stubCommunity('member', { description }));
+  expect(await screen.findByText(description)).toHaveProp('numberOfLines');
+
+  await pressButton('Read more');
+
+  expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
+});

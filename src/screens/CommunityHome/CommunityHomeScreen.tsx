@@ -6,6 +6,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
 import { useCommunity } from '../../hooks/useCommunity';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { ScreenProps } from '../../navigation/routes';
 import { isMissingContentError } from '../../services/api/apiError';
 import { isMember } from '../../utils/membership';
@@ -16,6 +17,7 @@ import { PromptSheet } from './PromptSheet';
 
 export function CommunityHomeScreen({ route }: ScreenProps<'CommunityHome'>): ReactElement {
   const query = useCommunity(route.params.communityId);
+  useRefetchOnReturn(query.refetch);
   const [isPromptSheetOpen, setIsPromptSheetOpen] = useState(false);
   const openPromptSheet = (): void => setIsPromptSheetOpen(true);
   const menu = query.currentData && !isMissingContentError(query.error) && (

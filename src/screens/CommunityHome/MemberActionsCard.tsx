@@ -6,16 +6,21 @@ import { Button } from '../../components/Button';
 import { CommunityCard } from '../../components/communities/CommunityCard';
 import { CountBadge, formatUnreadLabel } from '../../components/CountBadge';
 import { TextButton } from '../../components/TextButton';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useToday';
 import type { Community } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
 import { isModerator } from '../../utils/membership';
 
+/** Fits "Group chat" and its icon on one line. */
+const MIN_BUTTON_WIDTH = 142;
+
 export function MemberActionsCard({ community }: { community: Community }): ReactElement {
   const styles = useStyles();
   const { navigate } = useNavigation();
   const today = useToday();
+  const buttonStyle = useIsNarrowScreen() ? styles.fittedButton : styles.equalButton;
   const { id: communityId, chatGroupId, joinRequestCount, unreadCount } = community;
   const membersLink = isModerator(community) && (
     <TextButton
@@ -28,7 +33,7 @@ export function MemberActionsCard({ community }: { community: Community }): Reac
   return (
     <CommunityCard community={community} variant="full" detail={membersLink}>
       <View style={styles.buttons}>
-        <View style={styles.button}>
+        <View style={buttonStyle}>
           <Button
             label="Group chat"
             aria-label={formatUnreadLabel('Group chat', unreadCount)}
@@ -43,7 +48,7 @@ export function MemberActionsCard({ community }: { community: Community }): Reac
           label="Post"
           icon="pencil-outline"
           variant="tonal"
-          style={styles.button}
+          style={buttonStyle}
           onPress={() => navigate('EntryEditor', { date: today, communityId })}
         />
       </View>
@@ -55,7 +60,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   // The touch target overlaps the gaps around its row.
   link: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  button: { flexGrow: 1 },
-  badgePosition: { position: 'absolute', top: -6, right: 0, pointerEvents: 'none' },
+  fittedButton: { flexGrow: 1 },
+  equalButton: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH },
+  badgePosition: { position: 'absolute', top: -10, right: 0, pointerEvents: 'none' },
   badge: { minWidth: 24, minHeight: 24, borderWidth: 2, borderColor: colors.surface },
 }));

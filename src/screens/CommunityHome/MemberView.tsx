@@ -5,6 +5,7 @@ import { useRemovePostAction } from '../../components/communities/useRemovePostA
 import { PagedList } from '../../components/lists/PagedList';
 import { PostCard } from '../../components/social/PostCard';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useListCommunityEntryPagesInfiniteQuery } from '../../services/api/communitiesApi';
 import type { Community } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
@@ -21,6 +22,7 @@ interface MemberViewProps {
 export function MemberView({ community, onEditPrompt, onRefresh }: MemberViewProps): ReactElement {
   const styles = useStyles();
   const entriesQuery = useListCommunityEntryPagesInfiniteQuery(community.id);
+  useRefetchOnReturn(entriesQuery.refetch);
   const getRemoveAction = useRemovePostAction(community.id);
   const canModerate = isModerator(community);
   return (
@@ -41,7 +43,11 @@ export function MemberView({ community, onEditPrompt, onRefresh }: MemberViewPro
         <EmptyState
           icon="heart-multiple-outline"
           title="No posts yet"
-          message="Tap Post to share today's gratitudes with everyone here."
+          message={
+            community.memberCount === 1
+              ? 'Write the first one, and ask friends to search for this community by name.'
+              : "Tap Post to share today's gratitudes with everyone here."
+          }
         />
       }
     />

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { CommunityCardsSkeleton } from '../../components/communities/CommunityCard';
 import { RoleRequiredState } from '../../components/communities/RoleRequiredState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
-import { TextSkeleton } from '../../components/states/Skeleton';
 import { useCommunity } from '../../hooks/useCommunity';
 import type { ScreenProps } from '../../navigation/routes';
 import { isMissingContentError } from '../../services/api/apiError';
@@ -20,7 +21,8 @@ export function CommunitySettingsScreen({ route }: ScreenProps<'CommunitySetting
   return (
     <Screen>
       <StackHeader title="Settings" />
-      <QueryView query={query} skeleton={<TextSkeleton count={2} />}>
+      <OfflineBanner />
+      <QueryView query={query} skeleton={<CommunityCardsSkeleton variant="full" />}>
         {() => (
           <RoleRequiredState
             title="For the Leader"

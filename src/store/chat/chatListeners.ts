@@ -25,7 +25,7 @@ function addHistoryListeners(startListening: StartAppListening): void {
   startListening({
     actionCreator: serverEvents['chat:content-hidden'],
     effect: (_action, { dispatch }) => {
-      dispatch(chatApi.util.invalidateTags(['chats', 'messages']));
+      dispatch(chatApi.util.invalidateTags(['chats', 'communityFeed', 'members', 'messages']));
     },
   });
 }

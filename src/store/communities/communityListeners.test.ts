@@ -9,7 +9,7 @@ import { communitiesApi } from '../../services/api/communitiesApi';
 import { journalApi } from '../../services/api/journalApi';
 import { getChatHistory } from '../chat/chatHistoryApi';
 import { EncryptedStorage } from '../persistence/encryptedStorage';
-import { socketConnected } from '../realtime/socketSlice';
+import { serverEvents, socketConnected } from '../realtime/socketSlice';
 import type { AppThunk } from '../types';
 
 type Device = Awaited<ReturnType<typeof startTestStore>>;
@@ -41,7 +41,7 @@ async function startWithCachedContent() {
   stubApi(routes);
   const device = await startTestStore();
   const { dispatch } = device.store;
-  await dispatch(endpoints.listMyCommunityPages.initiate());
+  await dispatch(endpoints.listMyCommunityPages.initiate(undefined, { subscribe: false }));
   await dispatch(endpoints.listCommunityEntryPages.initiate(id));
   await dispatch(
     commentsApi.endpoints.listCommentPages.initiate(
@@ -101,14 +101,17 @@ test.each<[string, StubRoutes]>([
   await waitFor(async () => expect(await findStoredTexts(device)).toEqual([]));
 });
 
-test('a removal is detected when the socket connects', async () => {
-  const device = await startWithCachedContent();
-  stubApi({ 'GET /communities': { results: [] } });
+test.each([socketConnected(), serverEvents['chat:content-hidden']({ chatId: chatGroupId })])(
+  'a removal is detected on $type, while no screen shows the list',
+  async action => {
+    const device = await startWithCachedContent();
+    stubApi({ 'GET /communities': { results: [] } });
 
-  device.store.dispatch(socketConnected());
+    device.store.dispatch(action);
 
-  await waitFor(async () => expect(await findStoredTexts(device)).toEqual([]));
-});
+    await waitFor(async () => expect(await findStoredTexts(device)).toEqual([]));
+  },
+);
 
 test('a list with unloaded pages evicts nothing', async () => {
   const { store } = await startWithCachedContent();

@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { isMissingContentError } from '../../services/api/apiError';
 import { commentsApi } from '../../services/api/commentsApi';
 import { communitiesApi } from '../../services/api/communitiesApi';
-import { socketConnected } from '../realtime/socketSlice';
+import { serverEvents, socketConnected } from '../realtime/socketSlice';
 import { selectCurrentUser } from '../sessionSlice';
 import { evictImages, evictRecords, type CachedRecord } from '../social/cachedRecords';
 import type { AppThunk, StartAppListening } from '../types';
@@ -82,7 +82,7 @@ export function addCommunityListeners(startListening: StartAppListening): void {
 
   // Detects a removal even if the user never opens the list.
   startListening({
-    actionCreator: socketConnected,
+    matcher: isAnyOf(socketConnected, serverEvents['chat:content-hidden']),
     effect: (_action, { dispatch, getState }) => {
       if (Object.keys(getState().joinedCommunities).length > 0) {
         const options = { forceRefetch: true, subscribe: false };

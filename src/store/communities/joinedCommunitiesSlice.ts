@@ -20,8 +20,8 @@ function recordMembership(state: ChatIdsByCommunityId, community: Community): vo
 }
 
 /**
- * The communities whose content this device may have cached. The server sends no event when a
- * membership ends, so that is detected as a key leaving this slice, also after a restart.
+ * The communities whose content this device may have cached. A membership can end while the app is
+ * closed, so the end is detected as a key leaving this slice, also after a restart.
  */
 export const joinedCommunitiesSlice = createSlice({
   name: 'joinedCommunities',
@@ -49,4 +49,10 @@ export const joinedCommunitiesSlice = createSlice({
           delete state[meta.arg.originalArgs.id];
         },
       ),
+  selectors: {
+    selectJoinedCommunityId: (state, chatId: string) =>
+      Object.keys(state).find(communityId => state[communityId] === chatId),
+  },
 });
+
+export const { selectJoinedCommunityId } = joinedCommunitiesSlice.selectors;
