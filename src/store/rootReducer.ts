@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { generatedApi } from '../services/api/generated';
 import { appLockSlice, unlockSlice } from './appLockSlice';
 import { composerTextsSlice } from './chat/composerTextsSlice';
+import { emptyConversationsSlice } from './chat/emptyConversationsSlice';
 import { messageQueueSlice } from './chat/messageQueueSlice';
 import { joinedCommunitiesSlice } from './communities/joinedCommunitiesSlice';
 import { connectivitySlice } from './connectivitySlice';
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   composerTextsSlice,
   connectivitySlice,
   draftsSlice,
+  emptyConversationsSlice,
   joinedCommunitiesSlice,
   messageQueueSlice,
   pushSlice,
@@ -50,6 +52,7 @@ export const ACCOUNT_SLICE_NAMES: SliceName[] = [
   'autosaves',
   'composerTexts',
   'drafts',
+  'emptyConversations',
   'joinedCommunities',
   'messageQueue',
   'reminder',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { ConnectionBanner } from '../../components/chat/ConnectionBanner';
 import { IconButton } from '../../components/IconButton';
@@ -9,13 +10,26 @@ import { Banner } from '../../components/states/Banner';
 import { EmptyState } from '../../components/states/EmptyState';
 import { TabHeader } from '../../components/TabHeader';
 import { useListConversationPagesInfiniteQuery } from '../../services/api/chatApi';
+import { flattenPages } from '../../services/api/cursorPaging';
+import type { Conversation } from '../../services/api/generated';
+import { selectEmptyConversations } from '../../store/chat/emptyConversationsSlice';
 import { selectFirstRefusedMessage } from '../../store/chat/messageQueueSlice';
 import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/types';
 import { ConversationRow } from './ConversationRow';
+import { selectPreview } from './selectPreview';
+
+function selectUnsentConversations(state: RootState): Conversation[] {
+  return selectEmptyConversations(state).filter(
+    conversation => selectPreview(state, conversation).unsentStatus !== undefined,
+  );
+}
 
 export function MessagesScreen(): ReactElement {
   const navigation = useNavigation();
   const conversationsQuery = useListConversationPagesInfiniteQuery();
+  const { currentData } = conversationsQuery;
+  const unsentConversations = useAppSelector(selectUnsentConversations, shallowEqual);
   // Its chat may be in no list, as after a block or a removal.
   const refusedMessage = useAppSelector(selectFirstRefusedMessage);
   const openNewMessage = (): void => navigation.navigate('NewMessage');
@@ -42,6 +56,7 @@ export function MessagesScreen(): ReactElement {
       <PagedList
         variant="group"
         query={conversationsQuery}
+        items={currentData ? [...unsentConversations, ...flattenPages(currentData)] : []}
         keyExtractor={conversation => conversation.id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         emptyState={

@@ -1,7 +1,16 @@
 import type { Conversation, Message } from '../../services/api/generated';
 import { isRefused } from '../../services/realtime/outgoingMessage';
 import { selectComposerText } from '../../store/chat/composerTextsSlice';
+import { selectMessageQueue } from '../../store/chat/messageQueueSlice';
 import type { RootState } from '../../store/types';
+
+export type UnsentStatus = 'draft' | 'queued' | 'refused';
+
+export interface Preview {
+  /** Absent if `text` describes the last message. */
+  unsentStatus?: UnsentStatus;
+  text: string;
+}
 
 function describeMessage({ text, isThanks }: Message, isOwn: boolean): string {
   if (text === undefined) {
@@ -13,22 +22,23 @@ function describeMessage({ text, isThanks }: Message, isOwn: boolean): string {
   return isOwn ? `You: ${text}` : text;
 }
 
-function describeConversation(
+/** Describes what is unsent in the conversation, or else its last message. */
+export function selectPreview(
   state: RootState,
   { chatId, peer, lastMessage }: Conversation,
-): string {
+): Preview {
   const composerText = selectComposerText(state, chatId).trim();
-  const queuedMessage = state.messageQueue.filter(message => message.chatId === chatId).at(-1);
+  const queuedMessage = selectMessageQueue(state)
+    .filter(message => message.chatId === chatId)
+    .at(-1);
   if (queuedMessage) {
-    return `${isRefused(queuedMessage) ? 'Not sent' : 'Sending'}: ${queuedMessage.text ?? 'photo'}`;
+    const unsentStatus = isRefused(queuedMessage) ? 'refused' : 'queued';
+    return { unsentStatus, text: queuedMessage.text ?? 'Photo' };
   }
   if (composerText !== '') {
-    return `Draft: ${composerText}`;
+    return { unsentStatus: 'draft', text: composerText };
   }
-  return lastMessage ? describeMessage(lastMessage, lastMessage.senderId !== peer.id) : '';
-}
-
-/** Returns one line about what is unsent in the conversation, or else about its last message. */
-export function selectPreview(state: RootState, conversation: Conversation): string {
-  return describeConversation(state, conversation).replace(/\s+/g, ' ');
+  return {
+    text: lastMessage ? describeMessage(lastMessage, lastMessage.senderId !== peer.id) : '',
+  };
 }
