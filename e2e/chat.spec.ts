@@ -1,9 +1,10 @@
 import type { Entry, MessagePage } from '../src/services/api/generated';
 import {
+  createConversation,
   openConversation,
   openMessages,
   pickRecipient,
-  sendDirectMessages,
+  sendMessages,
   submitMessage,
 } from './support/chats';
 import { saveEntry } from './support/entries';
@@ -12,12 +13,6 @@ import { pickPhoto } from './support/photos';
 import { holdRoute } from './support/routes';
 import { setOffline } from './support/switches';
 import { createUser } from './support/users';
-
-async function createConversation(friendTexts = ['Good morning']) {
-  const [user, friend] = [await createUser(), await createUser({ displayName: 'Grace Lee' })];
-  const chatId = await sendDirectMessages(friend, user, friendTexts);
-  return { user, friend, chatId };
-}
 
 test("a direct message updates the recipient's list with an unread count of 1", async ({
   openApp,
@@ -48,6 +43,19 @@ test('reading on one device clears the unread count on another', async ({ openAp
   await expect(otherDevice.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });
 
+test('a chat opens with a divider above its unread messages', async ({ openApp }) => {
+  const { user, friend, chatId } = await createConversation(['Good morning']);
+  const page = await openApp(user);
+  await openConversation(page, friend);
+  await expect.poll(() => user.api.get(`/chats/${chatId}`)).toMatchObject({ unreadCount: 0 });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await sendMessages(friend, chatId, ['Are you up?']);
+
+  await openConversation(page, friend);
+
+  await expect(page.getByTestId('message-list')).toContainText('New messagesAre you up?');
+});
+
 test('messages queued offline arrive in order after a restart', async ({ openApp }) => {
   const { user, friend, chatId } = await createConversation();
   const page = await openApp(user);
@@ -74,6 +82,7 @@ test('a photo appears in the open chat of its recipient', async ({ openApp }) =>
 
   await page.getByRole('button', { name: 'Add a photo' }).click();
   await pickPhoto(page.getByRole('button', { name: 'Choose from library' }));
+  await page.getByRole('button', { name: 'Send photo' }).click();
 
   const photo = friendPage.getByRole('button', { name: 'Robin Park sent a photo' }).locator('img');
   await expect(photo).not.toHaveJSProperty('naturalWidth', 0);

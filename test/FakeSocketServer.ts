@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { Server, type Socket } from 'socket.io';
 
 import type {
+  Chat,
+  ChatJoinRequest,
   ChatReadRequest,
   ChatSendRequest,
   Message,
@@ -12,7 +14,7 @@ import type {
   SocketError,
 } from '../src/services/api/generated';
 import { buildMedia, buildUser } from './builders';
-import { buildMessage } from './chatBuilders';
+import { buildChat, buildMessage } from './chatBuilders';
 import { buildProblem, stubApiDefaults, type StubRequest } from './stubApi';
 
 type SendReply = Message | SocketError | undefined;
@@ -26,11 +28,15 @@ export class FakeSocketServer {
   /** Oldest first. */
   messages: Message[] = [];
   readonly handshakeTokens: string[] = [];
+  readonly joinRequests: ChatJoinRequest[] = [];
   readonly sendRequests: ChatSendRequest[] = [];
   readonly readRequests: ChatReadRequest[] = [];
   readonly expiredTokens = new Set<string>();
   /** While false, handshakes are refused with 503. */
   isAvailable = true;
+  /** Returns the acknowledgement of `chat:join`. */
+  answerJoin = (request: ChatJoinRequest): Chat | Promise<Chat> =>
+    buildChat({ id: request.chatId });
   /** Returns the acknowledgement of `chat:send`, or undefined to send none. */
   answerSend = (request: ChatSendRequest): SendReply | Promise<SendReply> =>
     this.storeRequest(request);
@@ -100,6 +106,10 @@ export class FakeSocketServer {
   }
 
   private addHandlers(socket: Socket) {
+    socket.on('chat:join', async (request: ChatJoinRequest, acknowledge) => {
+      this.joinRequests.push(request);
+      acknowledge(await this.answerJoin(request));
+    });
     socket.on('chat:send', async (request: ChatSendRequest, acknowledge) => {
       this.sendRequests.push(request);
       const reply = await this.answerSend(request);

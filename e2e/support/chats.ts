@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
 
 import type { ChatSendRequest, Conversation } from '../../src/services/api/generated';
-import type { TestUser } from './users';
+import { createUser, type TestUser } from './users';
 
 type MessageContent = string | Omit<ChatSendRequest, 'chatId' | 'clientId'>;
 
@@ -46,6 +46,15 @@ export async function sendDirectMessages(
   });
   await sendMessages(sender, chatId, contents);
   return chatId;
+}
+
+/** Creates a user who has `friendTexts` unread from Grace Lee. */
+export async function createConversation(
+  friendTexts = ['Good morning'],
+): Promise<{ user: TestUser; friend: TestUser; chatId: string }> {
+  const [user, friend] = [await createUser(), await createUser({ displayName: 'Grace Lee' })];
+  const chatId = await sendDirectMessages(friend, user, friendTexts);
+  return { user, friend, chatId };
 }
 
 export function openMessages(page: Page): Promise<void> {

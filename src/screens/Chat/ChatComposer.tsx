@@ -5,23 +5,27 @@ import { Composer } from '../../components/forms/Composer';
 import { IconButton } from '../../components/IconButton';
 import { PhotoMenu } from '../../components/media/PhotoMenu';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
+import type { LocalMedia } from '../../platform/mediaPicker';
 import { limits } from '../../services/api/limits.generated';
 import { queueMessage } from '../../store/chat/chatThunks';
 import { composerTextChanged, selectComposerText } from '../../store/chat/composerTextsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { deleteLocalMedia } from '../../store/uploads/localFiles';
+import { SendPhotoSheet } from './SendPhotoSheet';
+import type { ChatDetails } from './useChatDetails';
 
 interface ChatComposerProps {
-  chatId: string;
+  chat: ChatDetails;
   isChatAvailable: boolean;
 }
 
-export function ChatComposer({ chatId, isChatAvailable }: ChatComposerProps): ReactElement {
+export function ChatComposer({ chat, isChatAvailable }: ChatComposerProps): ReactElement {
+  const chatId = chat.id;
   const dispatch = useAppDispatch();
   const composerText = useAppSelector(state => selectComposerText(state, chatId));
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
-  const { isPicking, pickMedia } = useMediaPicker(([media]) =>
-    dispatch(queueMessage(chatId, { media })),
-  );
+  const [pickedPhoto, setPickedPhoto] = useState<LocalMedia>();
+  const { isPicking, pickMedia } = useMediaPicker(([photo]) => setPickedPhoto(photo));
 
   function setText(text: string): void {
     dispatch(composerTextChanged({ threadId: chatId, text }));
@@ -30,6 +34,16 @@ export function ChatComposer({ chatId, isChatAvailable }: ChatComposerProps): Re
   function sendText(text: string): void {
     dispatch(queueMessage(chatId, { text }));
     setText('');
+  }
+
+  function sendPhoto(photo: LocalMedia): void {
+    dispatch(queueMessage(chatId, { media: photo }));
+    setPickedPhoto(undefined);
+  }
+
+  function discardPhoto(photo: LocalMedia): void {
+    void dispatch(deleteLocalMedia(photo));
+    setPickedPhoto(undefined);
   }
 
   // Typed text outlasts a block or a removal, until the user clears it.
@@ -61,6 +75,14 @@ export function ChatComposer({ chatId, isChatAvailable }: ChatComposerProps): Re
         pickMedia={pickMedia}
         onClose={() => setIsPhotoMenuOpen(false)}
       />
+      {pickedPhoto && (
+        <SendPhotoSheet
+          photo={pickedPhoto}
+          chatName={chat.peer?.displayName ?? chat.community?.name}
+          onSend={() => sendPhoto(pickedPhoto)}
+          onCancel={() => discardPhoto(pickedPhoto)}
+        />
+      )}
     </>
   );
 }

@@ -1,41 +1,44 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ChatHistory } from '../../services/realtime/chatHistory';
 import { useLoadOlderMessagesMutation } from '../../store/chat/chatHistoryApi';
 import { selectMessageQueue } from '../../store/chat/messageQueueSlice';
 import { useAppSelector } from '../../store/hooks';
+import { isModerator } from '../../utils/membership';
 import { buildMessageRows } from './buildMessageRows';
-import { ChatSkeleton, OlderMessagesStatus } from './loadingStates';
+import { ChatSkeleton } from './ChatSkeleton';
+import { EmptyChatState } from './EmptyChatState';
 import { MessageList } from './MessageList';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
+import type { ChatDetails } from './useChatDetails';
 
 interface ChatMessagesProps {
-  chatId: string;
+  chat: ChatDetails;
   history: ChatHistory | undefined;
+  readPosition: number | undefined;
   error: unknown;
-  isGroupChat: boolean;
-  canModerate: boolean;
   onRetry(): void;
 }
 
 /** Queued messages show in every state, so that their text is never out of the user's reach. */
 export function ChatMessages({
-  chatId,
+  chat,
   history,
+  readPosition,
   error,
   onRetry,
-  ...listProps
 }: ChatMessagesProps): ReactElement {
+  const chatId = chat.id;
   const currentUserId = useCurrentUser().id;
   const queue = useAppSelector(selectMessageQueue);
   const [loadOlderMessages, olderRequest] = useLoadOlderMessagesMutation();
   const rows = useMemo(() => {
     const queuedMessages = queue.filter(message => message.chatId === chatId);
-    return buildMessageRows(history?.results ?? [], queuedMessages, currentUserId);
-  }, [chatId, currentUserId, history, queue]);
+    return buildMessageRows(history?.results ?? [], queuedMessages, currentUserId, readPosition);
+  }, [chatId, currentUserId, history, queue, readPosition]);
 
   function loadOlderPage(): void {
     if (history?.nextCursor !== undefined && !olderRequest.isLoading) {
@@ -50,13 +53,7 @@ export function ChatMessages({
     if (history.nextCursor !== undefined) {
       return <OlderMessagesStatus request={olderRequest} onLoad={loadOlderPage} />;
     }
-    return rows.length > 0 ? null : (
-      <EmptyState
-        icon="hand-wave-outline"
-        title="Say hello"
-        message="A kind word is a good way to start."
-      />
-    );
+    return rows.length > 0 ? null : <EmptyChatState chat={chat} />;
   }
 
   if (rows.length === 0) {
@@ -64,8 +61,9 @@ export function ChatMessages({
   }
   return (
     <MessageList
-      {...listProps}
       rows={rows}
+      isGroupChat={chat.peer === undefined}
+      canModerate={chat.community !== undefined && isModerator(chat.community)}
       header={renderStatus()}
       onOldestReached={olderRequest.isError ? undefined : loadOlderPage}
     />

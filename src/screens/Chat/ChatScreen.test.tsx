@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildCommunity, buildUser } from '../../../test/builders';
 import { buildChat, CHAT_ID, PEER } from '../../../test/chatBuilders';
@@ -9,8 +9,16 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { FakeSocketServer } from '../../../test/FakeSocketServer';
 import { pressButton } from '../../../test/pressButton';
 import { PREVIOUS_ROUTE_NAME, renderScreen } from '../../../test/render';
-import { buildProblem, listRequests, stubApi, stubApiDefaults } from '../../../test/stubApi';
+import {
+  buildProblem,
+  listRequests,
+  setServerReachable,
+  stubApi,
+  stubApiDefaults,
+} from '../../../test/stubApi';
+import { stubUploads } from '../../../test/stubUploads';
 import { waitUntil } from '../../../test/waitUntil';
+import { communitiesApi } from '../../services/api/communitiesApi';
 import type { Message, Role } from '../../services/api/generated';
 import { appLockToggled } from '../../store/appLockSlice';
 import { queueMessage } from '../../store/chat/chatThunks';
@@ -25,6 +33,7 @@ async function renderChat(messages: Partial<Message>[] = []) {
   const services = createFakeServices({ socketUrl: server.url });
   const view = await renderScreen('Chat', ChatScreen, { params: PARAMS, services });
   await connectSocket(view.store);
+  await waitUntil(() => expect(server.joinRequests).toHaveLength(1));
   return { ...view, server };
 }
 
@@ -43,6 +52,14 @@ function expectText(text: string | RegExp) {
 async function sendText(text: string) {
   await fireEventAsync.changeText(screen.getByLabelText('Message'), text);
   await pressButton('Send');
+}
+
+async function pickPhoto({ services }: Awaited<ReturnType<typeof renderChat>>) {
+  const media = [services.files.addPhoto()];
+  services.mediaPicker.pickMedia.mockResolvedValue({ status: 'picked', media, rejections: [] });
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
+  await expectText('Send to Rosa Diaz?');
 }
 
 /** Delivers a message, then waits for a round trip that any `chat:read` would have preceded. */
@@ -77,6 +94,20 @@ test('Retry sends a refused message again', async () => {
   await expectText('Sent');
 });
 
+test('Discard beside a refused message removes it after a confirmation', async () => {
+  const { server } = await renderChat();
+  server.answerSend = () => ({
+    error: buildProblem(400, 'invalid_input', { field: 'text' }).problem,
+  });
+  await sendText('\u200b');
+  await expectText("Not sent. It has characters that we can't send.");
+
+  await pressButton('Discard message');
+  await fireEventAsync.press(screen.getByLabelText('Discard'));
+
+  await expectText('Say hello');
+});
+
 test('unsent composer text returns after a restart', async () => {
   const { services, killApp } = await renderChat();
   await fireEventAsync.changeText(screen.getByLabelText('Message'), 'Thank you for');
@@ -93,6 +124,84 @@ test('a message that arrives in the open chat is marked read', async () => {
   await deliverMessage(view);
 
   expect(view.server.readRequests).toEqual([{ chatId: CHAT_ID, sequenceNumber: 1 }]);
+});
+
+test('messages that arrived in the background are shown below a divider', async () => {
+  const { server } = await renderChat([{ text: 'Good morning' }]);
+  await waitUntil(() => expect(server.readRequests).toHaveLength(1));
+  await act(async () => emitAppState('background'));
+  server.emit('chat:message', server.storeMessage());
+  server.answerJoin = () => buildChat({ unreadCount: 1, lastReadSequenceNumber: 1 });
+
+  await act(async () => emitAppState('active'));
+
+  await expectText('New messages');
+});
+
+test('a message that arrives in the open chat gets no divider', async () => {
+  const view = await renderChat([{ text: 'Good morning' }]);
+
+  await deliverMessage(view);
+
+  expect(screen.queryByText('New messages')).toBeNull();
+});
+
+test('nothing is marked read until the join after a reconnect is answered', async () => {
+  const view = await renderChat();
+  const { server } = view;
+  server.answerJoin = () => new Promise(() => {});
+  server.closeSockets();
+  await waitUntil(() => expect(server.joinRequests).toHaveLength(2));
+
+  await deliverMessage(view);
+
+  expect(server.readRequests).toEqual([]);
+});
+
+test('a group chat that was never opened has its name offline', async () => {
+  const community = buildCommunity({ chatGroupId: CHAT_ID });
+  stubApi({ 'GET /communities': { results: [community] } });
+  const params = { chatId: 'another-chat' };
+  const { store, navigationRef } = await renderScreen('Chat', ChatScreen, { params });
+  await act(async () => store.dispatch(communitiesApi.endpoints.listMyCommunityPages.initiate()));
+  setServerReachable(false);
+
+  await act(async () => navigationRef.navigate('Chat', PARAMS));
+
+  await expectText(community.name);
+});
+
+test('a picked photo is sent only after a confirmation', async () => {
+  const view = await renderChat();
+  stubUploads(view.services.files);
+  await pickPhoto(view);
+  expect(view.store.getState().messageQueue).toEqual([]);
+
+  await pressButton('Send photo');
+
+  await waitUntil(() => expect(view.server.messages).toMatchObject([{ media: {} }]));
+});
+
+test('a double tap on Send photo queues one message', async () => {
+  const view = await renderChat();
+  await pickPhoto(view);
+  const sendButton = screen.getByRole('button', { name: 'Send photo' });
+
+  await act(async () => {
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+  });
+
+  expect(view.store.getState().messageQueue).toHaveLength(1);
+});
+
+test('a cancelled photo is deleted from the device', async () => {
+  const view = await renderChat();
+  await pickPhoto(view);
+
+  await pressButton('Cancel');
+
+  expect(await view.services.files.listFileNames()).toEqual([]);
 });
 
 test('nothing is marked read in the background', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ConnectionBanner } from '../../components/chat/ConnectionBanner';
 import { Screen } from '../../components/Screen';
@@ -9,16 +10,22 @@ import { isMissingContentError } from '../../services/api/apiError';
 import { useGetChatHistoryQuery } from '../../store/chat/chatHistoryApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSocketConnected } from '../../store/realtime/socketSlice';
-import { isModerator } from '../../utils/membership';
+import { createStyles } from '../../theme/createStyles';
 import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { ChatMessages } from './ChatMessages';
 import { useChatDetails } from './useChatDetails';
-import { useMarkRead } from './useMarkRead';
+import { useReadPosition } from './useReadPosition';
 
 /** A conversation or a community's group chat. */
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { chatId } = route.params;
+  // A notification can change `chatId` while the screen stays mounted.
+  return <ChatView key={chatId} chatId={chatId} />;
+}
+
+function ChatView({ chatId }: { chatId: string }): ReactElement {
+  const styles = useStyles();
   const isConnected = useAppSelector(selectIsSocketConnected);
   const chat = useChatDetails(chatId);
   const historyQuery = useGetChatHistoryQuery(chatId);
@@ -26,7 +33,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const loadError = historyQuery.isFetching ? undefined : historyQuery.error;
   const history = accessError ? undefined : historyQuery.currentData;
   // After a failed fetch, the history may lack messages that the user has not seen.
-  useMarkRead(chatId, historyQuery.error ? undefined : history);
+  const readPosition = useReadPosition(chatId, historyQuery.error ? undefined : history);
 
   function refetchChat(): void {
     chat.refetch();
@@ -34,9 +41,10 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   }
 
   return (
-    // A notification can change `chatId` while the screen stays mounted.
-    <Screen key={chatId} avoidsKeyboard>
-      {accessError ? <StackHeader title="Chat" /> : <ChatHeader chat={chat} />}
+    <Screen avoidsKeyboard>
+      <View style={styles.header}>
+        {accessError ? <StackHeader title="Chat" /> : <ChatHeader chat={chat} />}
+      </View>
       {history && loadError && isConnected ? (
         <Banner
           icon="alert-circle-outline"
@@ -47,14 +55,17 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
         <ConnectionBanner offlineMessage="Offline. Messages send when you're back." />
       )}
       <ChatMessages
-        chatId={chatId}
+        chat={chat}
         history={history}
+        readPosition={readPosition}
         error={accessError ?? loadError}
-        isGroupChat={chat.peer === undefined}
-        canModerate={chat.community !== undefined && isModerator(chat.community)}
         onRetry={refetchChat}
       />
-      <ChatComposer chatId={chatId} isChatAvailable={!accessError} />
+      <ChatComposer chat={chat} isChatAvailable={!accessError} />
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+}));

@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsSocketConnected } from '../../store/realtime/socketSlice';
 import { createStyles } from '../../theme/createStyles';
 import { isSent, type MessageRowData } from './buildMessageRows';
+import { useDiscardMessage } from './useDiscardMessage';
 
 /** The line under the user's own message. Only a failure shows under an older message. */
 export function DeliveryStatus({
@@ -32,20 +33,37 @@ export function DeliveryStatus({
   );
 }
 
+function describeFailure({ failure }: OutgoingMessage): string {
+  // The composer has checked the length, which the general message for this field is about.
+  return failure?.field === 'text'
+    ? "It has characters that we can't send."
+    : getErrorMessage(failure);
+}
+
 function SendFailure({ message }: { message: OutgoingMessage }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const discardMessage = useDiscardMessage(message);
   return (
     <View role="alert" style={styles.failure}>
-      <AppText variant="metadata" color="error" align="right" style={styles.reason}>
-        Not sent. {getErrorMessage(message.failure)}
+      <AppText variant="metadata" color="error" align="right">
+        Not sent. {describeFailure(message)}
       </AppText>
-      <TextButton label="Retry" onPress={() => dispatch(resendRequested(message))} />
+      <View style={styles.buttons}>
+        <TextButton
+          label="Discard"
+          aria-label="Discard message"
+          color="textMuted"
+          onPress={discardMessage}
+        />
+        <TextButton label="Retry" onPress={() => dispatch(resendRequested(message))} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '90%' },
-  reason: { flexShrink: 1 },
+  failure: { alignItems: 'flex-end' },
+  // The touch targets overlap the gaps around their row.
+  buttons: { flexDirection: 'row', gap: spacing.lg, marginVertical: -spacing.xs },
 }));

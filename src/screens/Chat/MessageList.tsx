@@ -16,8 +16,8 @@ const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 
 interface MessageListProps {
   /** Newest first. */
   rows: MessageRowData[];
-  isGroupChat?: boolean;
-  canModerate?: boolean;
+  isGroupChat: boolean;
+  canModerate: boolean;
   /** Shown above the oldest row. */
   header: ReactElement | null;
   onOldestReached?(): void;
@@ -26,8 +26,8 @@ interface MessageListProps {
 /** The list is inverted, so that neither older pages nor the keyboard move the visible rows. */
 export function MessageList({
   rows,
-  isGroupChat = false,
-  canModerate = false,
+  isGroupChat,
+  canModerate,
   header,
   onOldestReached,
 }: MessageListProps): ReactElement {

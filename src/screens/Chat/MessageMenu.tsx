@@ -13,10 +13,10 @@ import { useDeleteMessageMutation } from '../../services/api/chatApi';
 import type { Message } from '../../services/api/generated';
 import type { OutgoingMessage } from '../../services/realtime/outgoingMessage';
 import { changeHistory } from '../../store/chat/chatHistoryApi';
-import { messageDiscarded } from '../../store/chat/messageQueueSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { formatMessageTime } from '../../utils/messageTimes';
 import { isSent, type ChatMessage } from './buildMessageRows';
+import { useDiscardMessage } from './useDiscardMessage';
 
 const DELETE_ACTION = { icon: 'trash-can-outline', isDestructive: true } as const;
 
@@ -101,28 +101,17 @@ function SentMessageMenu({ message, canModerate, onClose }: MenuProps<Message>):
 }
 
 function QueuedMessageMenu({ message, onClose }: MenuProps<OutgoingMessage>): ReactElement {
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const copyAction = useCopyAction(message);
-
-  async function handleDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Discard this message?',
-      message: "We'll stop trying to send it.",
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      dispatch(messageDiscarded(message));
-    }
-  }
-
+  const discardMessage = useDiscardMessage(message);
   return (
     <ActionMenu
       isOpen
       title="Not sent yet"
       onClose={onClose}
-      actions={[copyAction, { ...DELETE_ACTION, label: 'Discard message', onPress: handleDiscard }]}
+      actions={[
+        copyAction,
+        { ...DELETE_ACTION, label: 'Discard message', onPress: discardMessage },
+      ]}
     />
   );
 }

@@ -22,6 +22,7 @@ export const MessageRow = memo(function MessageRow({
   message,
   isOwn,
   hasTimeLabel,
+  isFirstUnread,
   isFirstInGroup,
   isLastInGroup,
   isNewest,
@@ -32,9 +33,16 @@ export const MessageRow = memo(function MessageRow({
   const sender = isGroupChat && !isOwn && isSent(message) ? message.sender : undefined;
   return (
     <View style={[styles.row, isFirstInGroup && styles.firstRow]}>
+      {isFirstUnread && <UnreadDivider />}
       {hasTimeLabel && <TimeLabel timestamp={message.createdAt} />}
       {sender && isFirstInGroup && (
-        <AppText variant="metadata" color="textSubtle" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="metadata"
+          color="textSubtle"
+          align="left"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {sender.displayName}
         </AppText>
       )}
@@ -61,10 +69,31 @@ function TimeLabel({ timestamp }: { timestamp: string }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+function UnreadDivider(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.divider}>
+      <View style={styles.dividerLine} />
+      <AppText role="heading" variant="metadata" weight="bold" color="primaryText">
+        New messages
+      </AppText>
+      <View style={styles.dividerLine} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
   row: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: spacing.xs },
   firstRow: { paddingTop: spacing.md },
   time: { alignSelf: 'center', paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  divider: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  dividerLine: { flex: 1, height: 1, backgroundColor: colors.calendarHeart },
   name: { alignSelf: 'stretch', marginLeft: AVATAR_SIZE + spacing.xl },
   line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   ownLine: { justifyContent: 'flex-end' },

@@ -36,3 +36,33 @@ test('a queued message that the history already holds appears once', () => {
 
   expect(rows).toMatchObject([{ message }]);
 });
+
+test("the first unread message is the oldest of another sender's above the read position", () => {
+  const messages = [
+    buildMessage({ sequenceNumber: 4 }),
+    buildMessage({ sequenceNumber: 3 }),
+    buildMessage({ sequenceNumber: 2, sender: USER }),
+    buildMessage({ sequenceNumber: 1 }),
+  ];
+
+  const rows = buildMessageRows(messages, [], USER.id, 1);
+
+  expect(rows.map(row => row.isFirstUnread)).toEqual([false, true, false, false]);
+});
+
+test('the first unread message starts a group', () => {
+  const messages = [buildMessage({ sequenceNumber: 2 }), buildMessage({ sequenceNumber: 1 })];
+
+  expect(buildMessageRows(messages, [], USER.id, 1)).toMatchObject([
+    { isFirstInGroup: true },
+    { isLastInGroup: true },
+  ]);
+});
+
+test('no row is the first unread while no read message is loaded', () => {
+  const messages = [buildMessage({ sequenceNumber: 60 }), buildMessage({ sequenceNumber: 59 })];
+
+  const rows = buildMessageRows(messages, [], USER.id, 1);
+
+  expect(rows.map(row => row.isFirstUnread)).toEqual([false, false]);
+});

@@ -8,12 +8,13 @@ const TIME_LABEL_GAP_MINUTES = 60;
 
 export type ChatMessage = Message | OutgoingMessage;
 
-/** A group is a run of one sender's messages with no time label between them. */
+/** A group is a run of one sender's messages with no label between them. */
 export interface MessageRowData {
   key: string;
   message: ChatMessage;
   isOwn: boolean;
   hasTimeLabel: boolean;
+  isFirstUnread: boolean;
   isFirstInGroup: boolean;
   isLastInGroup: boolean;
   /** True for the newest sent message and for the newest queued one. */
@@ -32,12 +33,32 @@ function needsTimeLabel(message: ChatMessage, older: ChatMessage | undefined): b
   );
 }
 
-/** Takes `sentMessages` newest first and `queuedMessages` oldest first. Rows are newest first. */
+/** Returns undefined if no earlier message is loaded, since there is then nothing to separate. */
+function findFirstUnreadMessage(
+  sentMessages: Message[],
+  currentUserId: string,
+  readPosition: number,
+): Message | undefined {
+  const firstUnreadMessage = sentMessages
+    .filter(
+      ({ senderId, sequenceNumber }) => senderId !== currentUserId && sequenceNumber > readPosition,
+    )
+    .at(-1);
+  return firstUnreadMessage === sentMessages.at(-1) ? undefined : firstUnreadMessage;
+}
+
+/**
+ * Takes `sentMessages` newest first and `queuedMessages` oldest first. Rows are newest first.
+ * Messages with a sequence number above `readPosition` are unread.
+ */
 export function buildMessageRows(
   sentMessages: Message[],
   queuedMessages: OutgoingMessage[],
   currentUserId: string,
+  readPosition = Infinity,
 ): MessageRowData[] {
+  const firstUnreadMessage = findFirstUnreadMessage(sentMessages, currentUserId, readPosition);
+
   function getSenderId(message: ChatMessage): string {
     return isSent(message) ? message.senderId : currentUserId;
   }
@@ -46,7 +67,8 @@ export function buildMessageRows(
       !!newer &&
       !!older &&
       getSenderId(newer) === getSenderId(older) &&
-      !needsTimeLabel(newer, older)
+      !needsTimeLabel(newer, older) &&
+      newer !== firstUnreadMessage
     );
   }
 
@@ -60,6 +82,7 @@ export function buildMessageRows(
     message,
     isOwn: getSenderId(message) === currentUserId,
     hasTimeLabel: needsTimeLabel(message, messages[index + 1]),
+    isFirstUnread: message === firstUnreadMessage,
     isFirstInGroup: !isSameGroup(message, messages[index + 1]),
     isLastInGroup: !isSameGroup(messages[index - 1], message),
     isNewest: index === 0 || message === sentMessages[0],

@@ -1,12 +1,8 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-
+import { useCommunity } from '../../hooks/useCommunity';
 import { useLoadedConversations } from '../../hooks/useLoadedConversations';
-import {
-  useGetChatQuery,
-  useGetCommunityQuery,
-  type Community,
-  type UserSummary,
-} from '../../services/api/generated';
+import { useGetChatQuery, type Community, type UserSummary } from '../../services/api/generated';
+import { selectJoinedCommunityId } from '../../store/communities/joinedCommunitiesSlice';
+import { useAppSelector } from '../../store/hooks';
 
 export interface ChatDetails {
   id: string;
@@ -19,10 +15,9 @@ export interface ChatDetails {
 
 export function useChatDetails(chatId: string): ChatDetails {
   const { currentData: chat, error, refetch } = useGetChatQuery({ id: chatId });
-  const communityQuery = useGetCommunityQuery(
-    chat?.communityId ? { id: chat.communityId } : skipToken,
-  );
-  // The row that opened the chat names it at once, also offline.
+  // The screen that opened the chat has loaded what names it, so the name shows at once and offline.
+  const joinedCommunityId = useAppSelector(state => selectJoinedCommunityId(state, chatId));
+  const communityQuery = useCommunity(chat?.communityId ?? joinedCommunityId);
   const conversation = useLoadedConversations().find(loaded => loaded.chatId === chatId);
   const { peer, isMuted = false } = chat ?? conversation ?? {};
   return { id: chatId, peer, community: communityQuery.currentData, isMuted, error, refetch };

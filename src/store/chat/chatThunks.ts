@@ -1,5 +1,5 @@
 import type { ApiError } from '../../services/api/apiError';
-import type { ChatReadRequest } from '../../services/api/generated';
+import type { Chat, ChatReadRequest } from '../../services/api/generated';
 import type { MessageContent, OutgoingMessage } from '../../services/realtime/outgoingMessage';
 import { createUuid } from '../../utils/createUuid';
 import type { AppThunk } from '../types';
@@ -55,6 +55,12 @@ export function sendQueuedMessage(message: OutgoingMessage): SendThunk {
     dispatch(uploadsReset([message.media.fileName]));
     return dispatch(attemptSend(message));
   };
+}
+
+/** Resolves to the chat with the user's read position, or to undefined after a failure. */
+export function joinChat(chatId: string): AppThunk<Promise<Chat | undefined>> {
+  return async (_dispatch, _getState, { socketClient }) =>
+    (await socketClient.emit('chat:join', { chatId })).data;
 }
 
 /** The server answers with `chat:unread` on every device, which updates the counts. */

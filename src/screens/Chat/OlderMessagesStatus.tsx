@@ -2,31 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/states/Banner';
-import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Spinner } from '../../components/states/Spinner';
 import { TextButton } from '../../components/TextButton';
 import { createStyles } from '../../theme/createStyles';
-
-const SKELETON_BUBBLES = [
-  { alignItems: 'flex-start', width: '64%', height: 66 },
-  { alignItems: 'flex-end', width: '48%', height: 44 },
-  { alignItems: 'flex-start', width: '40%', height: 44 },
-  { alignItems: 'flex-end', width: '70%', height: 66 },
-  { alignItems: 'flex-start', width: '56%', height: 44 },
-] as const;
-
-export function ChatSkeleton(): ReactElement {
-  const styles = useStyles();
-  return (
-    <Skeleton style={styles.skeleton}>
-      {SKELETON_BUBBLES.map(({ alignItems, ...size }, index) => (
-        <View key={index} style={{ alignItems }}>
-          <SkeletonBlock {...size} borderRadius={20} />
-        </View>
-      ))}
-    </Skeleton>
-  );
-}
 
 interface OlderMessagesStatusProps {
   request: { isLoading: boolean; isError: boolean };
@@ -58,6 +36,5 @@ export function OlderMessagesStatus({ request, onLoad }: OlderMessagesStatusProp
 }
 
 const useStyles = createStyles(({ minTouchSize }) => ({
-  skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
   status: { alignItems: 'center', justifyContent: 'center', minHeight: minTouchSize },
 }));
