@@ -1,6 +1,7 @@
-import type { Community } from '../../src/services/api/generated';
+import { limits } from '../../src/services/api/limits.generated';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import {
+  createConversation,
   openConversation,
   openMessages,
   pickRecipient,
@@ -8,26 +9,24 @@ import {
   sendMessages,
   submitMessage,
 } from '../support/chats';
+import { createCommunity, createMember, openCommunity } from '../support/communities';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
-import { uploadPhoto } from '../support/photos';
+import { pickPhoto, uploadPhoto } from '../support/photos';
 import { failRoute, holdRoute } from '../support/routes';
 import {
   createLongestHandle,
+  fillToLimit,
+  LONGEST_COMMUNITY_NAME,
   LONGEST_DISPLAY_NAME,
   LONGEST_MESSAGE,
   MULTILINGUAL_ITEMS,
 } from '../support/sampleText';
-import { setOffline } from '../support/switches';
+import { setDeviceSwitch, setOffline } from '../support/switches';
 import { createUser, getDemoUser } from '../support/users';
 
+const GREETING = 'Are we still on for tomorrow?';
 const THANKS_TEXT = 'Grace brought soup when I was too tired to cook';
-
-async function createConversation() {
-  const [user, friend] = [await createUser(), await createUser({ displayName: 'Grace Lee' })];
-  const chatId = await sendDirectMessages(friend, user, ['Are we still on for tomorrow?']);
-  return { user, friend, chatId };
-}
 
 test('Messages, from loading to content', async ({ openApp }) => {
   const page = await openApp(await getDemoUser());
@@ -58,7 +57,7 @@ test('a first conversation', async ({ openApp }) => {
 });
 
 test('a conversation, from loading to blocked', async ({ openApp }) => {
-  const { user, friend } = await createConversation();
+  const { user, friend } = await createConversation([GREETING]);
   const page = await openApp(user);
   const restoreRoute = await failRoute(page, 'GET /chats/*/messages');
   const releaseRoute = await holdRoute(page, 'GET /chats/*/messages');
@@ -111,9 +110,8 @@ test('a group chat', async ({ openApp }) => {
     await createUser({ displayName: 'Priya Nair' }),
     await createUser({ displayName: 'Omar Haddad' }),
   ];
-  const { id, chatGroupId } = await user.api.post<Community>('/communities', {
+  const { id, chatGroupId } = await createCommunity(user, {
     name: 'Sunday Walkers',
-    description: '',
     joinMode: 'open',
   });
   await Promise.all([priya, omar].map(member => member.api.put(`/communities/${id}/membership`)));
@@ -127,8 +125,7 @@ test('a group chat', async ({ openApp }) => {
   await sendMessages(user, chatGroupId, ["I'll bring the thermos"]);
 
   const page = await openApp(user);
-  await page.getByRole('tab', { name: 'Communities' }).click();
-  await page.getByRole('button', { name: 'Sunday Walkers' }).click();
+  await openCommunity(page, { name: 'Sunday Walkers' });
   await page.getByRole('button', { name: 'Group chat' }).click();
   await captureWithText(page, 'chat-group', 'thermos');
   await page.getByRole('button', { name: 'by the bridge' }).click();
@@ -136,7 +133,7 @@ test('a group chat', async ({ openApp }) => {
 });
 
 test('sending thanks', async ({ openApp }) => {
-  const { user, friend } = await createConversation();
+  const { user, friend } = await createConversation([GREETING]);
   await saveEntry(user, { items: ['Frost on the hills', THANKS_TEXT, 'A long nap'] });
   const page = await openApp(user);
   await captureWithText(page, 'thanks-entry', 'Send as thanks');
@@ -155,7 +152,7 @@ test('sending thanks', async ({ openApp }) => {
 });
 
 test('an older page that fails to load', async ({ openApp }) => {
-  const { user, friend } = await createConversation();
+  const { user, friend } = await createConversation([GREETING]);
   await sendDirectMessages(friend, user, Array<string>(50).fill('Hello'));
   const page = await openApp(user);
   await openConversation(page, friend);
@@ -170,4 +167,104 @@ test('an older page that fails to load', async ({ openApp }) => {
     await expect(retryButton).toBeInViewport({ timeout: 1000 });
   }).toPass({ timeout: 30_000 });
   await captureScreen(page, 'chat-older-page-error', retryButton);
+});
+
+test('unread messages, and sending a photo', async ({ openApp }) => {
+  const { user, friend, chatId } = await createConversation([GREETING]);
+  // A push would cover the header.
+  await user.api.patch('/me/notification-prefs', { message: false });
+  const page = await openApp(user);
+  await openConversation(page, friend);
+  await submitMessage(page, 'Yes! Nine o’clock, by the bridge');
+  await expect.poll(() => user.api.get(`/chats/${chatId}`)).toMatchObject({ unreadCount: 0 });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await sendMessages(friend, chatId, ['Perfect', 'Can you send me that photo from last week?']);
+  await openConversation(page, friend);
+  await captureWithText(page, 'chat-unread', 'New messages');
+
+  const libraryButton = page.getByRole('button', { name: 'Choose from library' });
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await pickPhoto(libraryButton);
+  await captureWithText(page, 'chat-photo-confirm', 'Send to Grace Lee?');
+  await failRoute(page, 'POST /media');
+  await page.getByRole('button', { name: 'Send photo' }).click();
+  await captureWithText(page, 'chat-photo-failed', 'Not sent.');
+  await setDeviceSwitch(page, 'mediaDenied', true);
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await libraryButton.click();
+  await captureWithText(page, 'chat-photo-denied', 'Allow photo access');
+});
+
+test('Messages and New message, offline with every kind of preview', async ({ openApp }) => {
+  const { user, friend } = await createConversation([GREETING]);
+  const displayNames = ['Pancake Club 🥞', '박지민', 'ليلى حداد'];
+  for (const [index, displayName] of displayNames.entries()) {
+    await sendDirectMessages(await createUser({ displayName }), user, [MULTILINGUAL_ITEMS[index]]);
+  }
+  const omar = await createUser({ displayName: 'Omar Haddad' });
+  await sendDirectMessages(omar, user, [{ mediaId: (await uploadPhoto(omar)).id }]);
+  const page = await openApp(user);
+  await openConversation(page, friend);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Yes, and I was thinking');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openConversation(page, omar);
+  await setOffline(page, true);
+  await submitMessage(page, 'What a view');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureWithText(page, 'messages-offline', 'Offline');
+  await page.getByRole('button', { name: 'New message' }).click();
+  await captureWithText(page, 'new-message-offline', 'Suggested');
+});
+
+test('New message, from loading to no match', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await failRoute(page, 'GET /users/*/following');
+  const releaseRoute = await holdRoute(page, 'GET /users/*/following');
+  await openMessages(page);
+  await page.getByRole('button', { name: 'New message' }).click();
+  await captureWithText(page, 'new-message-loading', 'New message');
+  releaseRoute();
+  await captureWithText(page, 'new-message-error', 'Retry');
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('Nobody by this name');
+  await captureWithText(page, 'new-message-no-match', 'No one found');
+});
+
+test('a group chat, from offline to the longest content', async ({ openApp }) => {
+  const user = await createUser();
+  const community = await createCommunity(user, { name: LONGEST_COMMUNITY_NAME });
+  const members = [];
+  for (const displayName of [LONGEST_DISPLAY_NAME, '박지민', 'ليلى حداد']) {
+    members.push(await createMember(community, user, displayName));
+  }
+  const json = { ...community, memberCount: 1234 };
+  const page = await openApp(user);
+  await page.route(`**/api/communities/${community.id}`, route => route.fulfill({ json }));
+  await openCommunity(page, community);
+  await expect(page.getByText('1,234 members')).toBeVisible();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Group chat' }).click();
+  await captureWithText(page, 'chat-group-offline', 'Offline');
+  await setOffline(page, false);
+  await captureWithText(page, 'chat-group-empty', 'Say hello');
+  await sendMessages(user, community.chatGroupId, [LONGEST_MESSAGE]);
+  for (const [index, member] of members.entries()) {
+    await sendMessages(member, community.chatGroupId, [MULTILINGUAL_ITEMS[index]]);
+  }
+  await captureWithText(page, 'chat-group-longest', MULTILINGUAL_ITEMS[2]);
+});
+
+test('sending the longest thanks', async ({ openApp }) => {
+  const user = await createUser();
+  const friend = await createUser({
+    displayName: LONGEST_DISPLAY_NAME,
+    handle: createLongestHandle(),
+  });
+  await saveEntry(user, { items: [fillToLimit(limits.itemText)] });
+  const page = await openApp(user);
+  await page.getByRole('button', { name: 'Send as thanks' }).click();
+  await captureWithText(page, 'thanks-empty', "Who's it for?");
+  await pickRecipient(page, friend);
+  await captureWithText(page, 'thanks-confirm-longest', 'will get this one gratitude');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await captureWithText(page, 'chat-thanks-longest', 'Sent');
 });

@@ -1,4 +1,5 @@
 import { limits } from '../../src/services/api/limits.generated';
+import { setAppState } from '../support/appState';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import {
   chooseCommunityOption,
@@ -7,11 +8,19 @@ import {
   createRequester,
   openCommunities,
   openCommunity,
+  openCommunityFromSearch,
   pressDialogButton,
 } from '../support/communities';
 import { expect, test } from '../support/fixtures';
+import { pickPhoto } from '../support/photos';
 import { failRoute, holdRoute } from '../support/routes';
-import { fillToLimit, LONGEST_COMMUNITY_NAME, LONGEST_DISPLAY_NAME } from '../support/sampleText';
+import {
+  ARABIC_TEXT,
+  fillToLimit,
+  KOREAN_TEXT,
+  LONGEST_COMMUNITY_NAME,
+  LONGEST_DISPLAY_NAME,
+} from '../support/sampleText';
 import { setOffline } from '../support/switches';
 import { createUser, getDemoUser } from '../support/users';
 
@@ -73,6 +82,13 @@ test('Create community, from empty to created', async ({ openApp }) => {
   await captureWithText(page, 'community-create-invalid', 'at least 3 characters');
   await setOffline(page, false);
   await page.getByRole('textbox', { name: 'Name' }).fill('Garden Club');
+  await page.getByRole('button', { name: 'Add a cover photo' }).click();
+  await pickPhoto(page.getByRole('button', { name: 'Choose from library' }));
+  const stopFailing = await failRoute(page, 'POST /communities');
+  await expect(page.getByRole('button', { name: 'Change cover' })).toBeEnabled();
+  await page.getByRole('button', { name: 'Create community' }).click();
+  await captureWithText(page, 'community-create-error', 'Something went wrong');
+  stopFailing();
   await page.getByRole('button', { name: 'Create community' }).click();
   await captureWithText(page, 'community-created', 'No posts yet');
 });
@@ -98,7 +114,7 @@ test('Community home without posts, and settings', async ({ openApp }) => {
   await failRoute(page, 'PATCH /communities/*');
   await page.getByRole('textbox', { name: 'Name' }).fill('Harbor Singers');
   await page.getByRole('button', { name: 'Save' }).click();
-  await captureWithText(page, 'community-settings-error', 'Something went wrong');
+  await captureWithText(page, 'community-settings-save-error', 'Something went wrong');
 });
 
 test('Community screens, longest content and offline', async ({ openApp }) => {
@@ -121,8 +137,9 @@ test('Community screens, longest content and offline', async ({ openApp }) => {
   await captureWithText(page, 'community-transfer-longest', '박지민');
   await page.getByRole('button', { name: 'Back' }).click();
   await chooseCommunityOption(page, 'Manage members');
+  await captureWithText(page, 'members-longest', 'Join requests');
   await page.getByRole('button', { name: 'Options for 박지민' }).click();
-  await captureWithText(page, 'members-longest', 'Make Co-Leader');
+  await captureWithText(page, 'members-menu', 'Make Co-Leader');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
@@ -154,4 +171,103 @@ test('Members, loading and error', async ({ openApp }) => {
   await captureScreen(page, 'members-loading');
   releaseRequests();
   await captureWithText(page, 'members-error', 'Retry');
+});
+
+test('Communities, other scripts and four-digit counts', async ({ openApp }) => {
+  const user = await createUser();
+  const counts = { memberCount: 9876, joinRequestCount: 1234 };
+  const korean = {
+    ...(await createCommunity(user, { name: '새벽 산책 모임 🌄', description: KOREAN_TEXT })),
+    ...counts,
+    unreadCount: 100,
+  };
+  const arabic = {
+    ...(await createCommunity(user, { name: 'أصدقاء الصباح', description: ARABIC_TEXT })),
+    ...counts,
+  };
+  const page = await openApp(user);
+  await page.route(/\/api\/communities(\?|$)/, route =>
+    route.fulfill({ json: { results: [korean, arabic] } }),
+  );
+  await page.route(`**/api/communities/${korean.id}`, route => route.fulfill({ json: korean }));
+  await openCommunities(page);
+  await captureWithText(page, 'communities-counts', '9,876 members');
+  await openCommunity(page, korean);
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await setOffline(page, true);
+  await captureWithText(page, 'community-home-counts-offline', 'Offline');
+});
+
+test('Community home from search, loading, error and open to join', async ({ openApp }) => {
+  const community = await createCommunity(await createUser(), { joinMode: 'open' });
+  const page = await openApp(await createUser());
+  const stopFailing = await failRoute(page, 'GET /communities/*');
+  const releaseRequests = await holdRoute(page, 'GET /communities/*');
+  await openCommunityFromSearch(page, community);
+  await captureScreen(page, 'community-home-first-loading');
+  releaseRequests();
+  await captureWithText(page, 'community-home-first-error', 'Retry');
+  stopFailing();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureWithText(page, 'community-home-open', 'Open to all');
+});
+
+test('Community settings, from longest to missing', async ({ openApp }) => {
+  const leader = await createUser();
+  const community = await createCommunity(leader, {
+    name: LONGEST_COMMUNITY_NAME,
+    description: fillToLimit(limits.communityDescription),
+  });
+  const path = `/communities/${community.id}`;
+  const member = await createMember(community, leader);
+  const page = await openApp(leader);
+  await openCommunity(page, community);
+  await chooseCommunityOption(page, 'Community settings');
+  await setOffline(page, true);
+  await captureWithText(page, 'community-settings-longest-offline', 'Offline');
+  await leader.api.patch(`${path}/members/${member.id}`, { role: 'leader' });
+  await setOffline(page, false);
+  await captureWithText(page, 'community-settings-role-required', 'For the Leader');
+  await member.api.delete(path);
+  await captureWithText(page, 'community-settings-missing', "This isn't available");
+
+  // The screen opens on loaded data, so only a refetch after that data is dropped has these states.
+  await failRoute(page, 'GET /communities/*');
+  const releaseRequests = await holdRoute(page, 'GET /communities/*');
+  await setAppState(page, 'background');
+  await setAppState(page, 'active');
+  await captureScreen(page, 'community-settings-loading');
+  releaseRequests();
+  await captureWithText(page, 'community-settings-error', 'Retry');
+});
+
+test('Transfer leadership, loading, error and empty', async ({ openApp }) => {
+  const leader = await createUser();
+  const community = await createCommunity(leader, { name: 'Harbor Choir' });
+  const page = await openApp(leader);
+  const stopFailing = await failRoute(page, 'GET /communities/*/members');
+  const releaseRequests = await holdRoute(page, 'GET /communities/*/members');
+  await openCommunity(page, community);
+  await chooseCommunityOption(page, 'Community settings');
+  await page.getByRole('button', { name: 'Transfer leadership' }).click();
+  await captureWithText(page, 'community-transfer-loading', 'Choose a new Leader');
+  releaseRequests();
+  await captureWithText(page, 'community-transfer-error', 'Retry');
+  stopFailing();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureWithText(page, 'community-transfer-empty', "It's just you so far");
+});
+
+test('Members, alone and offline', async ({ openApp }) => {
+  const leader = await createUser();
+  const community = await createCommunity(leader, { name: 'Harbor Choir' });
+  const page = await openApp(leader);
+  await openCommunity(page, community);
+  await chooseCommunityOption(page, 'Manage members');
+  await captureWithText(page, 'members-alone', "It's just you so far");
+  await createMember(community, leader);
+  await createRequester(community, 'Omar Haddad');
+  await expect(page.getByText('Omar Haddad')).toBeVisible();
+  await setOffline(page, true);
+  await captureWithText(page, 'members-offline', 'Offline');
 });
