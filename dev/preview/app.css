@@ -42,8 +42,8 @@ textarea {
   outline: none;
 }
 
-/* As in Yoga, text in a row can be narrower than its longest word. */
-[dir='auto'] {
+/* As in Yoga, text in a row can be narrower than its longest word. Icons keep their width. */
+[dir='auto']:not([aria-hidden]) {
   min-width: 0;
 }
 
