@@ -209,6 +209,32 @@ test('a Leader becomes a Co-Leader by a transfer, and can then leave', async ({ 
   await expect(page.getByText('Give thanks together')).toBeVisible();
 });
 
+test('a Leader can still remove a blocked member after opening their profile', async ({
+  openApp,
+}) => {
+  const { community, leader, member } = await createCommunityWithMember();
+  await leader.api.put(`/users/${member.id}/block`);
+  const page = await openApp(leader);
+  await openCommunity(page, community);
+  await chooseCommunityOption(page, 'Manage members');
+
+  await page.getByRole('button', { name: `@${member.handle}` }).click();
+  await page.getByRole('button', { name: 'Go back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Options for Grace Lee' })).toBeVisible();
+});
+
+test("a Member's open screen shows their succession to a deleted Leader", async ({ openApp }) => {
+  const { community, leader, member } = await createCommunityWithMember();
+  const page = await openApp(member);
+  await openCommunity(page, community);
+  await expect(page.getByText('No posts yet')).toBeVisible();
+
+  await leader.api.delete('/me');
+
+  await expect(page.getByText('Leader', { exact: true }).filter({ visible: true })).toBeVisible();
+});
+
 test('deleting a community returns to the list without it', async ({ openApp }) => {
   const { community, leader } = await createCommunityWithMember();
   const page = await openApp(leader);

@@ -1,4 +1,5 @@
 import { limits } from '../../src/services/api/limits.generated';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import {
   createConversation,
@@ -13,7 +14,7 @@ import { createCommunity, createMember, openCommunity } from '../support/communi
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { pickPhoto, uploadPhoto } from '../support/photos';
-import { failRoute, holdRoute } from '../support/routes';
+import { failRoute, stubRoute } from '../support/routes';
 import {
   createLongestHandle,
   fillToLimit,
@@ -30,14 +31,7 @@ const THANKS_TEXT = 'Grace brought soup when I was too tired to cook';
 
 test('Messages, from loading to content', async ({ openApp }) => {
   const page = await openApp(await getDemoUser());
-  const restoreRoute = await failRoute(page, 'GET /conversations');
-  const releaseRoute = await holdRoute(page, 'GET /conversations');
-  await openMessages(page);
-  await captureScreen(page, 'messages-loading');
-  releaseRoute();
-  await captureWithText(page, 'messages-error', "We couldn't load this");
-  restoreRoute();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'messages', 'GET /conversations', () => openMessages(page));
   await captureWithText(page, 'messages', 'You: ');
   await page.getByRole('button', { name: 'New message' }).click();
   await captureWithText(page, 'new-message', 'Suggested');
@@ -59,14 +53,9 @@ test('a first conversation', async ({ openApp }) => {
 test('a conversation, from loading to blocked', async ({ openApp }) => {
   const { user, friend } = await createConversation([GREETING]);
   const page = await openApp(user);
-  const restoreRoute = await failRoute(page, 'GET /chats/*/messages');
-  const releaseRoute = await holdRoute(page, 'GET /chats/*/messages');
-  await openConversation(page, friend);
-  await captureScreen(page, 'chat-loading');
-  releaseRoute();
-  await captureWithText(page, 'chat-error', "We couldn't load this");
-  restoreRoute();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'chat', 'GET /chats/*/messages', () =>
+    openConversation(page, friend),
+  );
   await submitMessage(page, 'Yes! Nine o’clock, by the bridge');
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
 
@@ -218,13 +207,10 @@ test('Messages and New message, offline with every kind of preview', async ({ op
 
 test('New message, from loading to no match', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await failRoute(page, 'GET /users/*/following');
-  const releaseRoute = await holdRoute(page, 'GET /users/*/following');
   await openMessages(page);
-  await page.getByRole('button', { name: 'New message' }).click();
-  await captureWithText(page, 'new-message-loading', 'New message');
-  releaseRoute();
-  await captureWithText(page, 'new-message-error', 'Retry');
+  await captureLoadStates(page, 'new-message', 'GET /users/*/following', () =>
+    page.getByRole('button', { name: 'New message' }).click(),
+  );
   await page.getByRole('searchbox', { name: 'Search people' }).fill('Nobody by this name');
   await captureWithText(page, 'new-message-no-match', 'No one found');
 });
@@ -236,9 +222,8 @@ test('a group chat, from offline to the longest content', async ({ openApp }) =>
   for (const displayName of [LONGEST_DISPLAY_NAME, '박지민', 'ليلى حداد']) {
     members.push(await createMember(community, user, displayName));
   }
-  const json = { ...community, memberCount: 1234 };
   const page = await openApp(user);
-  await page.route(`**/api/communities/${community.id}`, route => route.fulfill({ json }));
+  await stubRoute(page, 'GET /communities/*', { ...community, memberCount: 1234 });
   await openCommunity(page, community);
   await expect(page.getByText('1,234 members')).toBeVisible();
   await setOffline(page, true);

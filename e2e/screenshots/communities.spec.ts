@@ -1,5 +1,6 @@
 import { limits } from '../../src/services/api/limits.generated';
 import { setAppState } from '../support/appState';
+import { captureLoadStates } from '../support/captureLoadStates';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import {
   chooseCommunityOption,
@@ -13,7 +14,7 @@ import {
 } from '../support/communities';
 import { expect, test } from '../support/fixtures';
 import { pickPhoto } from '../support/photos';
-import { failRoute, holdRoute } from '../support/routes';
+import { failRoute, stubRoute } from '../support/routes';
 import {
   ARABIC_TEXT,
   fillToLimit,
@@ -39,14 +40,7 @@ test('Communities and Community home, content', async ({ openApp }) => {
 
 test('Communities, loading, error and empty', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  const stopFailing = await failRoute(page, 'GET /communities');
-  const releaseRequests = await holdRoute(page, 'GET /communities');
-  await openCommunities(page);
-  await captureWithText(page, 'communities-loading', 'Create');
-  releaseRequests();
-  await captureWithText(page, 'communities-error', 'Retry');
-  stopFailing();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'communities', 'GET /communities', () => openCommunities(page));
   await captureWithText(page, 'communities-empty', 'Give thanks together');
 });
 
@@ -97,14 +91,9 @@ test('Community home without posts, and settings', async ({ openApp }) => {
   const leader = await createUser();
   const community = await createCommunity(leader, { name: 'Harbor Choir' });
   const page = await openApp(leader);
-  const stopFailing = await failRoute(page, 'GET /communities/*/feed');
-  const releaseRequests = await holdRoute(page, 'GET /communities/*/feed');
-  await openCommunity(page, community);
-  await captureWithText(page, 'community-home-loading', 'Group chat');
-  releaseRequests();
-  await captureWithText(page, 'community-home-error', 'Retry');
-  stopFailing();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'community-home', 'GET /communities/*/feed', () =>
+    openCommunity(page, community),
+  );
   await captureWithText(page, 'community-home-empty', 'No posts yet');
   await chooseCommunityOption(page, 'Community settings');
   await captureWithText(page, 'community-settings-content', 'How people join');
@@ -164,13 +153,10 @@ test('Members, loading and error', async ({ openApp }) => {
   const leader = await createUser();
   const community = await createCommunity(leader, { name: 'Harbor Choir' });
   const page = await openApp(leader);
-  await failRoute(page, 'GET /communities/*/members');
-  const releaseRequests = await holdRoute(page, 'GET /communities/*/members');
   await openCommunity(page, community);
-  await chooseCommunityOption(page, 'Manage members');
-  await captureScreen(page, 'members-loading');
-  releaseRequests();
-  await captureWithText(page, 'members-error', 'Retry');
+  await captureLoadStates(page, 'members', 'GET /communities/*/members', () =>
+    chooseCommunityOption(page, 'Manage members'),
+  );
 });
 
 test('Communities, other scripts and four-digit counts', async ({ openApp }) => {
@@ -186,10 +172,8 @@ test('Communities, other scripts and four-digit counts', async ({ openApp }) => 
     ...counts,
   };
   const page = await openApp(user);
-  await page.route(/\/api\/communities(\?|$)/, route =>
-    route.fulfill({ json: { results: [korean, arabic] } }),
-  );
-  await page.route(`**/api/communities/${korean.id}`, route => route.fulfill({ json: korean }));
+  await stubRoute(page, 'GET /communities', { results: [korean, arabic] });
+  await stubRoute(page, 'GET /communities/*', korean);
   await openCommunities(page);
   await captureWithText(page, 'communities-counts', '9,876 members');
   await openCommunity(page, korean);
@@ -201,14 +185,9 @@ test('Communities, other scripts and four-digit counts', async ({ openApp }) => 
 test('Community home from search, loading, error and open to join', async ({ openApp }) => {
   const community = await createCommunity(await createUser(), { joinMode: 'open' });
   const page = await openApp(await createUser());
-  const stopFailing = await failRoute(page, 'GET /communities/*');
-  const releaseRequests = await holdRoute(page, 'GET /communities/*');
-  await openCommunityFromSearch(page, community);
-  await captureScreen(page, 'community-home-first-loading');
-  releaseRequests();
-  await captureWithText(page, 'community-home-first-error', 'Retry');
-  stopFailing();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'community-home-first', 'GET /communities/*', () =>
+    openCommunityFromSearch(page, community),
+  );
   await captureWithText(page, 'community-home-open', 'Open to all');
 });
 
@@ -232,29 +211,21 @@ test('Community settings, from longest to missing', async ({ openApp }) => {
   await captureWithText(page, 'community-settings-missing', "This isn't available");
 
   // The screen opens on loaded data, so only a refetch after that data is dropped has these states.
-  await failRoute(page, 'GET /communities/*');
-  const releaseRequests = await holdRoute(page, 'GET /communities/*');
   await setAppState(page, 'background');
-  await setAppState(page, 'active');
-  await captureScreen(page, 'community-settings-loading');
-  releaseRequests();
-  await captureWithText(page, 'community-settings-error', 'Retry');
+  await captureLoadStates(page, 'community-settings', 'GET /communities/*', () =>
+    setAppState(page, 'active'),
+  );
 });
 
 test('Transfer leadership, loading, error and empty', async ({ openApp }) => {
   const leader = await createUser();
   const community = await createCommunity(leader, { name: 'Harbor Choir' });
   const page = await openApp(leader);
-  const stopFailing = await failRoute(page, 'GET /communities/*/members');
-  const releaseRequests = await holdRoute(page, 'GET /communities/*/members');
   await openCommunity(page, community);
   await chooseCommunityOption(page, 'Community settings');
-  await page.getByRole('button', { name: 'Transfer leadership' }).click();
-  await captureWithText(page, 'community-transfer-loading', 'Choose a new Leader');
-  releaseRequests();
-  await captureWithText(page, 'community-transfer-error', 'Retry');
-  stopFailing();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'community-transfer', 'GET /communities/*/members', () =>
+    page.getByRole('button', { name: 'Transfer leadership' }).click(),
+  );
   await captureWithText(page, 'community-transfer-empty', "It's just you so far");
 });
 

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { captureLoadStates } from '../support/captureLoadStates';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import { sendDirectMessages } from '../support/chats';
 import { createCommunity, createMember, createRequester } from '../support/communities';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
-import { failRoute, holdRoute } from '../support/routes';
+import { failRoute, stubRoute } from '../support/routes';
 import {
   ARABIC_TEXT,
   EMOJI_TEXT,
@@ -24,14 +25,9 @@ function openNotifications(page: Page) {
 
 test('Notifications, loading, error and empty', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  const stopFailing = await failRoute(page, 'GET /notifications');
-  const releaseRequests = await holdRoute(page, 'GET /notifications');
-  await openNotifications(page);
-  await captureScreen(page, 'notifications-loading');
-  releaseRequests();
-  await captureWithText(page, 'notifications-error', 'Retry');
-  stopFailing();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'notifications', 'GET /notifications', () =>
+    openNotifications(page),
+  );
   await captureWithText(page, 'notifications-empty', 'All quiet for now');
 });
 
@@ -67,14 +63,9 @@ test('Notifications and Announcement, content', async ({ openApp }) => {
   }).toPass();
   await captureScreen(page, 'notifications-earlier', announcementRow);
 
-  const stopFailing = await failRoute(page, 'GET /announcements/*');
-  const releaseRequests = await holdRoute(page, 'GET /announcements/*');
-  await announcementRow.click();
-  await captureScreen(page, 'announcement-loading');
-  releaseRequests();
-  await captureWithText(page, 'announcement-error', 'Retry');
-  stopFailing();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadStates(page, 'announcement', 'GET /announcements/*', () =>
+    announcementRow.click(),
+  );
   await captureWithText(page, 'announcement', 'From Threefold');
 });
 
@@ -93,10 +84,8 @@ test('Announcement, longest, offline and missing', async ({ openApp }) => {
     createdAt,
   };
   const page = await openApp(await createUser());
-  await page.route('**/api/notifications?*', route =>
-    route.fulfill({ json: { results: [notification] } }),
-  );
-  await page.route('**/api/announcements/*', route => route.fulfill({ json: announcement }));
+  await stubRoute(page, 'GET /notifications', { results: [notification] });
+  await stubRoute(page, 'GET /announcements/*', announcement);
   await openNotifications(page);
   await page.getByRole('button', { name: /^Threefold:/ }).click();
   await expect(page.getByText('From Threefold')).toBeVisible();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { SectionedList } from '../../components/lists/SectionedList';
 import { Screen } from '../../components/Screen';
+import { FollowRequestsRow } from '../../components/social/FollowRequestsRow';
 import { StackHeader } from '../../components/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
@@ -14,11 +15,12 @@ import {
   useListNotificationPagesInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../services/api/notificationsApi';
+import { createStyles } from '../../theme/createStyles';
 import { toLocalDate } from '../../utils/dates';
-import { FollowRequestsRow } from './FollowRequestsRow';
 import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen(): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const showError = useErrorToast();
   const { data: badges, refetch: refetchBadges } = useGetBadgesQuery();
@@ -47,7 +49,7 @@ export function NotificationsScreen(): ReactElement {
         keyExtractor={notification => notification.id}
         renderRow={notification => <NotificationRow notification={notification} />}
         onRefresh={refetchBadges}
-        ListHeaderComponent={<FollowRequestsRow requestCount={badges?.followRequestCount ?? 0} />}
+        ListHeaderComponent={<FollowRequestsRow style={styles.followRequests} />}
         emptyState={
           <EmptyState
             icon="bell-outline"
@@ -59,3 +61,5 @@ export function NotificationsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ followRequests: { marginBottom: spacing.md } }));
