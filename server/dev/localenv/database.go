@@ -7,7 +7,10 @@ import (
 	"net/url"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 )
+
+const insufficientPrivilegeCode = "42501"
 
 // CreateDatabase creates the database that databaseURL names, unless it exists.
 func CreateDatabase(ctx context.Context, databaseURL string) error {
@@ -22,10 +25,23 @@ func CreateDatabase(ctx context.Context, databaseURL string) error {
 	})
 }
 
+// CopyDatabase creates the database that databaseURL names as a copy of templateName.
+func CopyDatabase(ctx context.Context, templateName, databaseURL string) error {
+	return runMaintenance(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+		_, err := connection.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()+" TEMPLATE "+pgx.Identifier{templateName}.Sanitize())
+		return err
+	})
+}
+
 // DropDatabase drops the database that databaseURL names.
 func DropDatabase(ctx context.Context, databaseURL string) error {
 	return runMaintenance(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
-		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+		statement := "DROP DATABASE IF EXISTS " + pgx.Identifier{name}.Sanitize()
+		_, err := connection.Exec(ctx, statement+" WITH (FORCE)")
+		// FORCE may not end an autovacuum worker unless the role is a superuser. A plain drop may.
+		if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == insufficientPrivilegeCode {
+			_, err = connection.Exec(ctx, statement)
+		}
 		return err
 	})
 }

@@ -46,7 +46,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	settings, err := config.Parse(localenv.ReadVariables())
 	require.NoError(t, err)
-	settings.DatabaseURL = createDatabase(t, settings.DatabaseURL)
+	settings.DatabaseURL = createDatabase(t)
 	settings.DatabasePoolSize = 4
 	settings.RedisPrefix = "threefold_test_" + rand.Text()
 	settings.MediaDirectory = t.TempDir()
