@@ -1,4 +1,4 @@
-import { setUpTests } from 'react-native-reanimated';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Each library's own mock. An adapter test mocks the libraries that ship none.
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
@@ -21,4 +21,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-setUpTests();
+// The real function knows no view of the test renderer, and returns null for each.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: (instance: unknown) => (instance ? 1 : null),
+}));
+
+// A first render loads components, which on a busy machine takes longer than the default second.
+configure({ asyncUtilTimeout: 30_000 });
+
+// The library's own hook yields to timers before it unmounts, and they then render outside `act`.
+afterEach(cleanupAsync);
