@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { createPreviewLogger } from './createPreviewLogger.mjs';
 import { createWorkletsPlugin } from './workletsPlugin.mjs';
 
 // The development server's listeners, with its defaults.
@@ -17,7 +18,7 @@ const extensions = [...sourceExtensions.map(extension => `.web${extension}`), ..
 export default defineConfig(({ mode }) => ({
   appType: 'mpa',
   cacheDir: '../../.cache/vite',
-  clearScreen: false,
+  customLogger: createPreviewLogger(),
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   plugins: [createWorkletsPlugin(), react()],
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
