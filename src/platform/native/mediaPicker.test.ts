@@ -135,9 +135,19 @@ describe('a video', () => {
     expect(files.size).toBe(0);
   });
 
-  test('that cannot be compressed does not discard the rest of the selection', async () => {
+  test('that cannot be compressed is stored as it is', async () => {
+    const videoAsset = createVideoAsset();
+    jest.mocked(Video.compress).mockRejectedValue(new Error('no encoder'));
+
+    const { media } = await pickAssets(videoAsset);
+
+    expect(files.get(`/documents/media/${media[0].fileName}`)).toHaveLength(4000);
+  });
+
+  test('that cannot be decoded does not discard the rest of the selection', async () => {
     const videoAsset = createVideoAsset();
     jest.mocked(Video.compress).mockRejectedValue(new Error('no decoder'));
+    jest.mocked(createVideoThumbnail).mockRejectedValue(new Error('no decoder'));
 
     const { media, rejections } = await pickAssets(videoAsset, createPhotoAsset());
 

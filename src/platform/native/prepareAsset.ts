@@ -51,10 +51,11 @@ async function prepareVideo(uri: string, { duration = 0 }: Asset): Promise<Prepa
   if (exceedsDurationLimit(duration)) {
     return 'tooLong';
   }
-  const compressedUri = await Video.compress(uri, { maxSize: MAX_VIDEO_EDGE_PX });
+  // A recording has no other copy, and the server accepts it as it is, so a failure keeps it.
+  const preparedUri = await Video.compress(uri, { maxSize: MAX_VIDEO_EDGE_PX }).catch(() => uri);
   // The frame is upright, whereas on iOS the picker's dimensions ignore the video's rotation.
-  const { path: frameUri, width, height } = await createVideoThumbnail(compressedUri);
-  const file = await storeWithinLimit(compressedUri, 'video');
+  const { path: frameUri, width, height } = await createVideoThumbnail(preparedUri);
+  const file = await storeWithinLimit(preparedUri, 'video');
   const poster = file && (await storePhoto(frameUri, width, height));
   if (!poster) {
     await deletePath(toPath(frameUri));
