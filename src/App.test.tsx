@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { renderApp } from '../test/renderApp';
 import { buildProblem, stubApi } from '../test/stubApi';
+import { openStore } from './store/openStore';
+import { themePreferenceChanged } from './store/settingsSlice';
 
 test('a signed-out device starts on Welcome and hides the splash', async () => {
   const { services } = await renderApp({ user: null });
@@ -33,6 +35,16 @@ test('tabs show their unread counts, up to 99+', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Messages, 2 unread' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Communities, 99+ unread' })).toBeOnTheScreen();
+});
+
+test('the Theme setting also applies to what the system draws', async () => {
+  const { services } = await renderApp({ user: null });
+  await screen.findByText('Continue with email');
+  const { store } = await openStore(services);
+
+  await act(async () => store.dispatch(themePreferenceChanged('dark')));
+
+  expect(services.appearance.setColorScheme.mock.calls).toEqual([['system'], ['dark']]);
 });
 
 describe('when the keystore fails once at start', () => {

@@ -26,6 +26,7 @@ async function simulateAuthentication(): Promise<AuthenticationResult> {
 /** Capabilities that a browser has no equivalent for print a line to its console. */
 export function createPreviewServices(addresses: ServerAddresses): Services {
   return {
+    appearance: { setColorScheme: scheme => console.debug(`[appearance] ${scheme}`) },
     appReview: { requestReview: async () => console.info('[review] requested') },
     appSwitcher: { setContentHidden: isHidden => console.debug(`[switcher] hidden=${isHidden}`) },
     backgroundFetch: { registerTask: task => setInterval(task, BACKGROUND_FETCH_INTERVAL_MS) },

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from './appearance';
 import type { AppReview } from './appReview';
 import type { AppSwitcher } from './appSwitcher';
 import type { BackgroundFetch } from './backgroundFetch';
@@ -27,6 +28,7 @@ import type { ViewCapture } from './viewCapture';
 
 /** Every native capability. An entry point builds one instance and hands it to `<App>`. */
 export interface Services {
+  appearance: Appearance;
   appReview: AppReview;
   appSwitcher: AppSwitcher;
   backgroundFetch: BackgroundFetch;

@@ -25,6 +25,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices(config: Partial<AppConfig> = {}) {
   const pushGateway = new FakePushGateway(() => {});
   const services = {
+    appearance: { setColorScheme: jest.fn() },
     appReview: { requestReview: jest.fn(async () => {}) },
     appSwitcher: { setContentHidden: jest.fn() },
     backgroundFetch: { registerTask: jest.fn<void, [task: () => Promise<void>]>() },

@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { Platform, Settings } from 'react-native';
+import { Appearance, Platform, Settings } from 'react-native';
 import FastImage from 'react-native-fast-image';
 import { trigger } from 'react-native-haptic-feedback';
 import InAppReview from 'react-native-in-app-review';
@@ -85,6 +85,17 @@ test.each([
     type: 'image/png',
     failOnCancel: false,
   });
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('the color scheme %s is set as %s', (colorScheme, expectedValue) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  services.appearance.setColorScheme(colorScheme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedValue);
 });
 
 function captureView(libraryResult: string) {

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getCountry, uses24HourClock } from 'react-native-localize';
 
@@ -30,6 +30,10 @@ export function createNativeServices(buildServices: BuildServices): Services {
   deleteTransferFiles().catch(buildServices.crashReporter.reportError);
   return {
     ...buildServices,
+    appearance: {
+      setColorScheme: scheme =>
+        Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    },
     appReview,
     appSwitcher,
     backgroundFetch: createBackgroundFetch(buildServices.crashReporter),
