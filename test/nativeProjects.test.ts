@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { version } from '../app.json';
+import { ACTIVITY_STOPPED_EVENT } from '../src/hooks/useAppLock';
 
 const rootDirectory = join(__dirname, '..');
 
@@ -32,6 +33,12 @@ describe('Android', () => {
 
   test.each(['READ', 'WRITE'])('the %s_EXTERNAL_STORAGE permission is removed', access => {
     expect(manifest).toContain(`${access}_EXTERNAL_STORAGE" tools:node="remove"`);
+  });
+
+  test('the activity emits the event on which the app locks', () => {
+    expect(readText('android/app/src/main/java/app/threefold/MainActivity.kt')).toContain(
+      `emitDeviceEvent("${ACTIVITY_STOPPED_EVENT}")`,
+    );
   });
 
   test('the camera permission is not declared, since the picker would then require it', () => {

@@ -45,6 +45,6 @@ export interface MediaPicker {
    * The caller owns the stored files and deletes them.
    */
   pickMedia(request: PickRequest): Promise<PickResult>;
-  /** True while `pickMedia` is pending. Android reports the app as backgrounded during that time. */
+  /** True while `pickMedia` is pending. */
   isOpen(): boolean;
 }
