@@ -1,6 +1,7 @@
 import { getPastDate, saveEntry } from './support/entries';
 import { expect, test } from './support/fixtures';
 import { uploadPhoto } from './support/photos';
+import { LONGEST_ITEMS } from './support/sampleText';
 import { openSettings } from './support/settings';
 import {
   addComment,
@@ -90,6 +91,35 @@ test('a like and a comment on the post also show in Feed', async ({ openApp }) =
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
   await expect(getButton(page, 'Unlike, 1 like')).toBeVisible();
   await expect(getButton(page, '1 comment')).toBeVisible();
+});
+
+test("a post's comment button opens it at its comments", async ({ openApp }) => {
+  const author = await createUser();
+  const entry = await saveEntry(author, { items: LONGEST_ITEMS });
+  await addComment(author, entry, 'Recipe, please');
+  const page = await openApp(await createFollower(author));
+  await openFeed(page);
+
+  await getButton(page, '1 comment').click();
+
+  await expect(page.getByText('Recipe, please')).toBeInViewport();
+});
+
+test('a comment on a thread of several pages stays in view once sent', async ({ openApp }) => {
+  const { author, entry, reader } = await createFollowedAuthor();
+  for (let index = 0; index < 45; index++) {
+    await addComment(index % 2 === 0 ? author : reader, entry, `Comment ${index}`);
+  }
+  const page = await openApp(reader);
+  await openFeed(page);
+  await page.getByText(ITEM).click();
+  await expect(page.getByText('Comment 0')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Recipe, please');
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByText('Comment 20')).toBeAttached();
+  await expect(page.getByText('Recipe, please')).toBeInViewport();
 });
 
 test('a block hides the posts, and unblocking restores no follow', async ({ openApp }) => {

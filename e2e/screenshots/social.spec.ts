@@ -67,18 +67,24 @@ test('Feed whose next page fails, with tab badges', async ({ openApp }) => {
         unreadCommunityMessageCount: 100,
       }),
   });
-  await stubRoute(page, 'GET /feed', { results: [entry], nextCursor: 'next' });
-  await page.route('**/api/feed?cursor=next', route => route.fulfill({ status: 500 }));
+  await failRoute(page, 'GET /feed');
+  const firstPage = { results: [entry], nextCursor: 'next' };
+  await page.route(/\/api\/feed\?cursor=$/, route => route.fulfill({ json: firstPage }));
   await openFeed(page);
   await captureWithText(page, 'feed-next-page-error', "We couldn't load more.");
 });
 
 test('Post that opens from a notification', async ({ openApp }) => {
-  const { daniel } = await createFriends();
-  const page = await openApp(daniel);
+  const author = await createUser({ displayName: 'Daniel Okafor' });
+  const entry = await saveEntry(author, { date: getPastDate(90), items: ITEMS });
+  await addComment(await createUser({ displayName: 'Grace Lee' }), entry, 'I remember this day!');
+  // Without a cached copy, the post has to load.
+  const page = await openApp(author, {
+    beforeStart: newPage => stubRoute(newPage, 'GET /me/entries', { results: [] }),
+  });
   await getButton(page, /^Notifications/).click();
   await captureLoadStates(page, 'post', 'GET /entries/*', () =>
-    page.getByText('liked your entry').click(),
+    page.getByText('commented').click(),
   );
   await getButton(page, 'Post options').click();
   await captureWithText(page, 'post-own-menu', 'Share as image');
@@ -89,12 +95,20 @@ test('Post that opens from a notification', async ({ openApp }) => {
   await captureWithText(page, 'post-comment-delete', 'Delete this comment?');
 });
 
+test('Comments that fail to load', async ({ openApp }) => {
+  const author = await createUser({ displayName: 'Daniel Okafor' });
+  await addComment(author, await saveEntry(author), 'And a slow breakfast.');
+  const page = await openApp(await createFollower(author));
+  await openFeed(page);
+  await captureLoadStates(page, 'post-comments', 'GET /entries/*/comments', () =>
+    getButton(page, '1 comment').click(),
+  );
+});
+
 test('Post failures', async ({ openApp }) => {
   const page = await openApp((await createFriends()).grace);
   await openFeed(page);
-  await captureLoadStates(page, 'post-comments', 'GET /entries/*/comments', () =>
-    page.getByText('The night shift is over').click(),
-  );
+  await page.getByText('The night shift is over').click();
   await captureWithText(page, 'post-comments-empty', 'No comments yet');
   const input = page.getByRole('textbox', { name: 'Comment' });
   await input.fill(`${LONGEST_COMMENT} And more.`);
@@ -118,7 +132,7 @@ test('Private entry', async ({ openApp }) => {
   const page = await openApp(user);
   await openProfile(page);
   await getButton(page, new RegExp(`Private, ${ITEMS[0]}`)).click();
-  await captureWithText(page, 'post-private', 'Just for you');
+  await captureWithText(page, 'post-private', 'Entry');
 });
 
 test('Longest content', async ({ openApp }) => {

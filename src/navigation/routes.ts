@@ -43,7 +43,7 @@ export type RouteParamList = {
   SendThanks: { text: string };
   ShareEntry: { date: string };
 
-  PostDetail: { entryId: string };
+  PostDetail: { entryId: string; startsAtComments?: boolean };
   Likers: { entryId: string };
   UserProfile: { userId: string };
   FollowList: { userId: string; kind: 'followers' | 'following' };

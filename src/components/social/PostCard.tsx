@@ -7,6 +7,7 @@ import { ItemList } from '../journal/ItemList';
 import { MediaCarousel } from '../media/MediaCarousel';
 import type { MenuAction } from '../overlays/ActionMenu';
 import { Touchable } from '../Touchable';
+import { PostCommunityLink } from './PostCommunityLink';
 import { PostFooter } from './PostFooter';
 import { PostHeader } from './PostHeader';
 
@@ -18,7 +19,7 @@ interface PostCardProps {
   variant?: 'summary' | 'full';
   /** Adds a menu action. Keep the function stable, or every card re-renders with its list. */
   getExtraAction?: (entry: Entry) => MenuAction | false;
-  /** Defaults to opening the post. */
+  /** Defaults to opening the post at its comments. */
   onCommentPress?: () => void;
 }
 
@@ -31,17 +32,19 @@ export const PostCard = memo(function PostCard({
   const navigation = useNavigation();
   const isSummary = variant === 'summary';
   const openPost = (): void => navigation.navigate('PostDetail', { entryId: entry.id });
+  const openComments = (): void =>
+    navigation.navigate('PostDetail', { entryId: entry.id, startsAtComments: true });
 
   const card = (
     <Card testID="post-card">
+      {!isSummary && <PostCommunityLink entry={entry} />}
       <PostHeader entry={entry} />
       <ItemList items={entry.items} numberOfLines={isSummary ? MAX_LINES_PER_ITEM : undefined} />
       <MediaCarousel media={entry.media} />
       <PostFooter
         entry={entry}
-        showsCommunity={!isSummary}
         extraAction={getExtraAction?.(entry) ?? false}
-        onCommentPress={onCommentPress ?? openPost}
+        onCommentPress={onCommentPress ?? openComments}
       />
     </Card>
   );

@@ -8,7 +8,6 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Entry } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { formatCompactNumber, formatCount } from '../../utils/formatCount';
-import { isSocialEntry } from '../../utils/isSocialEntry';
 import { VisibilityLabel } from '../journal/VisibilityLabel';
 import type { MenuAction } from '../overlays/ActionMenu';
 import { MenuButton } from '../overlays/MenuButton';
@@ -17,24 +16,16 @@ import { LikeButton } from './LikeButton';
 
 interface PostFooterProps {
   entry: Entry;
-  /** Names a community post's community. The author always sees the audience. */
-  showsCommunity: boolean;
   extraAction: MenuAction | false;
   onCommentPress: () => void;
 }
 
-export function PostFooter({
-  entry,
-  showsCommunity,
-  extraAction,
-  onCommentPress,
-}: PostFooterProps): ReactElement {
+export function PostFooter({ entry, extraAction, onCommentPress }: PostFooterProps): ReactElement {
   const { id, author, commentCount, date, visibility } = entry;
   const styles = useStyles();
   const { navigate } = useNavigation();
   const isOffline = useIsOffline();
   const isOwn = useCurrentUser().id === author.id;
-  const showsAudience = isOwn || (showsCommunity && visibility === 'community');
   const safetyActions = useSafetyActions({ targetType: 'entry', targetId: id, user: author });
   const ownActions: MenuAction[] = [
     {
@@ -51,20 +42,16 @@ export function PostFooter({
 
   return (
     <View style={styles.footer}>
-      {isSocialEntry(entry) && (
-        <>
-          <LikeButton entry={entry} />
-          <PillButton
-            icon="chat-outline"
-            tone="neutral"
-            label={formatCompactNumber(commentCount)}
-            aria-label={formatCount(commentCount, 'comment')}
-            disabled={isOffline}
-            onPress={onCommentPress}
-          />
-        </>
-      )}
-      {showsAudience && <VisibilityLabel audience={entry} />}
+      <LikeButton entry={entry} />
+      <PillButton
+        icon="chat-outline"
+        tone="neutral"
+        label={formatCompactNumber(commentCount)}
+        aria-label={formatCount(commentCount, 'comment')}
+        disabled={isOffline}
+        onPress={onCommentPress}
+      />
+      {isOwn && visibility !== 'community' && <VisibilityLabel audience={entry} />}
       <MenuButton
         key={id}
         label="Post options"

@@ -84,6 +84,6 @@ export function FeedScreen(): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   // The area overlaps the header, so that the indicator clears the first post's author.
-  content: { flex: 1, marginTop: -spacing.lg, paddingTop: spacing.lg, pointerEvents: 'box-none' },
+  content: { flex: 1, marginTop: -spacing.xl, paddingTop: spacing.xl, pointerEvents: 'box-none' },
   newPosts: { position: 'absolute', top: 0, alignSelf: 'center' },
 }));

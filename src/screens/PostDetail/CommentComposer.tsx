@@ -40,6 +40,8 @@ export function CommentComposer({
   const dispatch = useAppDispatch();
   const value = useAppSelector(state => selectComposerText(state, entryId));
   const [createComment, { error, isLoading, originalArgs }] = useCreateCommentMutation();
+  const lastRequest = originalArgs?.createCommentRequest;
+  const failedRequest = error && lastRequest?.text === value.trim() ? lastRequest : undefined;
   useDiscardGuard(value.trim() !== '', () => setValue(''));
 
   function setValue(text: string): void {
@@ -48,9 +50,7 @@ export function CommentComposer({
 
   async function handleSend(text: string): Promise<void> {
     // The server may have stored the failed request. Its clientId makes the retry idempotent.
-    const failedRequest = error && originalArgs?.createCommentRequest;
-    const createCommentRequest =
-      failedRequest?.text === text ? failedRequest : { clientId: createUuid(random), text };
+    const createCommentRequest = failedRequest ?? { clientId: createUuid(random), text };
     const { data: comment } = await createComment({ id: entryId, createCommentRequest });
     if (comment) {
       dispatch(removeSentText(entryId, text));
@@ -69,7 +69,7 @@ export function CommentComposer({
       placeholder={isOffline ? 'Go online to comment' : 'Say something kind'}
       value={value}
       maxLength={limits.commentText.maxLength}
-      error={error && getErrorMessage(error)}
+      error={failedRequest && getErrorMessage(error)}
       isPending={isLoading}
       disabled={isOffline}
       onChangeText={setValue}

@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildEntry } from '../../../test/builders';
 import { pressButton } from '../../../test/pressButton';
@@ -7,6 +7,7 @@ import { buildComment, buildPost } from '../../../test/socialBuilders';
 import { buildProblem, listRequests, stubApi } from '../../../test/stubApi';
 import { stubCommunity } from '../../../test/stubCommunity';
 import type { Comment } from '../../services/api/generated';
+import { draftSaved } from '../../store/journal/draftsSlice';
 import { PostDetailScreen } from './PostDetailScreen';
 
 const CREATE_COMMENT = 'POST /entries/:id/comments';
@@ -61,6 +62,26 @@ test('a comment that is edited after a failure gets a new clientId', async () =>
   await screen.findByText('Stored comment');
   const [firstRequest, secondRequest] = listRequests(CREATE_COMMENT);
   expect(secondRequest.body.clientId).not.toBe(firstRequest.body.clientId);
+});
+
+test('clearing a failed comment removes its error', async () => {
+  await renderFailedComment();
+
+  fireEvent.changeText(screen.getByLabelText('Comment'), '');
+
+  expect(screen.queryByText(/Threefold is busy/)).toBeNull();
+});
+
+test('a post without comments shows no error when they cannot be loaded', async () => {
+  const post = buildPost('Soup', { commentCount: 0 });
+  stubApi({
+    'GET /entries/:id': post,
+    'GET /entries/:id/comments': buildProblem(503, 'unavailable'),
+  });
+
+  await renderScreen('PostDetail', PostDetailScreen, { params: { entryId: post.id } });
+
+  expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
 });
 
 test('leaving with an unsent comment asks first', async () => {
@@ -145,8 +166,21 @@ test('a private entry offers no like or comment', async () => {
 
   await renderScreen('PostDetail', PostDetailScreen, { params: { entryId: entry.id } });
 
-  await screen.findByText('Just for you');
+  await screen.findByText('Private');
   expect(screen.queryByLabelText(/like|comment/i)).toBeNull();
+});
+
+test('an edit that has not uploaded yet replaces the post', async () => {
+  const entry = buildEntry({ visibility: 'public' });
+  const { store } = await renderPost(entry);
+  const content = { items: ['Edited item'], visibility: entry.visibility, media: [] };
+
+  await act(async () => {
+    store.dispatch(draftSaved({ date: entry.date, idempotencyKey: 'key-1', content }));
+  });
+
+  expect(screen.getByText('Edited item')).toBeOnTheScreen();
+  expect(screen.getByText('Draft')).toBeOnTheScreen();
 });
 
 test('an entry that became private keeps its comments', async () => {
@@ -155,12 +189,14 @@ test('an entry that became private keeps its comments', async () => {
   expect(screen.getByText('Lovely')).toBeOnTheScreen();
 });
 
-test('a community post names its community to a reader', async () => {
+test('a community post leads to its community', async () => {
   const { id: communityId, name: communityName } = stubCommunity('member');
+  const post = buildPost('Soup', { visibility: 'community', communityId, communityName });
+  const { onNavigate } = await renderPost(post);
 
-  await renderPost(buildPost('Soup', { visibility: 'community', communityId, communityName }));
+  await pressButton(`Shared with ${communityName}`);
 
-  expect(screen.getByText(communityName)).toBeOnTheScreen();
+  expect(onNavigate).toHaveBeenCalledWith('CommunityHome', { communityId });
 });
 
 test('a post whose like is refused becomes not available', async () => {

@@ -1,21 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { useRemovePostAction } from '../../components/communities/useRemovePostAction';
+import { IconCircle } from '../../components/IconCircle';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { SectionLabel } from '../../components/lists/SectionLabel';
 import { PostCard } from '../../components/social/PostCard';
-import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import type { Comment, Entry } from '../../services/api/generated';
@@ -24,6 +18,9 @@ import { formatCount } from '../../utils/formatCount';
 import { CommentRow } from './CommentRow';
 import { useComments } from './useComments';
 
+/** Keeps the post's footer and the comment count in view above the first comment. */
+const COMMENTS_MARGIN = 120;
+
 export interface PostThreadHandle {
   appendComment(comment: Comment): void;
 }
@@ -31,6 +28,7 @@ export interface PostThreadHandle {
 interface PostThreadProps {
   ref: Ref<PostThreadHandle>;
   entry: Entry;
+  startsAtComments: boolean;
   onCommentPress(): void;
   onRefresh(): unknown;
 }
@@ -38,6 +36,7 @@ interface PostThreadProps {
 export function PostThread({
   ref,
   entry,
+  startsAtComments,
   onCommentPress,
   onRefresh,
 }: PostThreadProps): ReactElement {
@@ -45,18 +44,27 @@ export function PostThread({
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const getRemoveAction = useRemovePostAction(entry.communityId);
-  const [sentCommentId, setSentCommentId] = useState<string>();
+  const scrollTargetId = useRef<string>(undefined);
   const { query, comments, cacheSentComment } = useComments(entry);
+  const hasComments = comments.length > 0;
 
   useEffect(() => {
-    if (sentCommentId !== undefined) {
-      listRef.current?.scrollToEnd({ animated: true });
+    if (startsAtComments && hasComments) {
+      listRef.current?.scrollToIndex({ index: 0, viewOffset: -COMMENTS_MARGIN, animated: true });
     }
-  }, [sentCommentId]);
+  }, [hasComments, startsAtComments]);
+
+  useEffect(() => {
+    const index = comments.findIndex(({ id }) => id === scrollTargetId.current);
+    if (index >= 0) {
+      scrollTargetId.current = undefined;
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    }
+  }, [comments]);
 
   function appendComment(comment: Comment): void {
+    scrollTargetId.current = comment.id;
     cacheSentComment(comment);
-    setSentCommentId(comment.id);
   }
 
   useImperativeHandle(ref, () => ({ appendComment }));
@@ -98,13 +106,13 @@ export function PostThread({
       ListHeaderComponent={header}
       skeleton={<RowsSkeleton count={2} />}
       emptyState={
-        <Card>
-          <EmptyState
-            icon="chat-outline"
+        <ListGroup>
+          <ListRow
+            leading={<IconCircle icon="chat-outline" size={40} />}
             title="No comments yet"
-            message="A few kind words go a long way."
+            subtitle="A few kind words go a long way."
           />
-        </Card>
+        </ListGroup>
       }
     />
   );

@@ -8,17 +8,15 @@ import { useAppDispatch } from '../../store/hooks';
 
 interface CommentList {
   query: PagedQuery<Comment>;
-  /** Oldest first. */
   comments: Comment[];
   cacheSentComment(comment: Comment): void;
 }
 
-/** A sent comment is appended to the loaded pages, and arrives again with a later page. */
-function sortUniqueComments(comments: Comment[]): Comment[] {
-  const commentsById = new Map(comments.map(comment => [comment.id, comment]));
-  return Array.from(commentsById.values()).sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+const NO_COMMENTS = { pages: [] };
+
+/** A sent comment arrives again with a later page, and stays where its writer saw it appear. */
+function removeDuplicates(comments: Comment[]): Comment[] {
+  return Array.from(new Map(comments.map(comment => [comment.id, comment])).values());
 }
 
 export function useComments(entry: Entry): CommentList {
@@ -26,7 +24,7 @@ export function useComments(entry: Entry): CommentList {
   const thread = { entryId: entry.id, entryAuthorId: entry.authorId };
   const query = useListCommentPagesInfiniteQuery(thread);
   const { currentData, isFetching } = query;
-  const comments = useMemo(() => sortUniqueComments(flattenPages(currentData)), [currentData]);
+  const comments = useMemo(() => removeDuplicates(flattenPages(currentData)), [currentData]);
 
   function cacheSentComment(comment: Comment): void {
     dispatch(
@@ -38,5 +36,11 @@ export function useComments(entry: Entry): CommentList {
     );
   }
 
-  return { query, comments, cacheSentComment };
+  // Offline, the entry's count still shows that there is nothing to load.
+  const isKnownEmpty = !currentData && query.error !== undefined && entry.commentCount === 0;
+  return {
+    query: isKnownEmpty ? { ...query, currentData: NO_COMMENTS } : query,
+    comments,
+    cacheSentComment,
+  };
 }
