@@ -9,6 +9,7 @@ import { UserRow } from './UserRow';
 interface UserListProps {
   query: PagedQuery<ListedUser>;
   emptyState: EmptyStateProps;
+  endFooter?: ReactElement;
   /** Defaults to the follow button. */
   renderTrailing?: (user: ListedUser) => ReactNode;
 }
@@ -20,6 +21,7 @@ function renderFollowButton(user: ListedUser): ReactElement {
 export function UserList({
   query,
   emptyState,
+  endFooter,
   renderTrailing = renderFollowButton,
 }: UserListProps): ReactElement {
   return (
@@ -29,6 +31,7 @@ export function UserList({
       keyboardDismissMode="on-drag"
       keyExtractor={user => user.id}
       renderItem={({ item }) => <UserRow user={item} trailing={renderTrailing(item)} />}
+      endFooter={endFooter}
       emptyState={<EmptyState {...emptyState} />}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ListNote } from '../../components/lists/ListNote';
 import { PagedList } from '../../components/lists/PagedList';
 import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
@@ -26,6 +27,9 @@ export function BlockedUsersScreen(): ReactElement {
         query={blockedUsersQuery}
         keyExtractor={user => user.id}
         renderItem={({ item }) => <BlockedUserRow user={item} />}
+        endFooter={
+          <ListNote text="You don't see each other's posts, comments or messages. We don't tell anyone that you blocked them." />
+        }
         emptyState={
           <EmptyState
             icon="account-cancel-outline"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
@@ -87,4 +87,12 @@ test('the archive is kept until the screen closes', async () => {
   await pressButton('Back');
 
   expect(files.deleteDownload).toHaveBeenCalledTimes(1);
+});
+
+test('an export cannot start offline', async () => {
+  const { network } = await renderExport();
+
+  await act(async () => network.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Start export' })).toBeDisabled();
 });

@@ -12,6 +12,7 @@ import { Banner } from '../../components/states/Banner';
 import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { Spinner } from '../../components/states/Spinner';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ApiError } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useAppSelector } from '../../store/hooks';
@@ -77,6 +78,7 @@ function getAction({ state, startExport, cancelExport, shareArchive }: JournalEx
 export function ExportJournalScreen(): ReactElement {
   const journalExport = useJournalExport();
   const { state } = journalExport;
+  const isOffline = useIsOffline();
   return (
     <Screen>
       <StackHeader title="Export my journal" />
@@ -114,7 +116,7 @@ export function ExportJournalScreen(): ReactElement {
             value={`${(state.receivedBytes / 1e6).toFixed(1)} MB`}
           />
         )}
-        <Button {...getAction(journalExport)} />
+        <Button {...getAction(journalExport)} disabled={isOffline && state.status === 'idle'} />
       </BottomBar>
     </Screen>
   );

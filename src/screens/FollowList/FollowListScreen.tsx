@@ -6,12 +6,13 @@ import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useInvitationAction } from '../../hooks/useInvitationAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useRemoveFollower } from '../../hooks/useRemoveFollower';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import type { ListedUser } from '../../services/api/generated';
+import { generatedApi, type ListedUser } from '../../services/api/generated';
 import {
   useListFolloweePagesInfiniteQuery,
   useListFollowerPagesInfiniteQuery,
@@ -20,10 +21,14 @@ import {
 export function FollowListScreen({ route }: ScreenProps<'FollowList'>): ReactElement {
   const { userId, kind } = route.params;
   const isOwn = useCurrentUser().id === userId;
+  const { data: profile } = generatedApi.endpoints.getProfile.useQueryState({ id: userId });
   const List = kind === 'followers' ? FollowerList : FolloweeList;
   return (
     <Screen>
-      <StackHeader title={kind === 'followers' ? 'Followers' : 'Following'} />
+      <StackHeader
+        title={kind === 'followers' ? 'Followers' : 'Following'}
+        subtitle={profile && `@${profile.handle}`}
+      />
       <OfflineBanner />
       <List userId={userId} isOwn={isOwn} />
     </Screen>
@@ -36,6 +41,7 @@ interface ListProps {
 }
 
 function FollowerList({ userId, isOwn }: ListProps): ReactElement {
+  const invitationAction = useInvitationAction();
   const followersQuery = useListFollowerPagesInfiniteQuery(userId);
   return (
     <UserList
@@ -44,7 +50,10 @@ function FollowerList({ userId, isOwn }: ListProps): ReactElement {
       emptyState={{
         icon: 'account-multiple-outline',
         title: 'No followers yet',
-        message: `People who follow ${isOwn ? 'you' : 'them'} will show up here.`,
+        message: isOwn
+          ? 'Invite a friend, and share the good things that you choose to.'
+          : 'You could be the first.',
+        action: isOwn ? invitationAction : undefined,
       }}
     />
   );

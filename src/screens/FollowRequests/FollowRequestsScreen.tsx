@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { ApprovalButtons } from '../../components/ApprovalButtons';
+import { ListNote } from '../../components/lists/ListNote';
 import { Screen } from '../../components/Screen';
 import { UserList } from '../../components/social/UserList';
 import { StackHeader } from '../../components/StackHeader';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useToast } from '../../hooks/useToast';
 import type { ListedUser } from '../../services/api/generated';
 import {
@@ -16,6 +18,7 @@ import {
 
 export function FollowRequestsScreen(): ReactElement {
   const requestsQuery = useListFollowRequestPagesInfiniteQuery();
+  useRefetchOnReturn(requestsQuery.refetch);
   return (
     <Screen>
       <StackHeader title="Follow requests" />
@@ -23,6 +26,9 @@ export function FollowRequestsScreen(): ReactElement {
       <UserList
         query={requestsQuery}
         renderTrailing={user => <RequestButtons key={user.id} requester={user} />}
+        endFooter={
+          <ListNote text="People you approve can read what you share with followers, past entries too. Private entries stay private." />
+        }
         emptyState={{
           icon: 'account-check-outline',
           title: 'No requests waiting',
@@ -38,7 +44,7 @@ function RequestButtons({ requester }: { requester: ListedUser }): ReactElement 
   const showToast = useToast();
   const showError = useErrorToast();
   const [approveRequest, approval] = useApproveFollowRequestMutation();
-  const [declineRequest, refusal] = useDeclineFollowRequestMutation();
+  const [declineRequest, decline] = useDeclineFollowRequestMutation();
 
   function handleApprove(): void {
     approveRequest({ userId })
@@ -49,7 +55,7 @@ function RequestButtons({ requester }: { requester: ListedUser }): ReactElement 
   return (
     <ApprovalButtons
       requesterName={displayName}
-      isPending={approval.isLoading || refusal.isLoading}
+      isPending={approval.isLoading || decline.isLoading}
       onApprove={handleApprove}
       onDecline={() => declineRequest({ userId }).unwrap().catch(showError)}
     />

@@ -2,11 +2,15 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Card, CardHeader } from '../../components/Card';
+import { ItemNumber } from '../../components/journal/ItemNumber';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { QueryView } from '../../components/states/QueryView';
 import { TextSkeleton } from '../../components/states/Skeleton';
+import { useComposeEmail } from '../../hooks/useComposeEmail';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetLegalDocumentQuery, type LegalDocumentName } from '../../services/api/generated';
 import { formatLocalDate } from '../../utils/dates';
@@ -17,6 +21,7 @@ const TITLES: Record<LegalDocumentName, string> = {
 };
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
+  const composeEmail = useComposeEmail();
   const query = useGetLegalDocumentQuery(route.params);
   return (
     <Screen>
@@ -27,9 +32,9 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
             <AppText variant="metadata" color="textSubtle" align="center">
               Updated {formatLocalDate(updatedOn, 'MMMM d, yyyy')}
             </AppText>
-            {sections.map(({ heading, paragraphs }) => (
+            {sections.map(({ heading, paragraphs }, index) => (
               <Card key={heading}>
-                <CardHeader title={heading} />
+                <CardHeader title={heading} leading={<ItemNumber number={index + 1} />} />
                 {paragraphs.map(paragraph => (
                   <AppText key={paragraph} color="textMuted">
                     {paragraph}
@@ -37,12 +42,14 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
                 ))}
               </Card>
             ))}
-            <Card>
-              <CardHeader icon="email-outline" title="Questions?" />
-              <AppText selectable color="textMuted">
-                Write to {contactEmail}.
-              </AppText>
-            </Card>
+            <ListGroup title="Questions?">
+              <ListRow
+                icon="email-outline"
+                title="Write to us"
+                subtitle={contactEmail}
+                onPress={() => composeEmail(contactEmail)}
+              />
+            </ListGroup>
           </ScreenScrollView>
         )}
       </QueryView>

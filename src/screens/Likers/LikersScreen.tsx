@@ -18,7 +18,7 @@ export function LikersScreen({ route }: ScreenProps<'Likers'>): ReactElement {
         emptyState={{
           icon: 'heart-outline',
           title: 'No likes yet',
-          message: 'People who like this post will show up here.',
+          message: 'When someone likes this post, you will find them here.',
         }}
       />
     </Screen>

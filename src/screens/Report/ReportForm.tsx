@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -30,6 +31,7 @@ interface ReportFormProps {
 
 export function ReportForm({ targetType, targetId, onSent }: ReportFormProps): ReactElement {
   const styles = useStyles();
+  const { navigate } = useNavigation();
   const { random } = useServices();
   // One id for every attempt, so that a retry after a lost response files no second report.
   const [clientId] = useState(() => createUuid(random));
@@ -73,6 +75,7 @@ export function ReportForm({ targetType, targetId, onSent }: ReportFormProps): R
             variant="inset"
             icon="phone-outline"
             message="If someone is in danger right now, call your local emergency number."
+            action={{ label: 'Get help', onPress: () => navigate('Support') }}
           />
         )}
         <FormTextField

@@ -85,3 +85,14 @@ test('a community report offers no block', async () => {
   await screen.findByText('Thanks for telling us');
   expect(screen.queryByRole('button', { name: 'Block' })).toBeNull();
 });
+
+test('a report of self-harm leads to the support page', async () => {
+  const { onNavigate } = await renderScreen('Report', ReportScreen, {
+    params: { targetType: 'entry', targetId: 'entry-1' },
+  });
+  await userEvent.press(screen.getByRole('radio', { name: 'Self-harm or suicide' }));
+
+  await pressButton('Get help');
+
+  expect(onNavigate).toHaveBeenCalledWith('Support', undefined);
+});

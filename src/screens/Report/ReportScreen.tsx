@@ -20,7 +20,11 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const [isSent, setIsSent] = useState(false);
   return (
     <Screen>
-      <StackHeader title={TITLES[targetType]} backVariant="close" />
+      <StackHeader
+        title={TITLES[targetType]}
+        subtitle={user && `@${user.handle}`}
+        backVariant="close"
+      />
       {isSent ? (
         <ReportReceipt author={user} onDone={navigation.goBack} />
       ) : (

@@ -18,6 +18,7 @@ const ACCESS_LABELS = {
 };
 
 export function CommunityResults({ query }: { query: string }): ReactElement {
+  const { navigate } = useNavigation();
   const communitiesQuery = useSearchCommunityPagesInfiniteQuery({ query });
   return (
     <PagedList
@@ -30,7 +31,13 @@ export function CommunityResults({ query }: { query: string }): ReactElement {
         <EmptyState
           icon="magnify"
           title="No community by that name"
-          message="Check the spelling, or try one word of the name."
+          message="Check the spelling, or be the one who starts it."
+          action={{
+            label: 'Create a community',
+            icon: 'plus',
+            variant: 'tonal',
+            onPress: () => navigate('CreateCommunity'),
+          }}
         />
       }
     />

@@ -37,3 +37,15 @@ test("the copied invitation names the user's handle", async () => {
 
   expect(services.clipboard.copyText).toHaveBeenCalledWith(expect.stringContaining('@maya'));
 });
+
+test('a community search without results leads to creating one', async () => {
+  stubApi({ 'GET /communities': { results: [] } });
+  const { onNavigate } = await renderScreen('Search', SearchScreen, {
+    params: { scope: 'communities' },
+  });
+  fireEvent.changeText(screen.getByRole('searchbox'), 'choir');
+
+  await pressButton('Create a community');
+
+  expect(onNavigate).toHaveBeenCalledWith('CreateCommunity', undefined);
+});

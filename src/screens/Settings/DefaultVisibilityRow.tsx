@@ -9,11 +9,17 @@ import { describeAudience, VISIBILITY_LABELS } from '../../utils/visibility';
 
 const DEFAULT_VISIBILITIES: DefaultVisibility[] = ['private', 'followers', 'public'];
 
+function describeOption(visibility: DefaultVisibility, isAccountPrivate: boolean): string {
+  const condition =
+    visibility === 'public' && isAccountPrivate ? ' while your account is private' : '';
+  return `Visible to ${describeAudience({ visibility }, isAccountPrivate)}${condition}.`;
+}
+
 function listOptions(isAccountPrivate: boolean): ChoiceOption<DefaultVisibility>[] {
   return DEFAULT_VISIBILITIES.map(visibility => ({
     value: visibility,
     label: VISIBILITY_LABELS[visibility],
-    description: `Visible to ${describeAudience({ visibility }, isAccountPrivate)}.`,
+    description: describeOption(visibility, isAccountPrivate),
   }));
 }
 

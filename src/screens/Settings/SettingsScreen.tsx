@@ -22,7 +22,7 @@ export function SettingsScreen(): ReactElement {
       <OfflineBanner message="Offline. Some settings need a connection." />
       <ScreenScrollView>
         <NotificationsSection />
-        <NotificationPermissionBanner consequence="These only show in the app." />
+        <NotificationPermissionBanner consequence="Phone alerts are off, so these only show in the app." />
         <PrivacySection />
         <JournalSection />
         <AppearanceSection />
