@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { CountBadge, formatUnreadLabel } from '../components/CountBadge';
@@ -36,6 +36,9 @@ const TABS: Record<keyof TabParamList, TabDefinition> = {
   ProfileTab: { label: 'Profile', icon: 'account-circle-outline', activeIcon: 'account-circle' },
 };
 
+/** The labels fill a bar of this width at their regular size. */
+const MIN_BAR_WIDTH = 320;
+
 // iOS has no trait for `tablist` or `tab`, and Android throws on `tabbar`.
 const TAB_LIST_PROPS = Platform.select<ViewProps>({
   ios: { accessibilityRole: 'tabbar', collapsable: false },
@@ -45,6 +48,8 @@ const TAB_LIST_PROPS = Platform.select<ViewProps>({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { data: badges } = useGetBadgesQuery();
+  const widthScale = Math.max(1, useWindowDimensions().width / MIN_BAR_WIDTH);
+  const maxFontScale = Math.min(widthScale, MAX_COMPACT_FONT_SCALE);
 
   function handlePress(route: { key: string; name: string }, isActive: boolean): void {
     // The active tab's stack listens for this event and returns to its first screen.
@@ -67,6 +72,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={formatUnreadLabel(label, unreadCount)}
             aria-selected={isActive}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => handlePress(route, isActive)}
             style={[styles.tab, route.name === 'CommunitiesTab' && styles.wideTab]}
           >
@@ -79,7 +86,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               weight={isActive ? 'bold' : 'medium'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               align="center"
               style={styles.label}
             >

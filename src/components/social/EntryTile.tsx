@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Entry } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -25,11 +26,17 @@ interface EntryTileProps {
   showsVisibility: boolean;
 }
 
+/** Turns "Jun 23, 2026" into "Jun 23 ’26". */
+function abbreviateYear(date: string): string {
+  return date.replace(/, \d\d(\d\d)$/, ' ’$1');
+}
+
 export function EntryTile({ entry, showsVisibility }: EntryTileProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { emotion, items, media, visibility } = entry;
   const date = formatMonthDay(parseLocalDate(entry.date), new Date());
+  const displayedDate = useIsNarrowScreen() ? abbreviateYear(date) : date;
   const labelParts = [
     date,
     emotion && EMOTION_LABELS[emotion],
@@ -53,7 +60,7 @@ export function EntryTile({ entry, showsVisibility }: EntryTileProps): ReactElem
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.date}
           >
-            {date}
+            {displayedDate}
           </AppText>
           {showsVisibility && (
             <Icon name={VISIBILITY_ICONS[visibility]} size={14} color="textSubtle" />

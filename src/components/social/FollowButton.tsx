@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { FollowStatus, ListedUser } from '../../services/api/generated';
@@ -10,12 +11,13 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPendingToggle } from '../../store/social/togglesSlice';
 import { setFollow } from '../../store/social/toggleThunks';
 import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { PillButton } from '../Pill';
 
 const APPEARANCES = {
-  none: { label: 'Follow', icon: 'plus', tone: 'primary' },
+  none: { label: 'Follow', icon: 'account-plus-outline', tone: 'primary' },
   pending: { label: 'Requested', icon: 'clock-outline', tone: 'tonal' },
-  accepted: { label: 'Following', icon: 'check', tone: 'tonal' },
+  accepted: { label: 'Following', icon: 'account-check-outline', tone: 'tonal' },
 } as const;
 
 interface FollowButtonProps {
@@ -44,6 +46,7 @@ export function FollowButton({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showError = useErrorToast();
+  const isNarrow = useIsNarrowScreen();
   const isOffline = useIsOffline();
   const currentUser = useCurrentUser();
   const status = useAppSelector(state => predictStatus(user, selectPendingToggle(state, user.id)));
@@ -76,9 +79,13 @@ export function FollowButton({
     disabled: isOffline,
     onPress: handlePress,
   };
-  return variant === 'pill' ? (
-    <PillButton {...buttonProps} tone={tone} />
+  if (variant === 'button') {
+    return <Button {...buttonProps} icon={isNarrow ? undefined : icon} variant={tone} />;
+  }
+  const color = tone === 'primary' ? 'onPrimary' : 'primaryText';
+  return isNarrow ? (
+    <IconButton {...buttonProps} icon={icon} variant={tone} color={color} />
   ) : (
-    <Button {...buttonProps} icon={icon} variant={tone} />
+    <PillButton {...buttonProps} tone={tone} />
   );
 }

@@ -16,7 +16,8 @@ export function UserIdentity({ user, children }: UserIdentityProps): ReactElemen
   const styles = useStyles();
   return (
     <View style={styles.names}>
-      <AppText weight="bold" numberOfLines={1}>
+      {/* A right-to-left name also stays beside its avatar. */}
+      <AppText weight="bold" align="left" numberOfLines={1}>
         {user.displayName}
       </AppText>
       <View style={styles.details}>

@@ -12,6 +12,7 @@ import { Card } from '../Card';
 import { ListGroup } from '../lists/ListGroup';
 
 const PULSE_PERIOD_MS = 1200;
+const ITEM_WIDTHS = ['80%', '62%', '71%'] as const;
 
 interface SkeletonProps {
   children: ReactNode;
@@ -84,14 +85,22 @@ export function RowsSkeleton({ count = 6 }: { count?: number }): ReactElement {
 
 /** The shape of entry cards. */
 export function CardsSkeleton({ count = 3 }: { count?: number }): ReactElement {
+  const styles = useStyles();
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <AvatarRowBlocks />
-          <SkeletonBlock width="90%" height={18} />
-          <SkeletonBlock width="75%" height={18} />
-          <SkeletonBlock width="82%" height={18} />
+          {ITEM_WIDTHS.map(width => (
+            <View key={width} style={styles.itemRow}>
+              <SkeletonBlock width={24} height={24} />
+              <SkeletonBlock width={width} height={16} />
+            </View>
+          ))}
+          <View style={styles.itemRow}>
+            <SkeletonBlock width={60} height={36} borderRadius={18} />
+            <SkeletonBlock width={60} height={36} borderRadius={18} />
+          </View>
         </Card>
       ))}
     </Skeleton>
@@ -118,6 +127,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   skeleton: { gap: spacing.md },
   block: { backgroundColor: colors.divider },
   avatarRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  itemRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm },
   groupRow: { paddingVertical: spacing.md },
 }));

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
-import { IconLabel } from '../../components/IconLabel';
-import { PillButton } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { EntryGrid } from '../../components/social/EntryGrid';
 import { FollowRequestsRow } from '../../components/social/FollowRequestsRow';
@@ -17,10 +12,9 @@ import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useGetBadgesQuery, useGetProfileQuery } from '../../services/api/generated';
-import { createStyles } from '../../theme/createStyles';
+import { ProfileHeader } from './ProfileHeader';
 
 export function ProfileScreen(): ReactElement {
-  const styles = useStyles();
   const { navigate } = useNavigation();
   const user = useCurrentUser();
   const today = useToday();
@@ -52,28 +46,7 @@ export function ProfileScreen(): ReactElement {
           },
         }}
       >
-        <View style={styles.header}>
-          <Avatar user={user} size={72} />
-          <View style={styles.names}>
-            <AppText variant="sectionTitle" numberOfLines={3}>
-              {user.displayName}
-            </AppText>
-            <AppText variant="metadata" color="textSubtle" numberOfLines={1}>
-              @{user.handle}
-            </AppText>
-            {user.isPrivate && <IconLabel icon="lock-outline" label="Private account" />}
-          </View>
-          <PillButton
-            label="Edit"
-            aria-label="Edit profile"
-            onPress={() => navigate('EditProfile')}
-          />
-        </View>
-        {user.bio !== '' && (
-          <AppText color="textMuted" style={styles.bio}>
-            {user.bio}
-          </AppText>
-        )}
+        <ProfileHeader user={user} />
         <ProfileCounts
           userId={user.id}
           profile={profile}
@@ -84,14 +57,3 @@ export function ProfileScreen(): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-  },
-  names: { flex: 1, gap: 2 },
-  bio: { paddingHorizontal: spacing.xs },
-}));

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
 import { Pill } from '../../components/Pill';
 import { FollowButton } from '../../components/social/FollowButton';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
@@ -22,6 +23,11 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
     <Card style={styles.card}>
       <View style={styles.avatarRing}>
         <Avatar user={profile} size={84} />
+        {profile.isPrivate && (
+          <View accessible role="img" aria-label="Private account" style={styles.lockBadge}>
+            <IconCircle icon="lock" size={26} />
+          </View>
+        )}
       </View>
       <AppText variant="sectionTitle" align="center" style={styles.text}>
         {profile.displayName}
@@ -82,10 +88,15 @@ export function ProfileCardSkeleton(): ReactElement {
         <SkeletonBlock width="45%" height={24} />
         <SkeletonBlock width="70%" height={18} />
         <View style={styles.buttons}>
-          <SkeletonBlock height={52} borderRadius={26} />
+          <SkeletonBlock width="48%" height={52} borderRadius={26} />
+          <SkeletonBlock width="48%" height={52} borderRadius={26} />
         </View>
       </Card>
-      <SkeletonBlock height={74} borderRadius={22} />
+      <Card style={styles.counts}>
+        {Array.from({ length: 3 }, (_, index) => (
+          <SkeletonBlock key={index} width={64} height={40} />
+        ))}
+      </Card>
     </Skeleton>
   );
 }
@@ -99,6 +110,14 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.primary,
     borderRadius: radius.pill,
   },
+  lockBadge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
   text: { alignSelf: 'stretch' },
   buttons: {
     alignSelf: 'stretch',
@@ -107,5 +126,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     gap: spacing.sm,
     marginTop: spacing.sm,
   },
+  counts: { flexDirection: 'row', justifyContent: 'space-around' },
   button: { flexGrow: 1, minWidth: '42%', paddingHorizontal: spacing.md },
 }));
