@@ -1,21 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
-import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
-import { OfflineCard } from '../../components/journal/OfflineCard';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { QueryView } from '../../components/states/QueryView';
-import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useFirstDayOfWeek } from '../../hooks/useFirstDayOfWeek';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useToday } from '../../hooks/useToday';
 import { useGetStatsQuery, useListEntryDatesQuery } from '../../services/api/generated';
 import { useAppSelector } from '../../store/hooks';
 import { selectWrittenDates } from '../../store/journal/journalCache';
-import { EmotionsCard } from './EmotionsCard';
+import { ChartsSkeleton } from './ChartsSkeleton';
+import { ServerStats } from './ServerStats';
 import { MIN_ENTRY_COUNT, StatsEmptyState } from './StatsEmptyState';
 import {
   computePeriod,
@@ -24,8 +21,6 @@ import {
   RANGE_LABELS,
   type StatsRange,
 } from './statsPeriod';
-import { SummaryCard } from './SummaryCard';
-import { TopWordsCard } from './TopWordsCard';
 import { WeeklyEntriesCard } from './WeeklyEntriesCard';
 import { YearGridCard } from './YearGridCard';
 
@@ -35,7 +30,6 @@ const RANGE_OPTIONS = RANGES.map(value => ({ value, label: RANGE_LABELS[value] }
 export function StatsScreen(): ReactElement {
   const today = useToday();
   const firstDayOfWeek = useFirstDayOfWeek();
-  const isOffline = useIsOffline();
   const [range, setRange] = useState<StatsRange>('days');
   const period = computePeriod(range, today, firstDayOfWeek);
   const datesQuery = useListEntryDatesQuery();
@@ -52,23 +46,7 @@ export function StatsScreen(): ReactElement {
       <>
         <WeeklyEntriesCard weeks={countEntriesByWeek(entryDates, period, firstDayOfWeek)} />
         {range === 'months' && <YearGridCard entryDates={entryDates} period={period} />}
-        {isOffline && statsQuery.error && statsQuery.currentData === undefined ? (
-          <OfflineCard title="Moods and top words" message="They appear when you're back online." />
-        ) : (
-          <QueryView query={statsQuery} skeleton={<ChartsSkeleton count={2} />} isInline>
-            {stats => (
-              <>
-                <SummaryCard
-                  entryCount={entryDates.length}
-                  previousEntryCount={stats.previousEntryCount}
-                  range={range}
-                />
-                <EmotionsCard emotionCounts={stats.emotionCounts} />
-                <TopWordsCard topWords={stats.topWords} />
-              </>
-            )}
-          </QueryView>
-        )}
+        <ServerStats query={statsQuery} entryCount={entryDates.length} range={range} />
       </>
     );
   }
@@ -84,18 +62,5 @@ export function StatsScreen(): ReactElement {
         </QueryView>
       </ScreenScrollView>
     </Screen>
-  );
-}
-
-function ChartsSkeleton({ count }: { count: number }): ReactElement {
-  return (
-    <Skeleton>
-      {Array.from({ length: count }, (_, index) => (
-        <Card key={index}>
-          <SkeletonBlock width="55%" height={28} />
-          <SkeletonBlock height={110} />
-        </Card>
-      ))}
-    </Skeleton>
   );
 }
