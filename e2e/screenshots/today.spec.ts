@@ -85,7 +85,7 @@ for (const [name, items] of [
         );
       },
     });
-    await captureScreen(page, name, page.getByText('9,876'));
+    await captureScreen(page, name, page.getByRole('button', { name: '9,876 likes' }));
   });
 }
 

@@ -9,7 +9,8 @@ import type { Draft, EntryContent } from '../../services/sync/draft';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasAutosave } from '../../store/journal/autosavesSlice';
 import { createStyles } from '../../theme/createStyles';
-import { formatCount } from '../../utils/formatCount';
+import { formatCompactNumber, formatCount } from '../../utils/formatCount';
+import { isSocialEntry } from '../../utils/isSocialEntry';
 import { AppText } from '../AppText';
 import { Card, CardHeader } from '../Card';
 import { SendThanksButton } from '../chat/SendThanksButton';
@@ -112,7 +113,6 @@ function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode })
   const styles = useStyles();
   const navigation = useNavigation();
   const { id: entryId, likeCount, commentCount } = entry;
-  const hasCounts = entry.visibility !== 'private' || likeCount + commentCount > 0;
   const countProps = {
     tone: 'neutral',
     onPress: () => navigation.navigate('PostDetail', { entryId }),
@@ -121,17 +121,17 @@ function EntryFooter({ entry, children }: { entry: Entry; children: ReactNode })
   return (
     <View style={styles.footer}>
       <View style={styles.details}>
-        {hasCounts && (
+        {isSocialEntry(entry) && (
           <>
             <PillButton
               icon="heart-outline"
-              label={likeCount.toLocaleString('en-US')}
+              label={formatCompactNumber(likeCount)}
               aria-label={formatCount(likeCount, 'like')}
               {...countProps}
             />
             <PillButton
               icon="chat-outline"
-              label={commentCount.toLocaleString('en-US')}
+              label={formatCompactNumber(commentCount)}
               aria-label={formatCount(commentCount, 'comment')}
               {...countProps}
             />

@@ -54,7 +54,7 @@ export function AvatarPicker({ field, user, layout = 'column' }: AvatarPickerPro
             )}
           </View>
         </View>
-        <AppText variant="label" color="primaryText">
+        <AppText variant="label" color="primaryText" style={styles.label}>
           {label}
         </AppText>
       </Touchable>
@@ -72,6 +72,7 @@ export function AvatarPicker({ field, user, layout = 'column' }: AvatarPickerPro
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   row: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   column: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  label: { flexShrink: 1 },
   circle: { overflow: 'hidden', borderRadius: radius.pill },
   badge: {
     position: 'absolute',

@@ -4,6 +4,7 @@ import { buildEntry } from '../../../test/builders';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { listRequests, setServerReachable, stubApi } from '../../../test/stubApi';
+import { getPastDate } from '../../../test/stubJournal';
 import { JournalSearchScreen } from './JournalSearchScreen';
 
 jest.useFakeTimers();
@@ -25,6 +26,15 @@ test('before a search, the whole journal is listed', async () => {
   await renderSearch();
 
   expect(await screen.findByText('Café with Ana')).toBeOnTheScreen();
+});
+
+test('an empty journal offers to write', async () => {
+  stubApi({ [SEARCH_ROUTE]: { results: [] } });
+  const { onNavigate } = await renderScreen('JournalSearch', JournalSearchScreen);
+
+  await pressButton("Write today's entry");
+
+  expect(onNavigate).toHaveBeenCalledWith('EntryEditor', { date: getPastDate(0) });
 });
 
 test('a result opens its entry', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { OwnEntrySkeleton } from '../../components/journal/OwnEntrySkeleton';
@@ -55,6 +56,9 @@ export function SearchResults({
 }
 
 function NoResultsState({ query, emotion, onClearEmotion }: SearchResultsProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+
   if (emotion !== undefined) {
     return (
       <EmptyState
@@ -70,6 +74,11 @@ function NoResultsState({ query, emotion, onClearEmotion }: SearchResultsProps):
       icon="book-search-outline"
       title="Nothing to search yet"
       message="Everything you write can be found here, private entries too."
+      action={{
+        label: "Write today's entry",
+        icon: 'pencil-outline',
+        onPress: () => navigation.navigate('EntryEditor', { date: today }),
+      }}
     />
   ) : (
     <EmptyState
