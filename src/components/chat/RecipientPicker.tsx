@@ -18,6 +18,7 @@ import { PagedList } from '../lists/PagedList';
 import { SectionLabel } from '../lists/SectionLabel';
 import { UserRow } from '../social/UserRow';
 import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import { OfflineBanner } from '../states/OfflineBanner';
 import { Spinner } from '../states/Spinner';
 
 const NO_SUGGESTIONS: EmptyStateProps = {
@@ -65,30 +66,33 @@ export function RecipientPicker({ introduction, onPick }: RecipientPickerProps):
   }
 
   return (
-    <PagedList
-      variant="group"
-      query={isSearching ? searchQuery : followeesQuery}
-      items={[...usersById.values()]}
-      keyExtractor={user => user.id}
-      keyboardDismissMode="on-drag"
-      renderItem={({ item: user }) => (
-        <UserRow
-          user={user}
-          trailing={user.id === pendingUserId && <Spinner />}
-          onPress={() => handlePress(user)}
-        />
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {searchText === '' && introduction}
-          <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
-          <View>
-            {usersById.size > 0 && <SectionLabel title={isSearching ? 'Results' : 'Suggested'} />}
+    <>
+      <OfflineBanner message="Offline. A new conversation needs a connection." />
+      <PagedList
+        variant="group"
+        query={isSearching ? searchQuery : followeesQuery}
+        items={[...usersById.values()]}
+        keyExtractor={user => user.id}
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: user }) => (
+          <UserRow
+            user={user}
+            trailing={user.id === pendingUserId && <Spinner />}
+            onPress={() => handlePress(user)}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {searchText === '' && introduction}
+            <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
+            <View>
+              {usersById.size > 0 && <SectionLabel title={isSearching ? 'Results' : 'Suggested'} />}
+            </View>
           </View>
-        </View>
-      }
-      emptyState={<EmptyState {...(isSearching ? NO_MATCHES : NO_SUGGESTIONS)} />}
-    />
+        }
+        emptyState={<EmptyState {...(isSearching ? NO_MATCHES : NO_SUGGESTIONS)} />}
+      />
+    </>
   );
 }
 

@@ -23,7 +23,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): Reac
     <Screen>
       <StackHeader title="News" />
       <OfflineBanner />
-      <QueryView query={announcementQuery} skeleton={<TextSkeleton count={1} />}>
+      <QueryView query={announcementQuery} skeleton={<TextSkeleton count={2} />}>
         {({ title, body, createdAt }) => (
           <ScreenScrollView>
             <Card variant="tonal" style={styles.card}>

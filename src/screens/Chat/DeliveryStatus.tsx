@@ -63,7 +63,7 @@ function SendFailure({ message }: { message: OutgoingMessage }): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  failure: { alignItems: 'flex-end' },
+  failure: { alignItems: 'flex-end', maxWidth: 264 },
   // The touch targets overlap the gaps around their row.
   buttons: { flexDirection: 'row', gap: spacing.lg, marginVertical: -spacing.xs },
 }));

@@ -13,14 +13,11 @@ import { createStyles } from '../../theme/createStyles';
 import { formatCount } from '../../utils/formatCount';
 import { isModerator } from '../../utils/membership';
 
-/** Fits "Group chat" and its icon on one line. */
-const MIN_BUTTON_WIDTH = 142;
-
 export function MemberActionsCard({ community }: { community: Community }): ReactElement {
   const styles = useStyles();
   const { navigate } = useNavigation();
   const today = useToday();
-  const buttonStyle = useIsNarrowScreen() ? styles.fittedButton : styles.equalButton;
+  const isNarrow = useIsNarrowScreen();
   const { id: communityId, chatGroupId, joinRequestCount, unreadCount } = community;
   const membersLink = isModerator(community) && (
     <TextButton
@@ -33,7 +30,7 @@ export function MemberActionsCard({ community }: { community: Community }): Reac
   return (
     <CommunityCard community={community} variant="full" detail={membersLink}>
       <View style={styles.buttons}>
-        <View style={buttonStyle}>
+        <View style={styles.button}>
           <Button
             label="Group chat"
             aria-label={formatUnreadLabel('Group chat', unreadCount)}
@@ -48,7 +45,7 @@ export function MemberActionsCard({ community }: { community: Community }): Reac
           label="Post"
           icon="pencil-outline"
           variant="tonal"
-          style={buttonStyle}
+          style={[styles.button, !isNarrow && styles.widePostButton]}
           onPress={() => navigate('EntryEditor', { date: today, communityId })}
         />
       </View>
@@ -60,8 +57,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   // The touch target overlaps the gaps around its row.
   link: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  fittedButton: { flexGrow: 1 },
-  equalButton: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH },
+  button: { flexGrow: 1 },
+  // Close to the width of "Group chat", which equal halves of a 360-wide screen would wrap.
+  widePostButton: { flexBasis: 136 },
   badgePosition: { position: 'absolute', top: -10, right: 0, pointerEvents: 'none' },
   badge: { minWidth: 24, minHeight: 24, borderWidth: 2, borderColor: colors.surface },
 }));

@@ -5,7 +5,6 @@ import { ThanksCard } from '../../components/chat/ThanksCard';
 import { IconLabel } from '../../components/IconLabel';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesProvider';
@@ -35,7 +34,6 @@ export function SendThanksScreen({ navigation, route }: ScreenProps<'SendThanks'
   return (
     <Screen avoidsKeyboard>
       <StackHeader title="Send as thanks" backVariant="close" />
-      <OfflineBanner message="Offline. A new conversation needs a connection." />
       <RecipientPicker
         introduction={
           <>
