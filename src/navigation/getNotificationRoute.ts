@@ -15,8 +15,9 @@ export function getNotificationRoute({
     case 'follow_requested':
       return { name: 'FollowRequests', params: undefined };
     case 'liked':
-    case 'commented':
       return { name: 'PostDetail', params: { entryId: targetId } };
+    case 'commented':
+      return { name: 'PostDetail', params: { entryId: targetId, startsAtComments: true } };
     case 'messaged':
     case 'group_messaged':
       return { name: 'Chat', params: { chatId: targetId } };

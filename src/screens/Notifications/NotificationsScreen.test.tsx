@@ -34,7 +34,8 @@ test('notifications are grouped under Today and Earlier', async () => {
 test.each([
   ['followed', 'UserProfile', { userId: 'target-1' }],
   ['follow_requested', 'FollowRequests', undefined],
-  ['commented', 'PostDetail', { entryId: 'target-1' }],
+  ['liked', 'PostDetail', { entryId: 'target-1' }],
+  ['commented', 'PostDetail', { entryId: 'target-1', startsAtComments: true }],
   ['group_messaged', 'Chat', { chatId: 'target-1' }],
   ['join_requested', 'Members', { communityId: 'target-1' }],
   ['made_coleader', 'CommunityHome', { communityId: 'target-1' }],
