@@ -6,6 +6,8 @@ import getPort from 'get-port';
 const PROJECT_DIRECTORY = join(import.meta.dirname, '../..');
 // Includes compiling the server or the preview with empty caches.
 const START_TIMEOUT_MS = 600_000;
+// The headless shell comes first: the full browser spends a second on each context's address bar.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 // Each worker evaluates this module again, and inherits these values from the runner.
 if (process.env.TEST_WORKER_INDEX === undefined) {
@@ -17,7 +19,7 @@ const previewUrl = new URL(`http://${process.env.PREVIEW_ADDRESS}`);
 
 function findChromium(): string {
   try {
-    const command = 'command -v chromium || command -v chromium-browser';
+    const command = CHROMIUM_COMMANDS.map(name => `command -v ${name}`).join(' || ');
     return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
   } catch (cause) {
     throw new Error('chromium is not on PATH; set CHROMIUM_PATH to its executable', { cause });
