@@ -5,6 +5,8 @@ import { renderWithProviders } from '../../../../test/render';
 import { buildProblem, listRequests, stubApi } from '../../../../test/stubApi';
 import { SuggestButton } from './SuggestButton';
 
+jest.useFakeTimers();
+
 const SUGGEST_ROUTE = 'POST /ai/suggest';
 
 async function openSheet(items = ['Tea', '', '']) {
@@ -57,6 +59,16 @@ describe('requesting', () => {
     await submitNote();
 
     expect(await screen.findByText('9 left today')).toBeOnTheScreen();
+  });
+
+  test('a request without an answer fails after 10 seconds', async () => {
+    await openSheet();
+    stubApi({ [SUGGEST_ROUTE]: () => new Promise(() => {}) });
+    await submitNote();
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByText('Suggestions unavailable, try again.')).toBeOnTheScreen();
   });
 });
 

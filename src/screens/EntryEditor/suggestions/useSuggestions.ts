@@ -8,6 +8,8 @@ import {
 import { limits } from '../../../services/api/limits.generated';
 import { getLengthError } from '../../../utils/text';
 
+const SUGGESTION_TIMEOUT_MS = 10_000;
+
 export interface SuggestionState {
   note: string;
   /** True after a request with a blank note, until the note changes. */
@@ -40,7 +42,10 @@ export function useSuggestions(isSheetOpen: boolean): SuggestionState {
       setIsNoteMissing(true);
     } else if (getLengthError(note, limits.noteText.maxLength) === undefined) {
       Keyboard.dismiss();
-      const { data } = await createSuggestions({ suggestionRequest: { note: note.trim() } });
+      const request = createSuggestions({ suggestionRequest: { note: note.trim() } });
+      const timer = setTimeout(() => request.abort(), SUGGESTION_TIMEOUT_MS);
+      const { data } = await request;
+      clearTimeout(timer);
       if (data) {
         setSuggestions(data.suggestions);
       }
