@@ -101,6 +101,20 @@ test('a refusal by the server is shown and keeps the form', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Chen');
 });
 
+test('a handle that is taken after its check is flagged once', async () => {
+  await renderFilledForm();
+  await screen.findByText('@maya is available.');
+  stubApi({
+    'POST /me/profile': buildProblem(409, 'handle_taken'),
+    'GET /handle-availability': { isAvailable: false },
+  });
+
+  await acceptTermsAndSubmit();
+
+  await waitFor(() => expect(listRequests('GET /handle-availability')).toHaveLength(2));
+  expect(await screen.findAllByText(/is taken/)).toHaveLength(1);
+});
+
 test('an account that fails to load is not asked for a new profile', async () => {
   stubApi({ 'GET /me': buildProblem(500, 'internal_error') });
   const { store } = await renderScreen('ProfileSetup', ProfileSetupScreen);

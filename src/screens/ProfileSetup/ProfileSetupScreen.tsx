@@ -9,6 +9,7 @@ import { SwitchRow } from '../../components/forms/SwitchRow';
 import { AvatarPicker } from '../../components/media/AvatarPicker';
 import { useConfirm } from '../../hooks/useConfirm';
 import { usePhotoField } from '../../hooks/usePhotoField';
+import { hasErrorCode } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useCreateProfileMutation, type CreateProfileRequest } from '../../services/api/generated';
 import { useAppDispatch } from '../../store/hooks';
@@ -36,7 +37,7 @@ export function ProfileSetupScreen(): ReactElement {
     if (upload.error) {
       return;
     }
-    await createProfile({
+    const result = await createProfile({
       createProfileRequest: {
         ...values,
         displayName: displayName.trim(),
@@ -44,6 +45,9 @@ export function ProfileSetupScreen(): ReactElement {
         avatarMediaId: upload.data ?? undefined,
       },
     });
+    if (result.error && hasErrorCode(result.error, 'handle_taken')) {
+      form.setError('handle', { message: getErrorMessage(result.error) }, { shouldFocus: true });
+    }
   });
 
   async function handleBack(): Promise<void> {
@@ -102,7 +106,9 @@ export function ProfileSetupScreen(): ReactElement {
         )}
       />
       <TermsAcceptance control={form.control} />
-      {error && <FieldMessage error={getErrorMessage(error)} />}
+      {error && !hasErrorCode(error, 'handle_taken') && (
+        <FieldMessage error={getErrorMessage(error)} />
+      )}
       <Button
         label="Start my journal"
         disabled={avatar.isPicking}
