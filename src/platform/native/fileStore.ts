@@ -2,6 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
 import type { FileStore } from '../fileStore';
+import { deletePath, ensureDirectory, getByteCount } from './fileSystem';
 
 const { fs } = BlobUtil;
 
@@ -12,33 +13,6 @@ const CHUNK_DIRECTORY = `${fs.dirs.CacheDir}/chunks`;
 const DOWNLOAD_DIRECTORY = `${fs.dirs.CacheDir}/downloads`;
 const CAPTURE_DIRECTORY = `${fs.dirs.CacheDir}/captures`;
 const IDLE_TIMEOUT_MS = 60_000;
-
-/** The libraries return `file:///path`, `file:/path` or `/path`, depending on the platform. */
-export function toPath(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
-}
-
-/** `mkdir` rejects if the directory exists. */
-export async function ensureDirectory(path: string): Promise<void> {
-  await fs.mkdir(path).catch(async (error: unknown) => {
-    if (!(await fs.exists(path))) {
-      throw error;
-    }
-  });
-}
-
-/** On Android, `unlink` rejects if the path is absent. */
-export async function deletePath(path: string): Promise<void> {
-  await fs.unlink(path).catch(async (error: unknown) => {
-    if (await fs.exists(path)) {
-      throw error;
-    }
-  });
-}
-
-export async function getByteCount(path: string): Promise<number> {
-  return (await fs.stat(path)).size;
-}
 
 /** Moves a temporary file into the store and returns its file name. */
 export async function moveIntoStore(path: string, extension: string): Promise<string> {

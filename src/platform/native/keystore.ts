@@ -8,7 +8,7 @@ import {
 } from 'react-native-keychain';
 
 import type { Keystore, SecretName } from '../keystore';
-import { ensureDirectory } from './fileStore';
+import { ensureDirectory } from './fileSystem';
 
 // The iOS keychain outlives an uninstall, but this marker and the app lock setting do not.
 // Ignoring tokens without it keeps a reinstall from opening a locked journal.

@@ -12,7 +12,7 @@ import { PERMISSIONS, request as requestPermission, RESULTS } from 'react-native
 import { MAX_PHOTO_EDGE_PX, MAX_VIDEO_DURATION_SEC } from '../mediaLimits';
 import type { PickRequest, PickResult } from '../mediaPicker';
 import { createMediaPicker, getMaxCount, prepareSelection } from '../mediaSelection';
-import { deletePath } from './fileStore';
+import { deletePath } from './fileSystem';
 import { JPEG_QUALITY, toSelectedFile } from './prepareAsset';
 
 const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';

@@ -4,7 +4,8 @@ import type { Asset } from 'react-native-image-picker';
 import { exceedsDurationLimit, exceedsSizeLimit, fitPhotoDimensions } from '../mediaLimits';
 import type { LocalPhoto, MediaKind, StoredFile } from '../mediaPicker';
 import type { PreparedMedia, SelectedFile } from '../mediaSelection';
-import { deletePath, getByteCount, moveIntoStore, toPath } from './fileStore';
+import { moveIntoStore } from './fileStore';
+import { deletePath, getByteCount, toPath } from './fileSystem';
 
 export const JPEG_QUALITY = 0.8;
 const MAX_VIDEO_EDGE_PX = 1280;

@@ -1,7 +1,8 @@
 import { captureRef } from 'react-native-view-shot';
 
 import type { ViewCapture } from '../viewCapture';
-import { storeCapture, toPath } from './fileStore';
+import { storeCapture } from './fileStore';
+import { toPath } from './fileSystem';
 
 export const viewCapture: ViewCapture = {
   async capturePng(viewRef) {
