@@ -3,7 +3,7 @@ import { createVideoThumbnail, Image, Video } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { request as requestPermission } from 'react-native-permissions';
 
-import { files, resetFileSystem } from '../../../test/fakes/fakeBlobUtil';
+import { fakeBlobUtil, files, resetFileSystem } from '../../../test/fakes/fakeBlobUtil';
 import { mediaPicker } from './mediaPicker';
 
 jest.mock('react-native-blob-util', () => require('../../../test/fakes/fakeBlobUtil').fakeBlobUtil);
@@ -183,6 +183,23 @@ describe('the library', () => {
 
     expect(files.has('/cache/rn_image_picker_lib_temp_1.jpg')).toBe(false);
     expect(files.has('/cache/other.jpg')).toBe(true);
+  });
+
+  test('deletes the copies of a failed selection', async () => {
+    createFile('/cache/rn_image_picker_lib_temp_1.jpg', 10);
+    jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'others' });
+
+    await mediaPicker.pickMedia(libraryRequest);
+
+    expect(files.size).toBe(0);
+  });
+
+  test('returns the picked files even if its copies cannot be deleted', async () => {
+    jest.spyOn(fakeBlobUtil.fs, 'ls').mockRejectedValueOnce(new Error('EIO'));
+
+    const { media } = await pickAssets(createPhotoAsset());
+
+    expect(media).toHaveLength(1);
   });
 
   test('is open only while a request is pending', async () => {

@@ -61,7 +61,7 @@ async function deleteUnreportedCopies(): Promise<void> {
   await Promise.all(copyNames.map(fileName => deletePath(`${CacheDir}/${fileName}`)));
 }
 
-export const mediaPicker = createMediaPicker(async request => {
+async function pickPreparedMedia(request: PickRequest): Promise<PickResult> {
   const { didCancel, errorCode, assets = [] } = await launchPicker(request);
   if (didCancel) {
     return { status: 'cancelled' };
@@ -70,7 +70,13 @@ export const mediaPicker = createMediaPicker(async request => {
     return toFailureResult(errorCode, request);
   }
   // The document picker that older Android versions fall back to ignores `selectionLimit`.
-  const result = await prepareSelection(assets.slice(0, getMaxCount(request)).map(toSelectedFile));
-  await deleteUnreportedCopies();
+  return prepareSelection(assets.slice(0, getMaxCount(request)).map(toSelectedFile));
+}
+
+export const mediaPicker = createMediaPicker(async request => {
+  const result = await pickPreparedMedia(request);
+  await deleteUnreportedCopies().catch(() => {
+    // The picked files are stored and must reach the caller. The next pick deletes the copies.
+  });
   return result;
 });
