@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles } from '../../theme/createStyles';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
@@ -32,19 +33,21 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isValueStacked = useHasLargeText();
   const content = (
     <>
       {leading ??
         (icon && <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primaryText'} />)}
       <View style={styles.titles}>
         <AppText color={isDestructive ? 'error' : 'text'}>{title}</AppText>
+        {!!value && isValueStacked && <AppText color="textSubtle">{value}</AppText>}
         {!!subtitle && (
           <AppText variant="metadata" color="textSubtle">
             {subtitle}
           </AppText>
         )}
       </View>
-      {!!value && (
+      {!!value && !isValueStacked && (
         <AppText
           color="textSubtle"
           numberOfLines={1}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useListUserEntryPagesInfiniteQuery } from '../../services/api/usersApi';
 import { createStyles } from '../../theme/createStyles';
@@ -18,7 +19,7 @@ interface EntryGridProps {
   children: ReactNode;
 }
 
-/** A profile's entries in two columns. */
+/** A profile's entries in two columns, or in one with large text. */
 export function EntryGrid({
   userId,
   emptyState,
@@ -28,14 +29,16 @@ export function EntryGrid({
   const styles = useStyles();
   const isOwn = useCurrentUser().id === userId;
   const entriesQuery = useListUserEntryPagesInfiniteQuery(userId);
+  const columnCount = useHasLargeText() ? 1 : 2;
+  const columnStyles = columnCount === 2 ? [styles.startCell, styles.endCell] : [];
   return (
     <PagedList
       variant="plain"
-      numColumns={2}
+      numColumns={columnCount}
       query={entriesQuery}
       keyExtractor={entry => entry.id}
       renderItem={({ item, index }) => (
-        <View style={[styles.cell, index % 2 === 0 ? styles.startCell : styles.endCell]}>
+        <View style={[styles.cell, columnStyles[index % columnCount]]}>
           <EntryTile entry={item} showsVisibility={isOwn} />
         </View>
       )}

@@ -43,6 +43,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     gap: 10,
     minHeight: 52,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.input,
     backgroundColor: colors.primaryContainer,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { UserSummary } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
@@ -14,13 +15,14 @@ interface UserIdentityProps {
 /** A name above a handle. It fills the rest of a row after the avatar. */
 export function UserIdentity({ user, children }: UserIdentityProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.names}>
       {/* A right-to-left name also stays beside its avatar. */}
-      <AppText weight="bold" align="left" numberOfLines={1}>
+      <AppText weight="bold" align="left" numberOfLines={hasLargeText ? 2 : 1}>
         {user.displayName}
       </AppText>
-      <View style={styles.details}>
+      <View style={[styles.details, hasLargeText && styles.wrapped]}>
         <AppText variant="metadata" color="textSubtle" numberOfLines={1} style={styles.handle}>
           @{user.handle}
         </AppText>
@@ -32,6 +34,7 @@ export function UserIdentity({ user, children }: UserIdentityProps): ReactElemen
 
 const useStyles = createStyles(({ spacing }) => ({
   names: { flex: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  wrapped: { flexWrap: 'wrap' },
   handle: { flexShrink: 1 },
 }));

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { TextButton } from '../TextButton';
-
-/** From this text size, an action beside the message would leave it one word per line. */
-const MIN_STACKED_FONT_SCALE = 1.5;
 
 interface BannerProps {
   icon: IconName;
@@ -27,7 +25,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const color = tone === 'warning' ? 'onWarningContainer' : 'primaryText';
-  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const isStacked = useHasLargeText();
   return (
     <View
       aria-live="polite"
