@@ -1,9 +1,10 @@
 import { captureLoadStates } from '../support/captureLoadStates';
 import { captureScreen, captureWithText } from '../support/captureScreen';
+import { pressSave, startEntry } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { failRoute } from '../support/routes';
 import { createLongestHandle, LONGEST_BIO, LONGEST_DISPLAY_NAME } from '../support/sampleText';
-import { openEditProfile, openSettings } from '../support/settings';
+import { openEditProfile, openSettings, openSettingsRow } from '../support/settings';
 import { setDeviceSwitch, setOffline } from '../support/switches';
 import { createUser } from '../support/users';
 
@@ -40,6 +41,24 @@ test('Settings, with notifications denied', async ({ openApp }) => {
   await openSettings(page);
   const banner = page.getByText("Allow notifications in your phone's settings.");
   await captureScreen(page, 'settings-notifications-denied', banner);
+});
+
+test('Edit profile, with photo access denied', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await setDeviceSwitch(page, 'mediaDenied', true);
+  await openEditProfile(page);
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await page.getByRole('button', { name: /library/i }).click();
+  await captureWithText(page, 'edit-profile-photo-denied', 'Allow photo access');
+});
+
+test('Sign-out with an unsent entry', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startEntry(page, ['Soup']);
+  await setOffline(page, true);
+  await pressSave(page);
+  await openSettingsRow(page, 'Sign out');
+  await captureWithText(page, 'settings-sign-out-unsent', 'You have unsent drafts');
 });
 
 test('Edit profile', async ({ openApp }) => {

@@ -7,6 +7,7 @@ import { ItemList } from '../journal/ItemList';
 import { MediaCarousel } from '../media/MediaCarousel';
 import type { MenuAction } from '../overlays/ActionMenu';
 import { Touchable } from '../Touchable';
+import { PastDateLabel } from './PastDateLabel';
 import { PostCommunityLink } from './PostCommunityLink';
 import { PostFooter } from './PostFooter';
 import { PostHeader } from './PostHeader';
@@ -39,6 +40,7 @@ export const PostCard = memo(function PostCard({
     <Card testID="post-card">
       {!isSummary && <PostCommunityLink entry={entry} />}
       <PostHeader entry={entry} />
+      {isSummary && <PastDateLabel entry={entry} />}
       <ItemList items={entry.items} numberOfLines={isSummary ? MAX_LINES_PER_ITEM : undefined} />
       <MediaCarousel media={entry.media} />
       <PostFooter

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import type { Entry } from '../../services/api/generated';
 import { createStyles } from '../../theme/createStyles';
@@ -16,6 +17,7 @@ export function PostHeader({ entry }: { entry: Entry }): ReactElement {
   const navigation = useNavigation();
   const { author, emotion } = entry;
   const age = useRelativeTime(entry.sharedAt ?? entry.createdAt);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
       <Touchable
@@ -27,7 +29,7 @@ export function PostHeader({ entry }: { entry: Entry }): ReactElement {
         <Avatar user={author} />
         <UserIdentity user={author}>
           <AppText variant="metadata" color="textSubtle" style={styles.age}>
-            · {age}
+            {hasLargeText ? age : `· ${age}`}
           </AppText>
         </UserIdentity>
       </Touchable>

@@ -85,7 +85,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
             name="bio"
             label="Bio"
             placeholder="A line or two about you"
-            hint="Anyone on Threefold can see your photo, name and bio."
+            hint="Anyone can see your photo, name and bio."
             maxLength={limits.bio.maxLength}
             multiline
             style={styles.bio}

@@ -49,6 +49,16 @@ test('the end of the feed leads to Search', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Search', undefined);
 });
 
+test('only an entry that was shared days later names its date', async () => {
+  const sharedAt = '2020-01-15T12:00:00Z';
+  const results = ['2020-01-15', '2020-01-10'].map(date => buildPost('Soup', { date, sharedAt }));
+  stubApi({ 'GET /feed': { results } });
+
+  await renderScreen('Feed', FeedScreen);
+
+  expect(await screen.findByText(/^From /)).toHaveTextContent('From January 10, 2020');
+});
+
 test('the next page loads by cursor', async () => {
   stubApi({
     'GET /feed': ({ query }: StubRequest) =>

@@ -51,7 +51,7 @@ function FollowerList({ userId, isOwn }: ListProps): ReactElement {
         icon: 'account-multiple-outline',
         title: 'No followers yet',
         message: isOwn
-          ? 'Invite a friend, and share the good things that you choose to.'
+          ? 'Invite a friend. You choose which entries they can see.'
           : 'You could be the first.',
         action: isOwn ? invitationAction : undefined,
       }}
