@@ -89,6 +89,8 @@ const useStyles = createStyles(({ minTouchSize, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
+    // As high as the Author pill: the list ignores a 1-point change, which leaves gaps between rows.
+    minHeight: 24,
     paddingRight: spacing.xxxl,
   },
   name: { flexShrink: 1 },
