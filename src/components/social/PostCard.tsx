@@ -47,6 +47,7 @@ export const PostCard = memo(function PostCard({
         entry={entry}
         extraAction={getExtraAction?.(entry) ?? false}
         onCommentPress={onCommentPress ?? openComments}
+        onOpen={isSummary ? openPost : undefined}
       />
     </Card>
   );

@@ -18,9 +18,16 @@ interface PostFooterProps {
   entry: Entry;
   extraAction: MenuAction | false;
   onCommentPress: () => void;
+  /** Undefined on the post's own screen. */
+  onOpen?: () => void;
 }
 
-export function PostFooter({ entry, extraAction, onCommentPress }: PostFooterProps): ReactElement {
+export function PostFooter({
+  entry,
+  extraAction,
+  onCommentPress,
+  onOpen,
+}: PostFooterProps): ReactElement {
   const { id, author, commentCount, date, visibility } = entry;
   const styles = useStyles();
   const { navigate } = useNavigation();
@@ -39,6 +46,9 @@ export function PostFooter({ entry, extraAction, onCommentPress }: PostFooterPro
       onPress: () => navigate('ShareEntry', { date }),
     },
   ];
+  // A screen reader opens a post through the comment button, which is disabled offline.
+  const openActions: MenuAction[] =
+    isOffline && onOpen ? [{ label: 'Open post', icon: 'text-box-outline', onPress: onOpen }] : [];
 
   return (
     <View style={styles.footer}>
@@ -55,7 +65,7 @@ export function PostFooter({ entry, extraAction, onCommentPress }: PostFooterPro
       <MenuButton
         key={id}
         label="Post options"
-        actions={[...(isOwn ? ownActions : []), extraAction, ...safetyActions]}
+        actions={[...openActions, ...(isOwn ? ownActions : []), extraAction, ...safetyActions]}
         style={styles.menu}
       />
     </View>

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createDeferred } from '../../../test/createDeferred';
@@ -132,6 +132,16 @@ test('a post that is no longer shared leaves the loaded feed', async () => {
   await foregroundWithFeed([rainPost]);
 
   await waitFor(() => expect(screen.queryByText('Soup')).not.toBeOnTheScreen());
+});
+
+test('the menu opens a post while its comment button is disabled', async () => {
+  const { services, onNavigate } = await renderFeed();
+  await act(async () => services.network.setOnline(false));
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Post options' })[0]);
+
+  await pressButton('Open post');
+
+  expect(onNavigate).toHaveBeenCalledWith('PostDetail', { entryId: soupPost.id });
 });
 
 test('an offline start shows the stored page with likes and comments disabled', async () => {
