@@ -54,5 +54,7 @@ test('the warning counts queued and half-written messages', async () => {
 
   fireEvent.press(screen.getByText('Sign out'));
 
-  expect(screen.getByText(/^1 draft and 2 messages are only on this phone/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^1 draft and 2 messages or comments are only on this phone/),
+  ).toBeOnTheScreen();
 });

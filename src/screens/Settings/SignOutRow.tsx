@@ -15,9 +15,10 @@ function selectUnsentMessageCount({ composerTexts, messageQueue }: RootState): n
 
 function getConfirmOptions(entryCount: number, messageCount: number): ConfirmOptions {
   const unsentKinds = [
-    { noun: 'draft', count: entryCount },
-    { noun: 'message', count: messageCount },
-  ].filter(({ count }) => count > 0);
+    entryCount > 0 && formatCount(entryCount, 'draft'),
+    messageCount === 1 && '1 message or comment',
+    messageCount > 1 && `${messageCount} messages or comments`,
+  ].filter(Boolean);
   if (unsentKinds.length === 0) {
     return {
       title: 'Sign out?',
@@ -25,7 +26,7 @@ function getConfirmOptions(entryCount: number, messageCount: number): ConfirmOpt
       confirmLabel: 'Sign out',
     };
   }
-  const subject = unsentKinds.map(({ count, noun }) => formatCount(count, noun)).join(' and ');
+  const subject = unsentKinds.join(' and ');
   return {
     title: entryCount > 0 ? 'You have unsent drafts' : 'You have unsent messages',
     message:
