@@ -6,7 +6,11 @@ import (
 	"time"
 )
 
-const maxFlushPause = 15 * time.Millisecond
+const (
+	// The flusher is busy when a round starts within busyInterval of the previous one's end.
+	busyInterval  = 50 * time.Millisecond
+	maxFlushPause = 15 * time.Millisecond
+)
 
 // flusher writes the sessions' pending packets in the background, so that the sender of a message
 // does not wait for a system call per recipient.
@@ -14,6 +18,8 @@ type flusher struct {
 	mutex     sync.Mutex
 	sessions  []*session
 	isRunning bool
+	// roundEndTime is used by the running goroutine only.
+	roundEndTime time.Time
 }
 
 func (f *flusher) scheduleSessions(sessions []*session) {
@@ -29,13 +35,18 @@ func (f *flusher) scheduleSessions(sessions []*session) {
 func (f *flusher) flushUntilIdle() {
 	for sessions := f.takeSessions(); len(sessions) > 0; sessions = f.takeSessions() {
 		startTime := time.Now()
+		isBusy := startTime.Sub(f.roundEndTime) < busyInterval
 		for _, scheduled := range sessions {
 			scheduled.flushPackets()
-			// The library starts a goroutine per write. Hundreds at once would delay every request.
-			runtime.Gosched()
+			// The library starts a goroutine per write. Hundreds at once deliver a lone message
+			// soonest, but round after round they would delay every request.
+			if isBusy {
+				runtime.Gosched()
+			}
 		}
+		f.roundEndTime = time.Now()
 		// The pause lets a busy group's next messages share one write. After a few sockets it is negligible.
-		time.Sleep(min(time.Since(startTime), maxFlushPause))
+		time.Sleep(min(f.roundEndTime.Sub(startTime), maxFlushPause))
 	}
 }
 
