@@ -120,7 +120,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.background,
   },
   activePill: { backgroundColor: colors.primaryContainer },
-  badge: { position: 'absolute', top: -3, left: 32 },
+  // A wide badge grows to the left, because the next tab would cover its right end.
+  badge: { position: 'absolute', top: -3, right: 0 },
   // An enlarged label overhangs its tab instead of being truncated.
   label: {
     maxWidth: '200%',
