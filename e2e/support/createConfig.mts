@@ -43,7 +43,11 @@ export function createConfig({ hasDemoData }: { hasDemoData: boolean }): Playwri
       locale: 'en-US',
       permissions: ['clipboard-read', 'clipboard-write'],
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+      launchOptions: {
+        executablePath: findChromium(),
+        // Hinting changes the width of text, which a phone does not do.
+        args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+      },
     },
     webServer: [
       {
