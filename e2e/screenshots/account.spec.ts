@@ -1,4 +1,9 @@
-import { captureScreen, captureToast, captureWithText } from '../support/captureScreen';
+import {
+  captureScreen,
+  captureTallSheet,
+  captureToast,
+  captureWithText,
+} from '../support/captureScreen';
 import { saveEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { failRoute, holdRoute } from '../support/routes';
@@ -55,8 +60,9 @@ test('licenses', async ({ openApp }) => {
   await openSettingsRow(page, 'Licenses');
   await captureScreen(page, 'licenses');
 
-  await page.getByRole('button', { name: 'Pretendard' }).click();
-  await captureScreen(page, 'licenses-text');
+  const openLicense = () => page.getByRole('button', { name: 'Pretendard' }).click();
+  await openLicense();
+  await captureTallSheet(page, 'licenses-text', openLicense);
 });
 
 test('privacy policy', async ({ openApp }) => {

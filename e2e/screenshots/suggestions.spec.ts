@@ -1,5 +1,5 @@
 import { limits } from '../../src/services/api/limits.generated';
-import { captureScreen, captureWithText } from '../support/captureScreen';
+import { captureScreen, captureTallSheet, captureWithText } from '../support/captureScreen';
 import { startEntry } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { holdRoute } from '../support/routes';
@@ -36,7 +36,7 @@ test('a failed request, and Support', async ({ openApp }) => {
   await openSuggestions(page);
   await submitNote(page, `${NOTE} [fail]`);
   await expect(page.getByText('Suggestions unavailable')).toBeVisible();
-  await captureScreen(page, 'suggestions-failed');
+  await captureTallSheet(page, 'suggestions-failed', () => openSuggestions(page));
 
   await page.getByRole('button', { name: 'Need support?' }).click();
   await captureScreen(page, 'suggestions-support');
@@ -51,7 +51,8 @@ test('a note over the limit, and offline', async ({ openApp }) => {
 
   await page.getByRole('textbox', { name: 'A note about your day' }).clear();
   await setOffline(page, true);
-  await captureWithText(page, 'suggestions-offline', 'Finish a sentence');
+  await expect(page.getByText('Finish a sentence')).toBeVisible();
+  await captureTallSheet(page, 'suggestions-offline', () => openSuggestions(page));
 });
 
 test('an exhausted quota', async ({ openApp }) => {
@@ -62,5 +63,6 @@ test('an exhausted quota', async ({ openApp }) => {
   const page = await openApp(user);
   await startEntry(page, []);
   await openSuggestions(page);
-  await captureWithText(page, 'suggestions-quota', '0 left today');
+  await expect(page.getByText('0 left today')).toBeVisible();
+  await captureTallSheet(page, 'suggestions-quota', () => openSuggestions(page));
 });

@@ -42,7 +42,9 @@ export async function captureScreen(
   scrollTarget?: Locator,
 ): Promise<void> {
   await page.getByTestId('toast').waitFor({ state: 'detached' });
-  await captureVariants(page, name, scrollTarget);
+  await captureVariants(page, name, () =>
+    scrollTarget?.evaluate(element => element.scrollIntoView({ block: 'center' })),
+  );
 }
 
 /** Calls `captureScreen` once `expectedText` is visible. */
@@ -69,12 +71,33 @@ export async function captureToast(
   await heldTimers.evaluate(timers => timers.release());
 }
 
-async function captureVariants(page: Page, name: string, scrollTarget?: Locator): Promise<void> {
+/** Captures an open sheet. It is opened again for each picture: a tall one misses a resize. */
+export async function captureTallSheet(
+  page: Page,
+  name: string,
+  openSheet: () => Promise<unknown>,
+): Promise<void> {
+  async function reopenSheet(): Promise<void> {
+    const backdrop = page.getByRole('button', { name: 'Dismiss' });
+    await page.evaluate(waitForStableDocument);
+    await backdrop.click({ position: { x: 1, y: 1 } });
+    await backdrop.waitFor({ state: 'detached' });
+    await openSheet();
+  }
+  await captureVariants(page, name, reopenSheet);
+  await reopenSheet();
+}
+
+async function captureVariants(
+  page: Page,
+  name: string,
+  prepareVariant?: () => unknown,
+): Promise<void> {
   for (const { viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-    await scrollTarget?.evaluate(element => element.scrollIntoView({ block: 'center' }));
+    await prepareVariant?.();
     await page.evaluate(waitForStableDocument);
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
     if (viewport === REGULAR_VIEWPORT) {

@@ -14,7 +14,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -39,7 +39,6 @@ function PresentedSheet({ onClose, children }: Omit<SheetProps, 'isOpen'>): Reac
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   // The content renders in a portal outside the screen, so it gets the screen's navigation here.
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
@@ -71,8 +70,6 @@ function PresentedSheet({ onClose, children }: Omit<SheetProps, 'isOpen'>): Reac
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top}
-      // Without it, a tall sheet stops halfway when the window shrinks, as in split screen.
-      maxDynamicContentSize={windowHeight - insets.top}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={SheetBackdrop}
